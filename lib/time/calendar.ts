@@ -1,0 +1,29 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { HOUR_MIN } from './units';
+
+/** Local midnight at the start of the day that contains `time`. */
+export function getDayStart(time: number): number {
+  return startOfDay(time).getTime();
+}
+
+/** The same local clock time, `dayCount` calendar days later. */
+export function addCalendarDays(time: number, dayCount: number): number {
+  return addDays(time, dayCount).getTime();
+}
+
+export function countCalendarDays(from: number, to: number): number {
+  return differenceInCalendarDays(to, from);
+}
+
+export function getMinuteOfDay(time: number): number {
+  const date = new Date(time);
+  return date.getHours() * HOUR_MIN + date.getMinutes();
+}
+
+/** The instant on the local day of `time` at which the clock shows `minuteOfDay`. */
+export function setMinuteOfDay(time: number, minuteOfDay: number): number {
+  return new Date(time).setHours(0, minuteOfDay, 0, 0);
+}
