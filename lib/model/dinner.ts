@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { applianceSchema } from './appliance';
 import { dishSchema } from './dish';
 import { progressSchema } from './progress';
 
@@ -39,6 +40,10 @@ export const dinnerSchema = z.object({
   /** Shopping item key to the amount that was needed when it was checked. */
   shoppingChecks: z.record(z.string(), z.number()),
   sharedZoneId: z.optional(z.string()),
+  /** Present only on a helper's read-only copy of another host's dinner, with that host's appliances. */
+  membership: z.optional(
+    z.object({ helperId: z.string(), appliances: z.array(applianceSchema).check(z.minLength(1)) })
+  ),
 });
 
 export type Course = z.infer<typeof courseSchema>;

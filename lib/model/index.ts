@@ -3,6 +3,7 @@ export * from './create-dinner';
 export * from './dinner';
 export * from './dish';
 export * from './limits';
+export * from './ownership';
 export * from './plan';
 export * from './progress';
 export * from './serving-time';
