@@ -68,6 +68,8 @@ export type Clash = {
 export type Plan = {
   /** Ordered by `plannedStart`, then in the order in which a cook does steps of the same minute. */
   steps: PlanStep[];
+  /** The dial changes among `steps`, in the form that `Progress` records. */
+  ovenActions: OvenAction[];
   ovenBands: OvenBand[];
   /** Open clashes, temperature first, then by time. */
   clashes: Clash[];
