@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createSystemClock } from './clock';
+import { createId } from './create-id';
+import { nativeDateTimePicker } from './date-time-picker';
+import { deviceKeepAwake } from './keep-awake';
+import { appLifecycle } from './lifecycle';
+import { deviceLocale } from './locale';
+import { deviceNetwork } from './network';
+import type { Services } from './services';
+
+export function createDeviceServices(): Services {
+  return {
+    clock: createSystemClock(),
+    createId,
+    dateTimePicker: nativeDateTimePicker,
+    keepAwake: deviceKeepAwake,
+    lifecycle: appLifecycle,
+    locale: deviceLocale,
+    network: deviceNetwork,
+    storage: AsyncStorage,
+  };
+}

@@ -1,0 +1,21 @@
+import type { CreateId } from '@/lib/model';
+
+import type { Clock } from './clock';
+import type { DateTimePicker } from './date-time-picker';
+import type { KeepAwake } from './keep-awake';
+import type { KeyValueStorage } from './key-value-storage';
+import type { Lifecycle } from './lifecycle';
+import type { Locale } from './locale';
+import type { Network } from './network';
+
+/** Everything that the app needs from the device. An entry point creates one of these and passes it to `Root`. */
+export type Services = {
+  clock: Clock;
+  createId: CreateId;
+  dateTimePicker: DateTimePicker;
+  keepAwake: KeepAwake;
+  lifecycle: Lifecycle;
+  locale: Locale;
+  network: Network;
+  storage: KeyValueStorage;
+};

@@ -1,0 +1,66 @@
+import { atom } from 'jotai';
+
+import { type Dinner, dinnerSchema } from '@/lib/model';
+
+import type { AppStore } from './app-store';
+import { memoizeById } from './memoize-by-id';
+import { isReplacementKey, launchSnapshotAtom, openRecord } from './storage/launch-snapshot';
+import { reportUnreadableAtom, SAVED, type SaveResult, writeQueueAtom, writeRecordAtom } from './storage/persistence';
+import { encodeRecord, type RecordFormat } from './storage/record';
+
+const KEY_PREFIX = 'dinner:';
+
+/** A change to `dinnerSchema` that a stored dinner would fail needs a new migration here. */
+const DINNER_FORMAT: RecordFormat<Dinner> = { schema: dinnerSchema, migrations: [] };
+
+const dinnersByIdAtom = atom<ReadonlyMap<string, Dinner>>(new Map());
+
+/** Default key to writable key, for every dinner record that existed at launch. */
+const writableKeysAtom = atom<ReadonlyMap<string, string>>(new Map());
+
+/** Every dinner, ordered by serving time. A dinner keeps its identity until it changes. */
+export const dinnersAtom = atom((get) => [...get(dinnersByIdAtom).values()].sort((a, b) => a.serveAt - b.serveAt));
+
+export const getDinnerAtom = memoizeById((dinnerId) => atom((get) => get(dinnersByIdAtom).get(dinnerId)));
+
+export function isDinnerKey(key: string): boolean {
+  return key.startsWith(KEY_PREFIX);
+}
+
+function getWritableKey(store: AppStore, dinnerId: string): string {
+  const key = KEY_PREFIX + dinnerId;
+  return store.get(writableKeysAtom).get(key) ?? key;
+}
+
+export function loadDinners(store: AppStore): void {
+  const snapshot = store.get(launchSnapshotAtom);
+  const dinners = new Map<string, Dinner>();
+  const writableKeys = new Map<string, string>();
+
+  for (const key of snapshot.keys()) {
+    if (!isDinnerKey(key) || isReplacementKey(key)) continue;
+    const { value: dinner, writableKey, unreadableRecords } = openRecord(snapshot, key, DINNER_FORMAT);
+    if (dinner) dinners.set(dinner.id, dinner);
+    writableKeys.set(key, writableKey);
+    store.set(reportUnreadableAtom, unreadableRecords);
+  }
+  store.set(writableKeysAtom, writableKeys);
+  store.set(dinnersByIdAtom, dinners);
+}
+
+/** Adds or replaces `dinner` as it is. Changes that the user makes go through `dinner-actions` instead. */
+export function saveDinner(store: AppStore, dinner: Dinner): SaveResult {
+  const dinners = store.get(dinnersByIdAtom);
+  if (dinners.get(dinner.id) === dinner) return SAVED;
+
+  const result = store.set(writeRecordAtom, getWritableKey(store, dinner.id), encodeRecord(DINNER_FORMAT, dinner));
+  if (result.status === 'saved') store.set(dinnersByIdAtom, new Map(dinners).set(dinner.id, dinner));
+  return result;
+}
+
+export function deleteDinner(store: AppStore, dinnerId: string): void {
+  const dinners = new Map(store.get(dinnersByIdAtom));
+  if (!dinners.delete(dinnerId)) return;
+  store.get(writeQueueAtom).enqueue(getWritableKey(store, dinnerId), null);
+  store.set(dinnersByIdAtom, dinners);
+}

@@ -1,0 +1,12 @@
+import type { AppStore } from './app-store';
+import { startLocaleUpdates } from './locale';
+
+/** Keeps something outside the store in step with it, until the returned function is called. */
+type StartSubscriber = (store: AppStore) => () => void;
+
+const SUBSCRIBERS: StartSubscriber[] = [startLocaleUpdates];
+
+export function startOutputs(store: AppStore): () => void {
+  const stopFunctions = SUBSCRIBERS.map((startSubscriber) => startSubscriber(store));
+  return () => stopFunctions.forEach((stopSubscriber) => stopSubscriber());
+}
