@@ -1,0 +1,1 @@
+export { parseIngredientLine, type ParsedIngredient } from './ingredient';
