@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createStoreBilling } from './billing/store-billing';
 import { createSystemClock } from './clock';
 import { createId } from './create-id';
 import { nativeDateTimePicker } from './date-time-picker';
@@ -11,6 +12,7 @@ import type { Services } from './services';
 
 export function createDeviceServices(): Services {
   return {
+    billing: createStoreBilling(),
     clock: createSystemClock(),
     createId,
     dateTimePicker: nativeDateTimePicker,

@@ -1,5 +1,6 @@
 import type { CreateId } from '@/lib/model';
 
+import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './date-time-picker';
 import type { KeepAwake } from './keep-awake';
@@ -10,6 +11,7 @@ import type { Network } from './network';
 
 /** Everything that the app needs from the device. An entry point creates one of these and passes it to `Root`. */
 export type Services = {
+  billing: Billing;
   clock: Clock;
   createId: CreateId;
   dateTimePicker: DateTimePicker;

@@ -1,10 +1,11 @@
 import type { AppStore } from './app-store';
+import { startEntitlementUpdates } from './entitlement';
 import { startLocaleUpdates } from './locale';
 
 /** Keeps something outside the store in step with it, until the returned function is called. */
 type StartSubscriber = (store: AppStore) => () => void;
 
-const SUBSCRIBERS: StartSubscriber[] = [startLocaleUpdates];
+const SUBSCRIBERS: StartSubscriber[] = [startEntitlementUpdates, startLocaleUpdates];
 
 export function startOutputs(store: AppStore): () => void {
   const stopFunctions = SUBSCRIBERS.map((startSubscriber) => startSubscriber(store));

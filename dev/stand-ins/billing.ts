@@ -1,4 +1,5 @@
 import type { Billing, BillingPurchase, BillingResult } from '@/services/billing/billing';
+import { createListeners } from '@/services/listeners';
 
 export type BillingStandInOptions = {
   /** The store account already owns the unlock. */
@@ -16,7 +17,7 @@ export type BillingStandIn = Billing & {
   finishedTokens: string[];
 };
 
-export const TEST_PURCHASE: BillingPurchase = { token: 'test-purchase' };
+export const TEST_PURCHASE: BillingPurchase = { token: 'test-purchase', tokenHash: 'test-hash' };
 
 /** An in-memory store that charges nothing. */
 export function createBillingStandIn(options: BillingStandInOptions = {}): BillingStandIn {
@@ -27,7 +28,7 @@ export function createBillingStandIn(options: BillingStandInOptions = {}): Billi
     isPending: false,
     ...options,
   };
-  const listeners = new Set<(purchase: BillingPurchase) => void>();
+  const listeners = createListeners<[BillingPurchase]>();
   const finishedTokens: string[] = [];
 
   async function getOwnership(): Promise<BillingResult> {
@@ -57,16 +58,13 @@ export function createBillingStandIn(options: BillingStandInOptions = {}): Billi
     async finishPurchase({ token }) {
       finishedTokens.push(token);
     },
-    subscribe(onPurchase) {
-      listeners.add(onPurchase);
-      return () => listeners.delete(onPurchase);
-    },
+    subscribe: listeners.subscribe,
     configure(changes) {
       Object.assign(state, changes);
     },
     completePurchase() {
       state.isOwned = true;
-      listeners.forEach((listener) => listener(TEST_PURCHASE));
+      listeners.emit(TEST_PURCHASE);
     },
   };
 }

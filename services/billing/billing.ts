@@ -1,3 +1,5 @@
+import type { Unsubscribe } from '../listeners';
+
 export type BillingProduct = {
   /** The store's own price text, in the customer's currency and locale. */
   displayPrice: string;
@@ -7,6 +9,8 @@ export type BillingProduct = {
 export type BillingPurchase = {
   /** StoreKit's original transaction id, or Google Play's purchase token. */
   token: string;
+  /** SHA-256 of `token`, in hexadecimal. Only the hash is stored. */
+  tokenHash: string;
 };
 
 export type ProductResult = { status: 'available'; product: BillingProduct } | { status: 'unavailable' };
@@ -29,6 +33,6 @@ export type Billing = {
   entitlement(): Promise<BillingResult>;
   /** Confirms delivery to the store. Call it only after the entitlement is persisted. Idempotent. */
   finishPurchase(purchase: BillingPurchase): Promise<void>;
-  /** Reports a purchase that completes outside `purchase()`. Returns the unsubscribe function. */
-  subscribe(onPurchase: (purchase: BillingPurchase) => void): () => void;
+  /** Reports a purchase that completes outside `purchase()`. */
+  subscribe(onPurchase: (purchase: BillingPurchase) => void): Unsubscribe;
 };

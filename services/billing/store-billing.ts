@@ -1,6 +1,8 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
 import nativeBilling, { type NativeBillingResult } from '@/modules/ovenbell-billing';
 
-import type { Billing, BillingResult } from './billing';
+import type { Billing, BillingPurchase, BillingResult } from './billing';
 
 /** The same id in App Store Connect and the Play Console. */
 const UNLOCK_PRODUCT_ID = 'app.ovenbell.unlock';
@@ -20,7 +22,7 @@ export function createStoreBilling(): Billing {
     finishPurchase: ({ token }) => nativeBilling.finishPurchase(token).catch(() => undefined),
     subscribe(onPurchase) {
       const subscription = nativeBilling.addListener('onPurchase', ({ productId, token }) => {
-        if (productId === UNLOCK_PRODUCT_ID) onPurchase({ token });
+        if (productId === UNLOCK_PRODUCT_ID) void toBillingPurchase(token).then(onPurchase);
       });
       return () => subscription.remove();
     },
@@ -30,8 +32,14 @@ export function createStoreBilling(): Billing {
 async function toBillingResult(request: Promise<NativeBillingResult>): Promise<BillingResult> {
   try {
     const result = await request;
-    return result.status === 'purchased' ? { status: 'purchased', purchase: { token: result.token } } : result;
+    return result.status === 'purchased'
+      ? { status: 'purchased', purchase: await toBillingPurchase(result.token) }
+      : result;
   } catch {
     return { status: 'error' };
   }
+}
+
+async function toBillingPurchase(token: string): Promise<BillingPurchase> {
+  return { token, tokenHash: await digestStringAsync(CryptoDigestAlgorithm.SHA256, token) };
 }
