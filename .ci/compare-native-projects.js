@@ -1,0 +1,127 @@
+// Usage: node compare-native-projects.js PROJECT_DIRECTORY [--update]
+const assert = require('node:assert/strict');
+const { execFileSync } = require('node:child_process');
+const fs = require('node:fs');
+const path = require('node:path');
+
+const plist = require('@expo/plist').default;
+const { AndroidConfig, IOSConfig } = require('expo/config-plugins');
+
+const EXPECTATIONS_PATH = require.resolve('./native-expectations.json');
+const COMPONENT_TAGS = ['activity', 'service', 'receiver', 'provider'];
+
+const [projectDirectory, mode] = process.argv.slice(2);
+
+function readProjectFile(...segments) {
+  return fs.readFileSync(path.join(projectDirectory, ...segments), 'utf8');
+}
+
+function runAutolinking(command, platform) {
+  const args = ['expo-modules-autolinking', command, '--platform', platform, '--json'];
+  return JSON.parse(execFileSync('npx', args, { cwd: projectDirectory, encoding: 'utf8' }));
+}
+
+function isLocalModule({ packageName }) {
+  return fs.existsSync(path.join(projectDirectory, 'modules', packageName));
+}
+
+function sortUnique(values) {
+  return [...new Set(values)].sort();
+}
+
+/** Maps each Xcode target's name to its bundle id and the entitlements that it is signed with. */
+function describeTargets() {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+  const { unquote, getBuildConfigurationForListIdAndName } = IOSConfig.XcodeUtils;
+  const entries = IOSConfig.Target.getNativeTargets(project).map(([, target]) => {
+    const [, { buildSettings }] = getBuildConfigurationForListIdAndName(project, {
+      configurationListId: target.buildConfigurationList,
+      buildConfiguration: 'Release',
+    });
+    const entitlementsPath = buildSettings.CODE_SIGN_ENTITLEMENTS;
+    const description = {
+      bundleId: unquote(buildSettings.PRODUCT_BUNDLE_IDENTIFIER),
+      entitlements: entitlementsPath ? plist.parse(readProjectFile('ios', unquote(entitlementsPath))) : {},
+    };
+    return [unquote(target.name), description];
+  });
+  return Object.fromEntries(entries);
+}
+
+function describeIosProject() {
+  const info = plist.parse(readProjectFile('ios/Ovenbell/Info.plist'));
+  const scenes = info.UIApplicationSceneManifest?.UISceneConfigurations.UIWindowSceneSessionRoleApplication ?? [];
+  const localModules = runAutolinking('resolve', 'apple').modules.filter(isLocalModule);
+  return {
+    permissions: sortUnique(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))),
+    backgroundModes: sortUnique(info.UIBackgroundModes ?? []),
+    supportedFeatures: sortUnique(Object.keys(info).filter((key) => /Support/.test(key) && info[key] === true)),
+    urlSchemes: sortUnique(info.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes)),
+    sceneDelegates: scenes.map((scene) => scene.UISceneDelegateClassName),
+    targets: describeTargets(),
+    localModules: sortUnique(localModules.flatMap(({ modules }) => modules.map((entry) => entry.class))),
+  };
+}
+
+function readManifests(sourceDirectories) {
+  const manifestPaths = sourceDirectories
+    .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
+    .filter((manifestPath) => fs.existsSync(manifestPath));
+  return Promise.all(
+    manifestPaths.map(async (file) => (await AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest)
+  );
+}
+
+/** Follows Gradle's manifest merger: the union of all requests, minus those marked `tools:node="remove"`. */
+function mergePermissions(manifests) {
+  const requests = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []).map((element) => element.$);
+  const removedNames = requests.filter((item) => item['tools:node'] === 'remove').map((item) => item['android:name']);
+  return sortUnique(requests.map((item) => item['android:name']).filter((name) => !removedNames.includes(name)));
+}
+
+function listComponents(manifests) {
+  const applications = manifests.flatMap((manifest) => manifest.application ?? []);
+  const descriptions = COMPONENT_TAGS.flatMap((tag) =>
+    applications
+      .flatMap((application) => application[tag] ?? [])
+      .map(({ $ }) => `${tag} ${$['android:name']}${$['android:exported'] === 'true' ? ' (exported)' : ''}`)
+  );
+  return sortUnique(descriptions);
+}
+
+async function describeAndroidProject() {
+  const expoModules = runAutolinking('resolve', 'android').modules;
+  const localProjects = expoModules.filter(isLocalModule).flatMap(({ projects }) => projects);
+  const reactNativeLibraries = Object.values(runAutolinking('react-native-config', 'android').dependencies);
+  const ownManifests = await readManifests([
+    path.join(projectDirectory, 'android/app'),
+    ...localProjects.map(({ sourceDir }) => sourceDir),
+  ]);
+  const libraryManifests = await readManifests([
+    ...expoModules.flatMap(({ projects = [] }) => projects.map(({ sourceDir }) => sourceDir)),
+    ...reactNativeLibraries.flatMap(({ platforms }) => platforms.android?.sourceDir ?? []),
+  ]);
+  const properties = AndroidConfig.Properties.parsePropertiesFile(readProjectFile('android/gradle.properties'));
+  return {
+    permissions: mergePermissions([...ownManifests, ...libraryManifests]),
+    components: listComponents(ownManifests),
+    databaseSizeMb: Number(properties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB')?.value),
+    localModules: sortUnique(localProjects.flatMap(({ modules }) => modules.map(({ classifier }) => classifier))),
+  };
+}
+
+async function compareProjects() {
+  const actualText = JSON.stringify({ ios: describeIosProject(), android: await describeAndroidProject() }, null, 2);
+  if (mode === '--update') {
+    fs.writeFileSync(EXPECTATIONS_PATH, actualText);
+    execFileSync('npx', ['prettier', '--write', EXPECTATIONS_PATH]);
+    return;
+  }
+  assert.deepEqual(JSON.parse(actualText), require(EXPECTATIONS_PATH));
+  console.log('The generated projects match native-expectations.json.');
+}
+
+compareProjects().catch((error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
