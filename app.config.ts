@@ -11,12 +11,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     // Expo's template and expo-file-system declare these. The app writes only to its own directories.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
