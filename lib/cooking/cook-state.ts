@@ -1,0 +1,116 @@
+import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
+import { MINUTE_MS } from '../time';
+import { getBlockingChecks } from './blocking-checks';
+
+/** A step that has just started leads the screen for this long, so that the cook sees what its alarm was for. */
+const ATTENTION_MS = 3 * MINUTE_MS;
+/** A step that ran out without Done is listed as overdue for this long, and then counts as done. */
+const OVERDUE_MS = 45 * MINUTE_MS;
+
+export type StepStatus = 'pending' | 'active' | 'done' | 'waiting';
+
+export type CookState = {
+  statuses: Map<string, StepStatus>;
+  blockingChecks: Map<string, PlanStep>;
+  /** The step that most needs this phone's cook. */
+  current: PlanStep | null;
+  /** The first pending step of this phone's cook. */
+  next: PlanStep | null;
+  /** Other steps within their time, and other unpassed checks. The host sees the helpers' steps too. */
+  running: PlanStep[];
+  /** Other steps whose time ran out without Done. Their status is `active`. */
+  overdue: PlanStep[];
+  isServed: boolean;
+};
+
+function canBeOverdue(step: PlanStep): boolean {
+  return step.kind === 'turnOff' || (step.kind === 'recipe' && step.phase !== 'thaw');
+}
+
+function getVisibleEnd(step: PlanStep): number {
+  return step.durationMin === 0 ? step.plannedStart + ATTENTION_MS : step.plannedEnd;
+}
+
+function getStepStatus(step: PlanStep, now: number, isBlocked: boolean, hasDoneSuccessor: boolean): StepStatus {
+  if (step.doneAt !== null) return 'done';
+  if (isBlocked || now < step.plannedStart) return 'pending';
+  if (step.isThermometerCheck) return 'active';
+  if (hasDoneSuccessor && step.durationMin > 0) return 'done';
+  if (now < getVisibleEnd(step)) return step.kind === 'wait' ? 'waiting' : 'active';
+  return canBeOverdue(step) && now < step.plannedEnd + OVERDUE_MS ? 'active' : 'done';
+}
+
+/** The status of every step at `now`. It depends on timestamps only, so it is right after any absence. */
+export function getStepStatuses(
+  plan: Plan,
+  now: number,
+  blockingChecks: Map<string, PlanStep> = getBlockingChecks(plan)
+): Map<string, StepStatus> {
+  const lastDoneStartByDishId = new Map<string | null, number>();
+  for (const step of plan.steps) {
+    if (step.doneAt !== null && step.dishId !== null) lastDoneStartByDishId.set(step.dishId, step.plannedStart);
+  }
+  return new Map(
+    plan.steps.map((step) => {
+      const hasDoneSuccessor = step.plannedEnd <= (lastDoneStartByDishId.get(step.dishId) ?? -Infinity);
+      return [step.id, getStepStatus(step, now, blockingChecks.has(step.id), hasDoneSuccessor)];
+    })
+  );
+}
+
+/** Whether a started check needs the thermometer now, and is not between an extension and its recheck. */
+export function isCheckDue(step: PlanStep, now: number): boolean {
+  return step.isThermometerCheck && step.doneAt === null && now >= (step.recheckAt ?? step.plannedStart);
+}
+
+function isOverdue(step: PlanStep, now: number): boolean {
+  return !step.isThermometerCheck && now >= getVisibleEnd(step);
+}
+
+/** Lower is more urgent. */
+function getUrgency(step: PlanStep, now: number): number {
+  if (isCheckDue(step, now)) return 0;
+  if (isOverdue(step, now)) return 4;
+  if (now < step.plannedStart + ATTENTION_MS) return 1;
+  if (!step.passive && !step.isThermometerCheck) return 2;
+  return step.kind === 'wait' || step.phase === 'thaw' ? 5 : 3;
+}
+
+/** Among equals, due checks and new steps go in plan order; otherwise the step that started last leads. */
+function pickCurrentStep(steps: PlanStep[], now: number): PlanStep | null {
+  const topUrgency = Math.min(...steps.map((step) => getUrgency(step, now)));
+  const candidates = steps.filter((step) => getUrgency(step, now) === topUrgency);
+  return (topUrgency <= 1 ? candidates[0] : candidates.at(-1)) ?? null;
+}
+
+export function getCookState(dinner: Dinner, plan: Plan, now: number): CookState {
+  const blockingChecks = getBlockingChecks(plan);
+  const statuses = getStepStatuses(plan, now, blockingChecks);
+  const visibleSteps = dinner.membership ? plan.steps.filter((step) => isOwnStep(dinner, step)) : plan.steps;
+  const openSteps = visibleSteps.filter((step) => ['active', 'waiting'].includes(statuses.get(step.id) ?? ''));
+  const ownOpenSteps = openSteps.filter((step) => isOwnStep(dinner, step));
+  const current = pickCurrentStep(ownOpenSteps, now);
+  const otherSteps = openSteps.filter((step) => step !== current);
+  const serveUps = plan.steps.filter((step) => step.kind === 'serveUp');
+  return {
+    statuses,
+    blockingChecks,
+    current,
+    next: plan.steps.find((step) => statuses.get(step.id) === 'pending' && isOwnStep(dinner, step)) ?? null,
+    running: otherSteps.filter((step) => !isOverdue(step, now)),
+    overdue: otherSteps.filter((step) => isOverdue(step, now)),
+    isServed: serveUps.length > 0 && serveUps.every((step) => statuses.get(step.id) === 'done'),
+  };
+}
+
+/** Every instant at which `getCookState` can change without an action, in order. */
+export function getCookStateChangeTimes(plan: Plan): number[] {
+  const times = plan.steps.flatMap((step) => [
+    step.plannedStart,
+    step.plannedStart + ATTENTION_MS,
+    step.plannedEnd,
+    step.recheckAt ?? step.plannedEnd,
+    canBeOverdue(step) ? step.plannedEnd + OVERDUE_MS : step.plannedEnd,
+  ]);
+  return [...new Set(times)].sort((a, b) => a - b);
+}

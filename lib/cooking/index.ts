@@ -1,0 +1,17 @@
+export { getBlockingChecks } from './blocking-checks';
+export { completeStep, getLatenessMin, opensCheckEarly, reopenStep, type CompleteOptions } from './complete-step';
+export {
+  getCookState,
+  getCookStateChangeTimes,
+  getStepStatuses,
+  isCheckDue,
+  type CookState,
+  type StepStatus,
+} from './cook-state';
+export { finishDinner, startCooking, stopCooking } from './cooking-status';
+export { editDinner, type EditOptions } from './edit-dinner';
+export { extendStep, type ExtendOptions } from './extend-step';
+export { getEarliestServeAt, pushBackDinner } from './push-back';
+export { getPutAwayDeadline, type PutAwayDeadline } from './put-away';
+export { buildShiftPreview, type MovedStep, type ShiftPreview, type WaitingDish } from './shift-preview';
+export { undoChange } from './undo-change';
