@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ComponentType, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { floorToMinute, type HourCycle } from '@/lib/time';
@@ -26,27 +26,48 @@ export type DateTimePicker = {
   Picker: ComponentType<DateTimePickerProps>;
 };
 
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
+function getMinimumDate({ mode, minimum }: DateTimePickerProps): Date | undefined {
+  return mode === 'date' && minimum !== undefined ? new Date(minimum) : undefined;
+}
 
-function Picker({ mode, value, minimum, hourCycle, ...props }: DateTimePickerProps): ReactElement {
-  const date = useMemo(() => new Date(value), [value]);
+function IosPicker(props: DateTimePickerProps): ReactElement {
   return (
     <NativePicker
-      mode={mode}
-      display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
-      value={date}
-      minimumDate={mode === 'date' && minimum !== undefined ? new Date(minimum) : undefined}
-      is24Hour={hourCycle === 24}
+      mode={props.mode}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      value={new Date(props.value)}
+      minimumDate={getMinimumDate(props)}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
       accessibilityLabel={props.accessibilityLabel}
-      onValueChange={(_event, selectedDate) => props.onChange(floorToMinute(selectedDate.getTime()))}
-      onDismiss={props.onDismiss}
+      onValueChange={(_event, date) => props.onChange(floorToMinute(date.getTime()))}
     />
   );
 }
 
-export const nativeDateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Picker,
-};
+// The library's component reopens the dialog whenever a callback prop changes, which discards the user's selection.
+function AndroidPicker(props: DateTimePickerProps): null {
+  const { mode } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(props.value),
+      minimumDate: getMinimumDate(props),
+      is24Hour: props.hourCycle === 24,
+      onValueChange: (_event, date) => props.onChange(floorToMinute(date.getTime())),
+      onDismiss: props.onDismiss,
+    })
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+export const nativeDateTimePicker: DateTimePicker =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: AndroidPicker }
+    : { presentation: 'inline', Picker: IosPicker };

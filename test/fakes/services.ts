@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppSetup } from '@/dev/app-setup';
+import { createBillingStandIn } from '@/dev/stand-ins/billing';
+import { createAdjustableClock, createFrozenClock } from '@/dev/stand-ins/clock';
+import { createNetworkStandIn } from '@/dev/stand-ins/network';
+
+import { DEFAULT_NOW } from '../times';
+import { createFakeKeepAwake, createFakeLifecycle, createFakeLocale, fakeDateTimePicker } from './device';
+import { createFakeStorage } from './storage';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One simulated phone. Its clock moves only through `clock.advance` and `clock.setTime`. */
+export function createFakeServices(setup: AppSetup = {}) {
+  const clock = createAdjustableClock(createFrozenClock(setup.now ?? DEFAULT_NOW));
+  return {
+    billing: createBillingStandIn({ isOwned: setup.isUnlocked ?? false, ...setup.billing }),
+    clock,
+    createId: (): string => randomUUID(),
+    dateTimePicker: fakeDateTimePicker,
+    keepAwake: createFakeKeepAwake(),
+    lifecycle: createFakeLifecycle(),
+    locale: createFakeLocale(setup.hourCycle),
+    network: createNetworkStandIn(setup.isOnline),
+    storage: createFakeStorage(),
+  };
+}

@@ -1,0 +1,134 @@
+import { mkdirSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { type Browser, chromium, type Page } from '@playwright/test';
+
+import { findChromium, openApp } from '../browser/open-app';
+import { servePreview } from '../browser/serve-preview';
+import type { Scenario } from './scenario';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const ANIMATION_TIMEOUT_MS = 600;
+const ACTION_TIMEOUT_MS = 20_000;
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const VIEWPORTS: Record<string, { width: number; height: number }> = {
+  '320': { width: 320, height: 640 },
+  '390': { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+  'tablet-portrait': { width: 820, height: 1180 },
+  landscape: { width: 844, height: 390 },
+};
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    url: { type: 'string' },
+    width: { type: 'string', default: '390,320,tablet' },
+    theme: { type: 'string', default: 'light,dark' },
+    height: { type: 'string' },
+    'text-scale': { type: 'string' },
+    'pixel-ratio': { type: 'string', default: '1' },
+  },
+});
+
+function getViewport(name: string): { width: number; height: number } {
+  const viewport = VIEWPORTS[name];
+  if (!viewport) throw new Error(`Unknown --width "${name}"; expected one of ${Object.keys(VIEWPORTS).join(', ')}.`);
+  return { ...viewport, height: Number(options.height ?? viewport.height) };
+}
+
+/** A filter matches the start of a scenario's name or its whole file name. */
+function loadScenarios(): Scenario[] {
+  return readdirSync(SCENARIO_DIRECTORY).flatMap((fileName) => {
+    const { scenarios } = require(path.join(SCENARIO_DIRECTORY, fileName)) as { scenarios: Scenario[] };
+    if (nameFilters.length === 0 || nameFilters.includes(path.parse(fileName).name)) return scenarios;
+    return scenarios.filter(({ name }) => nameFilters.some((filter) => name.startsWith(filter)));
+  });
+}
+
+/** Imitates the system's text size setting, which react-native-web does not have. */
+async function scaleText(page: Page, scale: number): Promise<void> {
+  await page.evaluate((factor) => {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+    for (const element of elements.filter(({ dataset }) => !dataset.isScaled)) {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      element.dataset.isScaled = 'true';
+    }
+  }, scale);
+}
+
+async function saveScreenshots(page: Page, scenario: Scenario): Promise<void> {
+  const textScale = options['text-scale'];
+  for (const width of options.width.split(',')) {
+    await page.setViewportSize(getViewport(width));
+    for (const theme of options.theme.split(',')) {
+      await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' });
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      if (textScale) {
+        await scaleText(page, Number(textScale));
+        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      }
+      const fileName = [scenario.name, width, theme, ...(textScale ? [`text${textScale}`] : [])].join('-');
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
+    }
+  }
+}
+
+async function captureScenario(browser: Browser, baseURL: string, scenario: Scenario): Promise<void> {
+  const page = await browser.newPage({
+    baseURL,
+    viewport: getViewport(options.width.split(',')[0] ?? ''),
+    deviceScaleFactor: Number(options['pixel-ratio']),
+    locale: 'en-US',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('console', (message) => {
+    if (message.type() === 'error') console.warn(`${scenario.name}: ${message.text().slice(0, 400)}`);
+  });
+  // An uncaught error or a failed bundle ends the scenario without waiting for a timeout.
+  const pageFailure = new Promise<never>((_resolve, reject) => {
+    page.on('pageerror', reject);
+    page.on('response', async (response) => {
+      if (response.status() >= 500) reject(new Error((await response.text().catch(() => '')).slice(0, 800)));
+    });
+  });
+
+  async function runScenario(): Promise<void> {
+    // Keeps a dev server's hot reloads from changing the page during the capture.
+    await page.routeWebSocket(/.*/, () => undefined);
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await openApp(page, scenario.url, scenario.setup);
+    await scenario.prepare?.(page);
+    await saveScreenshots(page, scenario);
+  }
+
+  try {
+    await Promise.race([runScenario(), pageFailure]);
+    console.log(`${scenario.name}: saved`);
+  } catch (error) {
+    console.error(`${scenario.name}: FAILED. ${error instanceof Error ? error.message : error}`);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scenario.name}-failed.png`) });
+    process.exitCode = 1;
+  } finally {
+    await page.close();
+  }
+}
+
+async function captureScreenshots(): Promise<void> {
+  const scenarios = loadScenarios();
+  if (scenarios.length === 0) throw new Error(`No scenario matches: ${nameFilters.join(', ')}.`);
+
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const server = options.url ? { url: options.url, close: () => undefined } : await servePreview();
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  for (const scenario of scenarios) await captureScenario(browser, server.url, scenario);
+  await browser.close();
+  server.close();
+}
+
+void captureScreenshots();
