@@ -1,0 +1,13 @@
+import type { AlarmKind } from './alarm';
+
+/** One job that is due. The entries of one dinner in one minute become one alarm. */
+export type AlarmEntry = {
+  fireAt: number;
+  kind: AlarmKind;
+  critical: boolean;
+  dishName: string | null;
+  action: string;
+  /** The step that opening the alarm leads to is first. */
+  stepIds: string[];
+  isCompletable: boolean;
+};

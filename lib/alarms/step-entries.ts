@@ -1,0 +1,54 @@
+import { getBlockingChecks } from '../cooking';
+import { getDialSetting, type Dinner, type Plan, type PlanStep } from '../model';
+import type { AlarmEntry } from './alarm-entry';
+
+/** The step's title with the one temperature that matters: the target of a check, otherwise the dial setting. */
+export function describeAction(step: PlanStep): string {
+  if (step.isThermometerCheck && step.targetTempF !== null) return `${step.title}, done at ${step.targetTempF}°F`;
+  const dialTempF = getDialSetting(step);
+  // These two kinds have the dial setting in their title.
+  if (dialTempF === null || step.kind === 'turnUp' || step.kind === 'turnDown') return step.title;
+  return `${step.title}, dial ${dialTempF}°F`;
+}
+
+function describeCheckFirst(dinner: Dinner, check: PlanStep): string {
+  const shortName = dinner.dishes.find((dish) => dish.id === check.dishId)?.shortName ?? 'meat';
+  const target = check.targetTempF === null ? '' : ` It must reach ${check.targetTempF}°F.`;
+  return `Check the ${shortName} first.${target} Only then:`;
+}
+
+function createStepEntry(step: PlanStep, isBlocked: boolean): AlarmEntry {
+  return {
+    fireAt: step.recheckAt ?? step.plannedStart,
+    kind: 'step',
+    critical: true,
+    dishName: step.dishName,
+    action: describeAction(step),
+    stepIds: [step.id],
+    // Done on a passive step would end it as it starts, and only the thermometer may pass a check.
+    isCompletable: !isBlocked && !step.passive && !step.isThermometerCheck,
+  };
+}
+
+/** One entry per step. Steps that wait for an unpassed check follow an entry that says to make that check first. */
+export function buildStepEntries(dinner: Dinner, plan: Plan, steps: PlanStep[]): AlarmEntry[] {
+  const blockingChecks = getBlockingChecks(plan);
+  const unblockedEntries: AlarmEntry[] = [];
+  const entriesByCheckAndTime = new Map<string, AlarmEntry[]>();
+
+  for (const step of steps) {
+    const check = blockingChecks.get(step.id);
+    const entry = createStepEntry(step, check !== undefined);
+    if (!check) {
+      unblockedEntries.push(entry);
+      continue;
+    }
+    const key = `${check.id}@${entry.fireAt}`;
+    const warning = { ...entry, dishName: null, action: describeCheckFirst(dinner, check), stepIds: [] };
+    const entries = entriesByCheckAndTime.get(key) ?? [warning];
+    entries.push(entry);
+    entriesByCheckAndTime.set(key, entries);
+  }
+  // Blocked steps are last, so that "Only then" applies to every line after it.
+  return [...unblockedEntries, ...[...entriesByCheckAndTime.values()].flat()];
+}

@@ -1,0 +1,116 @@
+import { atom } from 'jotai';
+
+import { diffAlarms, type Alarm, type AlarmCapability } from '@/lib/alarms';
+import { floorToMinute } from '@/lib/time';
+import type { Services } from '@/services/services';
+
+import { servicesAtom, type AppStore } from '../app-store';
+import { dinnersAtom } from '../dinners';
+import { timeZoneAtom } from '../locale';
+import { settingsAtom } from '../settings';
+import { plannedAlarmsAtom, testAlarmAtAtom } from './planned-alarms';
+
+/** `null` until the system has answered for the first time. */
+export const alarmCapabilityAtom = atom<AlarmCapability | null>(null);
+
+/** Whether the latest pass left an alarm unscheduled or uncancelled. */
+export const hasAlarmFailureAtom = atom(false);
+
+type ReconcilerState = {
+  /** The latest pass, running or queued. */
+  lastPass: Promise<void>;
+  isPassQueued: boolean;
+  /** The capability of the last complete pass. It is empty at launch, because a force stop drops Android's alarms. */
+  appliedCapabilityKey: string;
+  /** The dinners that may have alarms or delivered notifications. */
+  dinnerIds: Set<string>;
+};
+
+const reconcilerStateAtom = atom((): ReconcilerState => ({
+  lastPass: Promise.resolve(),
+  isPassQueued: false,
+  appliedCapabilityKey: '',
+  dinnerIds: new Set(),
+}));
+
+async function scheduleAlarm({ alarmScheduler, clock }: Services, alarm: Alarm): Promise<void> {
+  const { id, fireAt, title, critical, ...details } = alarm;
+  if (fireAt <= clock.now()) return;
+  const result = await alarmScheduler.schedule(id, fireAt, title, critical, details);
+  if (result === 'denied') throw new Error(`The system denied alarm ${id}.`);
+}
+
+/** Runs every operation in order, also after one has rejected. Resolves to whether all of them succeeded. */
+async function runOperations(operations: (() => Promise<void>)[]): Promise<boolean> {
+  let isComplete = true;
+  for (const runOperation of operations) {
+    await runOperation().catch(() => (isComplete = false));
+  }
+  return isComplete;
+}
+
+async function runPass(store: AppStore, state: ReconcilerState): Promise<boolean> {
+  const services = store.get(servicesAtom);
+  const { alarmScheduler, clock } = services;
+  const capability = await alarmScheduler.getCapability();
+  const capabilityKey = JSON.stringify(capability);
+  if (capabilityKey !== JSON.stringify(store.get(alarmCapabilityAtom))) store.set(alarmCapabilityAtom, capability);
+
+  const scheduled = await alarmScheduler.listScheduled();
+  const replacesAll = capabilityKey !== state.appliedCapabilityKey;
+  const diff = diffAlarms(store.get(plannedAlarmsAtom), scheduled, { now: clock.now(), capability, replacesAll });
+  const dinnerIds = new Set(store.get(dinnersAtom).map((dinner) => dinner.id));
+  const deletedIds = new Set([...state.dinnerIds].filter((id) => !dinnerIds.has(id)));
+
+  // Cancelling first frees slots under the system's limit.
+  const isComplete = await runOperations([
+    ...[...deletedIds].map((id) => () => alarmScheduler.cancelAll(id)),
+    ...diff.toCancel
+      .filter(({ dinnerId }) => !deletedIds.has(dinnerId))
+      .map(
+        ({ id }) =>
+          () =>
+            alarmScheduler.cancel(id)
+      ),
+    ...diff.toSchedule.map((alarm) => () => scheduleAlarm(services, alarm)),
+  ]);
+  state.dinnerIds = dinnerIds;
+  state.appliedCapabilityKey = isComplete ? capabilityKey : '';
+  return isComplete;
+}
+
+/** Makes the system's alarms equal the planned ones. Passes never overlap, calls share a queued pass, and none rejects. */
+export function reconcileAlarms(store: AppStore): Promise<void> {
+  const state = store.get(reconcilerStateAtom);
+  if (!state.isPassQueued) {
+    state.isPassQueued = true;
+    state.lastPass = state.lastPass.then(async () => {
+      state.isPassQueued = false;
+      const isComplete = await runPass(store, state).catch(() => false);
+      store.set(hasAlarmFailureAtom, !isComplete);
+    });
+  }
+  return state.lastPass;
+}
+
+/** Reconciles at launch, after every change and on resume. A pass each minute retries failures and fills free slots. */
+export function startAlarmReconciler(store: AppStore): () => void {
+  const { clock, lifecycle } = store.get(servicesAtom);
+  let reconciledMinute = floorToMinute(clock.now());
+
+  function requestPass(): void {
+    void reconcileAlarms(store);
+  }
+
+  const subscriptions = [
+    ...[dinnersAtom, settingsAtom, timeZoneAtom, testAlarmAtAtom].map((source) => store.sub(source, requestPass)),
+    lifecycle.subscribeToResume(requestPass),
+    clock.subscribe(() => {
+      const minute = floorToMinute(clock.now());
+      if (minute !== reconciledMinute && lifecycle.isActive()) requestPass();
+      reconciledMinute = minute;
+    }),
+  ];
+  requestPass();
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

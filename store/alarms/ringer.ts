@@ -1,0 +1,125 @@
+import { atom } from 'jotai';
+
+import { RING_TIMEOUT_MS, selectAlarmPath, type Alarm } from '@/lib/alarms';
+import type { ScheduledAlarm } from '@/services/alarms/alarm-scheduler';
+
+import { servicesAtom, type AppStore } from '../app-store';
+import { dinnersAtom } from '../dinners';
+import { plannedAlarmsAtom } from './planned-alarms';
+import { alarmCapabilityAtom } from './reconciler';
+
+export type RingingAlarm = { alarm: Alarm; source: 'system' | 'app' };
+
+/** The alarms that the app displays. There is more than one only when two dinners have an alarm at the same time. */
+export const ringingAlarmsAtom = atom<RingingAlarm[]>([]);
+
+/** An unreadable list counts as empty, so that the app rings: a second sound is safer than none. */
+function listScheduledOrNone(store: AppStore): Promise<ScheduledAlarm[]> {
+  return store
+    .get(servicesAtom)
+    .alarmScheduler.listScheduled()
+    .catch(() => []);
+}
+
+/** After a failure the reconciler cancels the alarm once it has expired. */
+function cancelAlarm(store: AppStore, alarmId: string): void {
+  store
+    .get(servicesAtom)
+    .alarmScheduler.cancel(alarmId)
+    .catch(() => undefined);
+}
+
+function hideAlarms(store: AppStore, isHidden: (ringing: RingingAlarm) => boolean): void {
+  const ringingAlarms = store.get(ringingAlarmsAtom);
+  const hidden = ringingAlarms.filter(isHidden);
+  if (hidden.length === 0) return;
+  if (hidden.some(({ source }) => source === 'app')) store.get(servicesAtom).soundPlayer.stop();
+  store.set(
+    ringingAlarmsAtom,
+    ringingAlarms.filter((ringing) => !hidden.includes(ringing))
+  );
+}
+
+/** Stops the alarm's sound, wherever it plays, and hides it. */
+export function dismissAlarm(store: AppStore, alarmId: string): void {
+  hideAlarms(store, ({ alarm }) => alarm.id === alarmId);
+  cancelAlarm(store, alarmId);
+}
+
+/**
+ * Displays each alarm that becomes due while the app is open. The app plays the sound unless a system alarm does,
+ * because a notification is silent on a muted phone and may be late.
+ */
+export function startAlarmRinger(store: AppStore): () => void {
+  const { alarmScheduler, clock, lifecycle, soundPlayer } = store.get(servicesAtom);
+  const rungIds = new Set<string>();
+  let checkedAt = clock.now();
+  let soundTimeoutAt = Infinity;
+
+  function getRecentAlarms(): Alarm[] {
+    const now = clock.now();
+    return store.get(plannedAlarmsAtom).filter(({ fireAt }) => fireAt <= now && now - fireAt < RING_TIMEOUT_MS);
+  }
+
+  async function ringAlarm(alarm: Alarm): Promise<void> {
+    if (rungIds.has(alarm.id)) return;
+    rungIds.add(alarm.id);
+    const scheduled = await listScheduledOrNone(store);
+    const source = scheduled.some(({ id, path }) => id === alarm.id && path === 'systemAlarm') ? 'system' : 'app';
+    hideAlarms(store, (ringing) => ringing.alarm.fireAt < alarm.fireAt);
+    store.set(ringingAlarmsAtom, (ringingAlarms) => [...ringingAlarms, { alarm, source }]);
+    if (source === 'system') return;
+
+    cancelAlarm(store, alarm.id);
+    soundTimeoutAt = clock.now() + RING_TIMEOUT_MS;
+    // Playback can fail during a phone call, and the alarm is still displayed.
+    await soundPlayer.play(alarm.sound, { loop: alarm.critical }).catch(() => undefined);
+  }
+
+  /** Rings the alarms that became due while the app was closed and are still ringing, late or undeliverable. */
+  async function ringUnansweredAlarms(): Promise<void> {
+    const closedAt = checkedAt;
+    checkedAt = clock.now();
+    const capability = store.get(alarmCapabilityAtom);
+    const scheduledIds = new Set((await listScheduledOrNone(store)).map(({ id }) => id));
+    for (const alarm of getRecentAlarms()) {
+      const isUndeliverable = capability !== null && selectAlarmPath(capability, alarm.critical) === null;
+      if (scheduledIds.has(alarm.id) || (isUndeliverable && alarm.fireAt > closedAt)) await ringAlarm(alarm);
+    }
+  }
+
+  /** The cook can stop a system alarm outside the app, which sends no event. */
+  async function hideStoppedSystemAlarms(): Promise<void> {
+    const displayed = store.get(ringingAlarmsAtom).filter(({ source }) => source === 'system');
+    if (displayed.length === 0) return;
+    const scheduledIds = new Set((await listScheduledOrNone(store)).map(({ id }) => id));
+    hideAlarms(store, (ringing) => displayed.includes(ringing) && !scheduledIds.has(ringing.alarm.id));
+  }
+
+  function hideUnplannedAlarms(): void {
+    hideAlarms(store, ({ alarm }) => !store.get(plannedAlarmsAtom).some(({ id }) => id === alarm.id));
+  }
+
+  function handleTick(): void {
+    if (clock.now() >= soundTimeoutAt) {
+      soundTimeoutAt = Infinity;
+      if (store.get(ringingAlarmsAtom).some(({ source }) => source === 'app')) soundPlayer.stop();
+    }
+    if (!lifecycle.isActive()) return;
+    void hideStoppedSystemAlarms();
+    for (const alarm of getRecentAlarms()) if (alarm.fireAt > checkedAt) void ringAlarm(alarm);
+    checkedAt = clock.now();
+  }
+
+  const subscriptions = [
+    clock.subscribe(handleTick),
+    lifecycle.subscribeToResume(() => void ringUnansweredAlarms()),
+    alarmScheduler.interceptNotifications((alarm) => void ringAlarm(alarm)),
+    store.sub(dinnersAtom, hideUnplannedAlarms),
+  ];
+  void ringUnansweredAlarms();
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    hideAlarms(store, () => true);
+  };
+}
