@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { Button, type ButtonProps } from './button';
+import { FadeInView } from './fade-in-view';
+import { Illustration, type IllustrationName } from './illustrations';
+import { VStack } from './stack';
+import { Text } from './text';
+
+type EmptyViewProps = {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  /** The first is primary and the others are outlined, unless they set `variant`. */
+  actions?: ButtonProps[];
+  children?: ReactNode;
+};
+
+/** An empty, finished or failed state that says what to do next. It centers itself in the available height. */
+export function EmptyView({ illustration, title, message, actions = [], children }: EmptyViewProps): ReactElement {
+  return (
+    <FadeInView style={styles.container}>
+      <Illustration name={illustration} />
+      <VStack gap="sm">
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </VStack>
+      {children}
+      {actions.length > 0 && (
+        <VStack gap="md" style={styles.actions}>
+          {actions.map((action, index) => (
+            <Button key={action.label} variant={index === 0 ? 'primary' : 'outline'} {...action} />
+          ))}
+        </VStack>
+      )}
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.gutter,
+    width: '100%',
+    maxWidth: 340,
+    paddingVertical: SPACING.lg,
+  },
+  actions: { width: '100%', maxWidth: 280 },
+});

@@ -1,0 +1,4 @@
+export { DishIcon } from './dish-icon';
+export type { IconName } from './glyph';
+export { Icon } from './icon';
+export { APPLIANCE_ICONS, LOCATION_ICONS, SEASON_ICONS } from './model-icons';
