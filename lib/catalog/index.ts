@@ -1,0 +1,10 @@
+export { getChartRange, getDishCapabilities } from './capabilities';
+export type { ChartRange, DishCapabilities, ThawMethod } from './capabilities';
+export { CATALOG, findCatalogEntry } from './catalog';
+export { COOK_STEP_KEY, type CatalogEntry } from './catalog-entry';
+export { configureDish, resetStep, type DishChanges } from './configure-dish';
+export { createCustomDish, createDish, type NewDishOptions } from './create-dish';
+export { describeDish, formatRoastSize, METHOD_LABELS } from './describe-dish';
+export { applySuggestedRoastSize, getSuggestedRoastSize, scaleDinner, type RoastSize } from './scaling';
+export { CATEGORY_LABELS, searchCatalog } from './search-catalog';
+export { createDinnerFromTemplate, getNextServeAt, getTemplate, TEMPLATES, type Template } from './templates';
