@@ -1,3 +1,4 @@
+import type { AlarmCapability } from '@/lib/alarms';
 import type { Dinner, Settings } from '@/lib/model';
 import type { HourCycle } from '@/lib/time';
 import type { Services } from '@/services/services';
@@ -19,6 +20,7 @@ export type AppSetup = {
   hourCycle?: HourCycle;
   isOnline?: boolean;
   isUnlocked?: boolean;
+  alarmCapability?: AlarmCapability;
   billing?: BillingStandInOptions;
 };
 

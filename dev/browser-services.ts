@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createDeviceSoundPlayer } from '@/services/alarms/device-sound-player';
 import type { Clock } from '@/services/clock';
 import { createId } from '@/services/create-id';
 import { deviceKeepAwake } from '@/services/keep-awake';
@@ -9,12 +10,14 @@ import type { Services } from '@/services/services';
 
 import type { AppSetup } from './app-setup';
 import { createBillingStandIn } from './stand-ins/billing';
+import { createBrowserAlarmScheduler } from './stand-ins/browser-alarm-scheduler';
 import { dateTimePickerStandIn } from './stand-ins/date-time-picker';
 import { createNetworkStandIn } from './stand-ins/network';
 
 /** Keeps the services whose libraries work in a browser, and replaces the others with stand-ins. */
 export function createDevServices(clock: Clock, setup: AppSetup): Services {
   return {
+    alarmScheduler: createBrowserAlarmScheduler(clock, setup.alarmCapability),
     billing: createBillingStandIn({ isOwned: setup.isUnlocked ?? false, ...setup.billing }),
     clock,
     createId,
@@ -23,6 +26,7 @@ export function createDevServices(clock: Clock, setup: AppSetup): Services {
     lifecycle: appLifecycle,
     locale: { ...deviceLocale, getHourCycle: () => setup.hourCycle ?? deviceLocale.getHourCycle() },
     network: createNetworkStandIn(setup.isOnline),
+    soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
   };
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { deviceAlarmScheduler } from './alarms/device-alarm-scheduler';
+import { createDeviceSoundPlayer } from './alarms/device-sound-player';
 import { createStoreBilling } from './billing/store-billing';
 import { createSystemClock } from './clock';
 import { createId } from './create-id';
@@ -12,6 +14,7 @@ import type { Services } from './services';
 
 export function createDeviceServices(): Services {
   return {
+    alarmScheduler: deviceAlarmScheduler,
     billing: createStoreBilling(),
     clock: createSystemClock(),
     createId,
@@ -20,6 +23,7 @@ export function createDeviceServices(): Services {
     lifecycle: appLifecycle,
     locale: deviceLocale,
     network: deviceNetwork,
+    soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
   };
 }

@@ -1,5 +1,7 @@
 import type { CreateId } from '@/lib/model';
 
+import type { AlarmScheduler } from './alarms/alarm-scheduler';
+import type { SoundPlayer } from './alarms/sound-player';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { DateTimePicker } from './date-time-picker';
@@ -11,6 +13,7 @@ import type { Network } from './network';
 
 /** Everything that the app needs from the device. An entry point creates one of these and passes it to `Root`. */
 export type Services = {
+  alarmScheduler: AlarmScheduler;
   billing: Billing;
   clock: Clock;
   createId: CreateId;
@@ -19,5 +22,6 @@ export type Services = {
   lifecycle: Lifecycle;
   locale: Locale;
   network: Network;
+  soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
 };

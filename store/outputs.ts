@@ -1,3 +1,6 @@
+import { startAlarmReconciler } from './alarms/reconciler';
+import { startAlarmResponses } from './alarms/responses';
+import { startAlarmRinger } from './alarms/ringer';
 import type { AppStore } from './app-store';
 import { startEntitlementUpdates } from './entitlement';
 import { startLocaleUpdates } from './locale';
@@ -5,7 +8,13 @@ import { startLocaleUpdates } from './locale';
 /** Keeps something outside the store in step with it, until the returned function is called. */
 type StartSubscriber = (store: AppStore) => () => void;
 
-const SUBSCRIBERS: StartSubscriber[] = [startEntitlementUpdates, startLocaleUpdates];
+const SUBSCRIBERS: StartSubscriber[] = [
+  startEntitlementUpdates,
+  startLocaleUpdates,
+  startAlarmReconciler,
+  startAlarmRinger,
+  startAlarmResponses,
+];
 
 export function startOutputs(store: AppStore): () => void {
   const stopFunctions = SUBSCRIBERS.map((startSubscriber) => startSubscriber(store));

@@ -6,7 +6,9 @@ import { createAdjustableClock, createFrozenClock } from '@/dev/stand-ins/clock'
 import { createNetworkStandIn } from '@/dev/stand-ins/network';
 
 import { DEFAULT_NOW } from '../times';
+import { createFakeAlarmScheduler } from './alarm-scheduler';
 import { createFakeKeepAwake, createFakeLifecycle, createFakeLocale, fakeDateTimePicker } from './device';
+import { createFakeSoundPlayer } from './sound-player';
 import { createFakeStorage } from './storage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -14,15 +16,18 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 /** One simulated phone. Its clock moves only through `clock.advance` and `clock.setTime`. */
 export function createFakeServices(setup: AppSetup = {}) {
   const clock = createAdjustableClock(createFrozenClock(setup.now ?? DEFAULT_NOW));
+  const lifecycle = createFakeLifecycle();
   return {
+    alarmScheduler: createFakeAlarmScheduler(clock, lifecycle, setup.alarmCapability),
     billing: createBillingStandIn({ isOwned: setup.isUnlocked ?? false, ...setup.billing }),
     clock,
     createId: (): string => randomUUID(),
     dateTimePicker: fakeDateTimePicker,
     keepAwake: createFakeKeepAwake(),
-    lifecycle: createFakeLifecycle(),
+    lifecycle,
     locale: createFakeLocale(setup.hourCycle),
     network: createNetworkStandIn(setup.isOnline),
+    soundPlayer: createFakeSoundPlayer(),
     storage: createFakeStorage(),
   };
 }
