@@ -15,6 +15,19 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      NSAlarmKitUsageDescription: 'Ovenbell rings an alarm when each cooking step is due, even if your phone is muted.',
+    },
+    privacyManifests: {
+      // CA92.1: the local modules read and write only the app's own defaults.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
@@ -30,9 +43,18 @@ const config: ExpoConfig = {
     'expo-router',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    [
+      'expo-notifications',
+      { sounds: ['./assets/sounds/bell.wav', './assets/sounds/chime.wav', './assets/sounds/timer.wav'] },
+    ],
     ['./plugins/with-storage-limit', { databaseSizeMb: 200 }],
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: {
+    typedRoutes: true,
+    reactCompiler: true,
+    // App intents work only when they are compiled into the app target.
+    inlineModules: { watchedDirectories: ['modules/ovenbell-alarms/app-target'] },
+  },
 };
 
 export default config;
