@@ -32,15 +32,14 @@ export const BREADS: readonly RecipeEntry[] = [
       [4, 'cup', 'all-purpose flour'],
       [2.25, 'tsp', 'instant yeast'],
       [3, 'tbsp', 'sugar'],
-      [1.25, 'cup', 'whole milk'],
+      [1.5, 'cup', 'whole milk'],
       [6, 'tbsp', 'butter'],
-      [1, '', 'eggs'],
       [1.5, 'tsp', 'salt'],
     ],
     steps: [
       buildPrepStep('knead', 'Knead the dough for the rolls', 15, {
         instruction:
-          'Mix the flour, yeast, sugar and salt with the lukewarm milk, the egg and two thirds of the butter. Knead until smooth and springy.',
+          'Mix the flour, yeast, sugar and salt with the lukewarm milk and two thirds of the butter. Knead until smooth and springy.',
         tip: 'The milk should feel barely warm. Hot milk kills the yeast.',
       }),
       buildStandStep('rise', 'Let the dough rise', 60, {
