@@ -1,5 +1,5 @@
-// Usage: node compare-native-projects.js PROJECT_DIRECTORY [--update]
-const assert = require('node:assert/strict');
+// Prints what a prebuilt project declares, in the format of native-expectations.json.
+// Usage: node describe-native-projects.js PROJECT_DIRECTORY
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
@@ -7,10 +7,9 @@ const path = require('node:path');
 const plist = require('@expo/plist').default;
 const { AndroidConfig, IOSConfig } = require('expo/config-plugins');
 
-const EXPECTATIONS_PATH = require.resolve('./native-expectations.json');
 const COMPONENT_TAGS = ['activity', 'service', 'receiver', 'provider'];
 
-const [projectDirectory, mode] = process.argv.slice(2);
+const projectDirectory = process.argv[2];
 
 function readProjectFile(...segments) {
   return fs.readFileSync(path.join(projectDirectory, ...segments), 'utf8');
@@ -110,18 +109,6 @@ async function describeAndroidProject() {
   };
 }
 
-async function compareProjects() {
-  const actualText = JSON.stringify({ ios: describeIosProject(), android: await describeAndroidProject() }, null, 2);
-  if (mode === '--update') {
-    fs.writeFileSync(EXPECTATIONS_PATH, actualText);
-    execFileSync('npx', ['prettier', '--write', EXPECTATIONS_PATH]);
-    return;
-  }
-  assert.deepEqual(JSON.parse(actualText), require(EXPECTATIONS_PATH));
-  console.log('The generated projects match native-expectations.json.');
-}
-
-compareProjects().catch((error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+describeAndroidProject().then((android) =>
+  console.log(JSON.stringify({ ios: describeIosProject(), android }, null, 2))
+);
