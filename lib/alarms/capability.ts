@@ -54,3 +54,9 @@ export function getRecommendedSetting(capability: AlarmCapability): AlarmSetting
 export function getPendingLimit(capability: AlarmCapability): number {
   return capability.platform === 'ios' ? 60 : 400;
 }
+
+/** The permissions whose system prompt can still be shown, in the order in which to request them. */
+export function getRequestablePermissions(capability: AlarmCapability): AlarmPermission[] {
+  const permissions: AlarmPermission[] = ['systemAlarms', 'notifications'];
+  return permissions.filter((permission) => capability[permission] === 'undetermined');
+}

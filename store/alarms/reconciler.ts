@@ -75,7 +75,7 @@ async function runPass(store: AppStore, state: ReconcilerState): Promise<boolean
     ...diff.toSchedule.map((alarm) => () => scheduleAlarm(services, alarm)),
   ]);
   state.dinnerIds = dinnerIds;
-  state.appliedCapabilityKey = isComplete ? capabilityKey : '';
+  if (replacesAll) state.appliedCapabilityKey = isComplete ? capabilityKey : '';
   return isComplete;
 }
 

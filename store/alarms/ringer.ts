@@ -13,6 +13,9 @@ export type RingingAlarm = { alarm: Alarm; source: 'system' | 'app' };
 /** The alarms that the app displays. There is more than one only when two dinners have an alarm at the same time. */
 export const ringingAlarmsAtom = atom<RingingAlarm[]>([]);
 
+/** The alarms that have rung in the app or were dismissed since launch. */
+const handledIdsAtom = atom(() => new Set<string>());
+
 /** An unreadable list counts as empty, so that the app rings: a second sound is safer than none. */
 function listScheduledOrNone(store: AppStore): Promise<ScheduledAlarm[]> {
   return store
@@ -42,6 +45,7 @@ function hideAlarms(store: AppStore, isHidden: (ringing: RingingAlarm) => boolea
 
 /** Stops the alarm's sound, wherever it plays, and hides it. */
 export function dismissAlarm(store: AppStore, alarmId: string): void {
+  store.get(handledIdsAtom).add(alarmId);
   hideAlarms(store, ({ alarm }) => alarm.id === alarmId);
   cancelAlarm(store, alarmId);
 }
@@ -52,7 +56,7 @@ export function dismissAlarm(store: AppStore, alarmId: string): void {
  */
 export function startAlarmRinger(store: AppStore): () => void {
   const { alarmScheduler, clock, lifecycle, soundPlayer } = store.get(servicesAtom);
-  const rungIds = new Set<string>();
+  const handledIds = store.get(handledIdsAtom);
   let checkedAt = clock.now();
   let soundTimeoutAt = Infinity;
 
@@ -61,10 +65,9 @@ export function startAlarmRinger(store: AppStore): () => void {
     return store.get(plannedAlarmsAtom).filter(({ fireAt }) => fireAt <= now && now - fireAt < RING_TIMEOUT_MS);
   }
 
-  async function ringAlarm(alarm: Alarm): Promise<void> {
-    if (rungIds.has(alarm.id)) return;
-    rungIds.add(alarm.id);
-    const scheduled = await listScheduledOrNone(store);
+  function ringAlarm(alarm: Alarm, scheduled: ScheduledAlarm[]): void {
+    if (handledIds.has(alarm.id)) return;
+    handledIds.add(alarm.id);
     const source = scheduled.some(({ id, path }) => id === alarm.id && path === 'systemAlarm') ? 'system' : 'app';
     hideAlarms(store, (ringing) => ringing.alarm.fireAt < alarm.fireAt);
     store.set(ringingAlarmsAtom, (ringingAlarms) => [...ringingAlarms, { alarm, source }]);
@@ -73,7 +76,11 @@ export function startAlarmRinger(store: AppStore): () => void {
     cancelAlarm(store, alarm.id);
     soundTimeoutAt = clock.now() + RING_TIMEOUT_MS;
     // Playback can fail during a phone call, and the alarm is still displayed.
-    await soundPlayer.play(alarm.sound, { loop: alarm.critical }).catch(() => undefined);
+    soundPlayer.play(alarm.sound, { loop: alarm.critical }).catch(() => undefined);
+  }
+
+  async function ringDueAlarm(alarm: Alarm): Promise<void> {
+    ringAlarm(alarm, await listScheduledOrNone(store));
   }
 
   /** Rings the alarms that became due while the app was closed and are still ringing, late or undeliverable. */
@@ -81,10 +88,11 @@ export function startAlarmRinger(store: AppStore): () => void {
     const closedAt = checkedAt;
     checkedAt = clock.now();
     const capability = store.get(alarmCapabilityAtom);
-    const scheduledIds = new Set((await listScheduledOrNone(store)).map(({ id }) => id));
+    const scheduled = await listScheduledOrNone(store);
     for (const alarm of getRecentAlarms()) {
       const isUndeliverable = capability !== null && selectAlarmPath(capability, alarm.critical) === null;
-      if (scheduledIds.has(alarm.id) || (isUndeliverable && alarm.fireAt > closedAt)) await ringAlarm(alarm);
+      const isListed = scheduled.some(({ id }) => id === alarm.id);
+      if (isListed || (isUndeliverable && alarm.fireAt > closedAt)) ringAlarm(alarm, scheduled);
     }
   }
 
@@ -107,14 +115,14 @@ export function startAlarmRinger(store: AppStore): () => void {
     }
     if (!lifecycle.isActive()) return;
     void hideStoppedSystemAlarms();
-    for (const alarm of getRecentAlarms()) if (alarm.fireAt > checkedAt) void ringAlarm(alarm);
+    for (const alarm of getRecentAlarms()) if (alarm.fireAt > checkedAt) void ringDueAlarm(alarm);
     checkedAt = clock.now();
   }
 
   const subscriptions = [
     clock.subscribe(handleTick),
     lifecycle.subscribeToResume(() => void ringUnansweredAlarms()),
-    alarmScheduler.interceptNotifications((alarm) => void ringAlarm(alarm)),
+    alarmScheduler.interceptNotifications((alarm) => void ringDueAlarm(alarm)),
     store.sub(dinnersAtom, hideUnplannedAlarms),
   ];
   void ringUnansweredAlarms();
