@@ -37,10 +37,9 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     transform: { ...transform, '\\.mjs$': babelTransform },
     setupFilesAfterEnv: ['<rootDir>/test/setup-screens.ts'],
-    // expo-router replaces Reanimated with this mock, which lacks what react-native-sortables needs.
     moduleNameMapper: {
       ...sharedConfig.moduleNameMapper,
-      '^react-native-reanimated/mock$': '<rootDir>/node_modules/react-native-reanimated',
+      '^react-native-reanimated/mock$': '<rootDir>/test/mocks/reanimated.ts',
     },
   };
 }

@@ -1,9 +1,14 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Provider } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 
+import { LaunchFailureScreen } from '@/components/storage/launch-failure-screen';
 import { useLaunch } from '@/hooks/use-launch';
 import type { Services } from '@/services/services';
+
+// `useAppFonts` hides the splash screen once the first screen can be drawn.
+void preventAutoHideAsync();
 
 const routeContext = require.context('./app');
 
@@ -15,7 +20,8 @@ type RootProps = {
 
 export function Root({ services, children }: RootProps): ReactElement | null {
   const launch = useLaunch(services);
-  if (launch.status !== 'ready') return null;
+  if (launch.status === 'loading') return null;
+  if (launch.status === 'failed') return <LaunchFailureScreen onRetry={launch.retryLaunch} />;
 
   return (
     <Provider store={launch.store}>
