@@ -19,6 +19,8 @@ export const stepSchema = z.object({
   catalogStepKey: z.optional(z.string()),
   /** A short command that names the food, such as "Roast the turkey". */
   title: z.string(),
+  /** Follows "Take out the" when this step cooks a part of the dish, such as "cornbread". Absent means `shortName`. */
+  foodName: z.optional(z.string()),
   /** The full method for this step. */
   instruction: z.optional(z.string()),
   tip: z.optional(z.string()),
