@@ -1,12 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.ovenbell';
+const SPLASH_IMAGE = './assets/images/splash-icon.png';
 
 const config: ExpoConfig = {
   name: 'Ovenbell',
   slug: 'ovenbell',
   version: '1.0.0',
   scheme: 'ovenbell',
+  icon: './assets/images/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -32,6 +34,11 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: '#F9954D',
+    },
     // Expo's template and expo-file-system declare these. The app writes only to its own directories.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -41,11 +48,24 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: SPLASH_IMAGE,
+        imageWidth: 160,
+        backgroundColor: '#FEF7EA',
+        dark: { image: SPLASH_IMAGE, backgroundColor: '#211A15' },
+      },
+    ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     [
       'expo-notifications',
-      { sounds: ['./assets/sounds/bell.wav', './assets/sounds/chime.wav', './assets/sounds/timer.wav'] },
+      {
+        icon: './assets/images/notification-icon.png',
+        color: '#C85F10',
+        sounds: ['./assets/sounds/bell.wav', './assets/sounds/chime.wav', './assets/sounds/timer.wav'],
+      },
     ],
     ['./plugins/with-storage-limit', { databaseSizeMb: 200 }],
   ],
