@@ -1,8 +1,8 @@
-import { useAtomValue } from 'jotai';
+import { useStore } from 'jotai';
 
 import type { Services } from '@/services/services';
 import { servicesAtom } from '@/store/app-store';
 
 export function useServices(): Services {
-  return useAtomValue(servicesAtom);
+  return useStore().get(servicesAtom);
 }
