@@ -5,6 +5,7 @@ export type CatalogStep = Omit<Step, 'id' | 'dishId' | 'catalogStepKey'> & { key
 
 /** The key of the step that cooks the dish. Methods and appliances change this step and keep its key. */
 export const COOK_STEP_KEY = 'cook';
+export const REHEAT_STEP_KEY = 'reheat';
 
 export type CatalogIngredient = readonly [qty: number, unit: string, name: string];
 

@@ -1,7 +1,7 @@
 import { clampToRange, DEFAULT_STOVETOP, WEIGHT_RANGE_LB, type ApplianceKind, type Dish, type Step } from '../model';
 import { getDishCapabilities } from './capabilities';
 import { findCatalogEntry } from './catalog';
-import { COOK_STEP_KEY, type DishOptions } from './catalog-entry';
+import { COOK_STEP_KEY, REHEAT_STEP_KEY, type DishOptions } from './catalog-entry';
 import { mergeSteps } from './merge-steps';
 import { buildRecipeSteps } from './recipe-steps';
 import { buildRoastSteps } from './roast-steps';
@@ -48,7 +48,7 @@ function applyChanges(dish: Dish, changes: DishChanges): Dish {
 }
 
 /** A time or temperature entered for one way of cooking would be wrong for another. */
-function invalidatesCookStepEdits(dish: Dish, next: Dish): boolean {
+function invalidatesCookingEdits(dish: Dish, next: Dish): boolean {
   return (
     dish.method !== next.method ||
     dish.applianceKind !== next.applianceKind ||
@@ -74,10 +74,11 @@ function relocateOwnStep(step: Step, fromKind: ApplianceKind, toKind: ApplianceK
  */
 export function configureDish(dish: Dish, changes: DishChanges): Dish {
   const next = applyChanges(dish, changes);
-  const clearsEdits = invalidatesCookStepEdits(dish, next);
+  const clearsEdits = invalidatesCookingEdits(dish, next);
   const currentSteps = dish.steps.map((step) => {
     if (step.catalogStepKey === undefined) return relocateOwnStep(step, dish.applianceKind, next.applianceKind);
-    return clearsEdits && step.catalogStepKey === COOK_STEP_KEY ? clearEditFlags(step) : step;
+    const isCookingStep = step.catalogStepKey === COOK_STEP_KEY || step.catalogStepKey === REHEAT_STEP_KEY;
+    return clearsEdits && isCookingStep ? clearEditFlags(step) : step;
   });
   return { ...next, steps: mergeSteps(currentSteps, buildCatalogSteps(dish), buildCatalogSteps(next)) };
 }

@@ -8,8 +8,8 @@ export const METHOD_LABELS: Record<CookingMethod, string> = {
 };
 
 /** In order of precedence for a dish that uses several. */
-const HEAT_SOURCES: readonly (readonly [StepLocation, string])[] = [
-  ['oven', 'Oven'],
+const HEAT_SOURCES: readonly (readonly [location: StepLocation, label: string | null])[] = [
+  ['oven', null],
   ['airFryer', 'Air fryer'],
   ['microwave', 'Microwave'],
   ['stovetop', 'Stovetop'],
@@ -20,35 +20,33 @@ export function formatRoastSize(weightLb: number, roastCount = 1): string {
   return roastCount > 1 ? `${roastCount} × ${weightLb} lb` : `${weightLb} lb`;
 }
 
-function describeHeat(steps: Step[]): string {
+function describeHeat(dish: Dish, servingDaySteps: Step[]): (string | null)[] {
   for (const [location, label] of HEAT_SOURCES) {
-    const heatedSteps = steps.filter((step) => step.location === location);
-    if (heatedSteps.length === 0) continue;
-    const tempF = heatedSteps[0]?.tempF;
-    if (tempF === undefined) return label;
-    return location === 'oven' ? `${tempF}°F` : `${label} ${tempF}°F`;
+    const steps = servingDaySteps.filter((step) => step.location === location);
+    if (steps.length === 0) continue;
+    const tempF = steps[0]?.tempF;
+    // A roast's time is its time before the check, as charts state it.
+    const timedSteps = steps.filter(
+      (step) => step.tempF === tempF && !(step.isThermometerCheck && dish.category === 'roast')
+    );
+    const duration = formatDuration(timedSteps.reduce((totalMin, step) => totalMin + step.durationMin, 0));
+    return [label, tempF === undefined ? duration : `${duration} at ${tempF}°F`];
   }
-  return 'No cooking';
+  return ['No cooking'];
 }
 
-function describeTiming(dish: Dish, servingDaySteps: Step[]): string {
-  if (dish.makeAhead) return 'make ahead';
-  if (dish.reheat) return 'cook early, reheat';
-  if (servingDaySteps.length === 0) return 'the day before';
-  return formatDuration(servingDaySteps.reduce((totalMin, step) => totalMin + step.durationMin, 0));
-}
-
-/** One line for a list row, such as "16 lb · frozen · 325°F" or "Stovetop · 1 hr". */
+/** One line for a list row, such as "16 lb · frozen · 3 hr 26 min at 325°F" or "Stovetop · 45 min". */
 export function describeDish(dish: Dish): string {
   if (dish.steps.length === 0) return 'No steps yet';
   const servingDaySteps = dish.steps.filter((step) => step.phase === 'servingDay');
-  const heat = describeHeat(servingDaySteps.length > 0 ? servingDaySteps : dish.steps);
-  if (dish.weightLb === undefined) return [heat, describeTiming(dish, servingDaySteps)].join(' · ');
+  if (servingDaySteps.length === 0) return 'Made the day before';
+  if (dish.makeAhead) return 'Made the day before, then reheated';
+  if (dish.reheat) return 'Cooked early, then reheated';
   return [
-    formatRoastSize(dish.weightLb, dish.roastCount),
+    dish.weightLb !== undefined && formatRoastSize(dish.weightLb, dish.roastCount),
     dish.frozen && 'frozen',
     dish.method !== 'standard' && METHOD_LABELS[dish.method].toLowerCase(),
-    heat,
+    ...describeHeat(dish, servingDaySteps),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -11,9 +11,6 @@ function mergeStep(current: Step, previous: Step | undefined, next: Step): Step 
     if (previous && current[field] !== previous[field]) Object.assign(merged, { [field]: current[field] });
   }
   if (previous && current.hold?.maxWaitMin !== previous.hold?.maxWaitMin) merged.hold = current.hold;
-  if (previous && current.location !== previous.location && !next.isThermometerCheck) {
-    Object.assign(merged, { location: current.location, tempF: current.tempF });
-  }
   if (current.isDurationEdited) Object.assign(merged, { durationMin: current.durationMin, isDurationEdited: true });
   if (current.isTempEdited) Object.assign(merged, { tempF: current.tempF, isTempEdited: true });
   if (current.assigneeId !== undefined) merged.assigneeId = current.assigneeId;

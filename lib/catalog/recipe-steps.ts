@@ -1,6 +1,13 @@
 import type { Range } from '../model';
 import { HOUR_MIN } from '../time';
-import { COOK_STEP_KEY, type CatalogStep, type DishOptions, type RecipeEntry, type Reheating } from './catalog-entry';
+import {
+  COOK_STEP_KEY,
+  REHEAT_STEP_KEY,
+  type CatalogStep,
+  type DishOptions,
+  type RecipeEntry,
+  type Reheating,
+} from './catalog-entry';
 import { applyOvenTemperature } from './oven-temperature';
 import {
   buildPrepStep,
@@ -12,7 +19,6 @@ import {
   moveToDayBefore,
 } from './step-builders';
 
-const REHEAT_STEP_KEY = 'reheat';
 const REHEAT_TARGET_TEMP_F = 165;
 const COVERED_REHEAT_RANGE_F: Range = { min: 325, max: 425 };
 const MAX_STORAGE_HOURS = 10;

@@ -37,7 +37,7 @@ function buildThawSteps({ shortName }: RoastEntry, options: DishOptions, weightL
   }
   const durationMin = Math.ceil(weightLb / FRIDGE_THAW_LB_PER_DAY) * DAY_MIN;
   return [
-    buildChillStep('thaw', `Thaw the ${shortName} in the fridge`, durationMin, {
+    buildChillStep('thaw', `Move the ${shortName} to the fridge to thaw`, durationMin, {
       instruction: 'Leave it in its wrapping and set it on a rimmed tray on the bottom shelf, where it cannot drip.',
       tip: 'Never thaw on the counter. Once thawed, it keeps for another day in the fridge.',
       phase: 'thaw',

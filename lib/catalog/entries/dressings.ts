@@ -71,6 +71,7 @@ export const DRESSINGS: readonly RecipeEntry[] = [
         buildOvenStep('bakeCornbread', 'Bake the cornbread', 25, {
           instruction: 'Bake until golden and a toothpick comes out clean.',
           tempF: 425,
+          foodName: 'cornbread',
         }),
         buildStandStep('coolCornbread', 'Cool the cornbread', 20, {
           instruction: 'Leave it in the pan until you can handle it.',
