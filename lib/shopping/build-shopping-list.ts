@@ -1,5 +1,6 @@
 import { formatRoastSize } from '../catalog';
 import { getDishName, type Dinner, type Dish, type Ingredient } from '../model';
+import { formatDuration } from '../time';
 import { formatQuantity } from './format-quantity';
 import { AMOUNT_TOLERANCE, isCountDimension, toBaseQuantity, toKitchenQuantity, type BaseQuantity } from './units';
 
@@ -18,6 +19,8 @@ export type ShoppingItem = {
   quantityText: string;
   group: ShoppingGroup;
   dishNames: string[];
+  /** What to ask for when buying a roast. */
+  note: string | null;
   /** The amount to buy in its dimension's base unit, which a check records. */
   purchaseAmount: number;
   isChecked: boolean;
@@ -107,9 +110,16 @@ function buildIngredientItem({ stem, name, amount, dimension, dishNames }: Total
     quantityText: formatAmount(purchaseAmount, dimension),
     group: isMeasured ? (GROUPS_BY_UNIT.get(unit) ?? 'bundle') : 'unmeasured',
     dishNames: [...dishNames],
+    note: null,
     purchaseAmount,
     ...getCheckState(dinner.shoppingChecks[key], purchaseAmount, dimension),
   };
+}
+
+function describeRoastPurchase(dish: Dish): string {
+  if (!dish.frozen) return 'Fresh or fully thawed';
+  const thawStep = dish.steps.find((step) => step.phase === 'thaw');
+  return thawStep ? `Frozen, needs ${formatDuration(thawStep.durationMin)} to thaw` : 'Frozen';
 }
 
 function buildRoastItem(dish: Dish, weightLb: number, dinner: Dinner): ShoppingItem {
@@ -124,6 +134,7 @@ function buildRoastItem(dish: Dish, weightLb: number, dinner: Dinner): ShoppingI
     quantityText: formatRoastSize(weightLb, dish.roastCount),
     group: 'roast',
     dishNames: [getDishName(dish)],
+    note: describeRoastPurchase(dish),
     purchaseAmount: amount,
     ...getCheckState(dinner.shoppingChecks[key], amount, dimension),
   };
