@@ -32,7 +32,11 @@ export function CheckboxRow({ value, onChange, ...rowProps }: ToggleRowProps): R
       pressableProps={{ role: 'checkbox', 'aria-checked': value }}
       leading={
         <StateIndicator>
-          <Checkbox value={value} color={value ? colors.primaryBorder : colors.outline} style={styles.checkbox} />
+          <Checkbox
+            value={value}
+            color={value ? colors.primaryBorder : colors.outline}
+            style={[styles.checkbox, !value && { backgroundColor: colors.canvas }]}
+          />
         </StateIndicator>
       }
     />
@@ -41,6 +45,11 @@ export function CheckboxRow({ value, onChange, ...rowProps }: ToggleRowProps): R
 
 export function SwitchRow({ value, onChange, trailing, ...rowProps }: ToggleRowProps): ReactElement {
   const { colors } = useTheme();
+  const offColors = {
+    thumbColor: colors.outline,
+    trackColor: { false: colors.dashedLine },
+    ios_backgroundColor: colors.dashedLine,
+  };
   return (
     <ListRow
       {...rowProps}
@@ -51,7 +60,7 @@ export function SwitchRow({ value, onChange, trailing, ...rowProps }: ToggleRowP
         <HStack isWrapping justify="flex-end">
           {trailing}
           <StateIndicator>
-            <Switch value={value} color={colors.progress} />
+            <Switch value={value} color={colors.progress} {...(!value && offColors)} />
           </StateIndicator>
         </HStack>
       }

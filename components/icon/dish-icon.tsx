@@ -24,12 +24,12 @@ import type { DishIcon as DishIconName } from '@/lib/model';
 /** A Lucide icon, or path data on Lucide's 24-point grid. SF Symbols has almost no food, so iOS uses these too. */
 const DISH_GLYPHS: Record<DishIconName, LucideIcon | string> = {
   turkey:
-    'M2 20h20M4.5 20C2 14 5 8 11 8c1.6 0 3 .4 4.2 1.1M18.5 13c1.2 2 1.6 4.5 1 7M17.5 10.5c-1.5-1.5-5-1.3-7 .7a3.2 3.2 0 0 0 3.5 5.3c2.5-1 4.5-4.5 3.5-6zM17.5 10.5 20 7.5M19 6.3l2.3 2M8 5c0-1 1-1 1-2M12.5 5c0-1 1-1 1-2',
+    'M2 20h20M4 20C1.5 13 5 7 11 7c1.3 0 2.5.3 3.5.7M18.3 13.5c.9 2 1.1 4.2.7 6.5M17.5 10c-2-1.7-5.8-1-7.5 1a3.3 3.3 0 0 0 3.5 5.3c2.8-.8 5.3-4.6 4-6.3zM17.5 10l2.7-3.2M20.2 6.8c-2.4-.8-.2-3.6 0 0 3.4-.4 1.2 2.4 0 0z',
   chicken: DrumstickIcon,
   ham: HamIcon,
   beef: BeefIcon,
   pork: 'M7 6h11c2.2 0 4 2.7 4 6s-1.8 6-4 6H7M7 6a5 6 0 1 0 0 12A5 6 0 1 0 7 6zM7 10.5a1.2 1.5 0 1 0 0 3 1.2 1.5 0 1 0 0-3zM14 6c3.5 2.5 3.5 9.5 0 12',
-  lamb: 'M15 10.5C12 9 9 7 5.8 9 2.5 11 2 16 5 19s8 2.5 9.5-1c1-2.5.5-5 .5-7.5zM15 10.5l4-5.5M17.5 3.5l3.5 2.5M7.5 13.5a2.5 2.5 0 0 0 3 3.5',
+  lamb: 'M3 13c6-2 12-2 18 0v3a4 4 0 0 1-4 4H7a4 4 0 0 1-4-4zM6 12l1.5-7.5M11.5 11.5 13 4M17 12l1.5-7.5M9 12v8M15 12v8',
   potato:
     'M19.5 4.8c2.7 2.7 1.8 7.5-2 11.7S8 22 5 19.2c-2.7-2.6-2-6.7.8-9.2 1.7-1.5 2.7-2.3 4-3.8 2.7-3 7.2-3.9 9.7-1.4zM15.5 8h.01M8.5 14.5h.01M14 13.5h.01M11.5 17h.01',
   carrot: CarrotIcon,

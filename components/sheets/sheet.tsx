@@ -1,7 +1,8 @@
 import { TrueSheet, type TrueSheetProps } from '@lodev09/react-native-true-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { SheetController } from '@/hooks/use-sheet';
@@ -45,6 +46,7 @@ function PresentedSheet({
   onDismissAttempt,
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
+  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - SPACING.sm;
   const isAnimated = !useReducedMotion();
   const sheetRef = useRef<TrueSheet>(null);
   const scrollRef = useRef<ScrollView>(null);
@@ -66,6 +68,7 @@ function PresentedSheet({
       initialDetentIndex={0}
       initialDetentAnimated={isAnimated}
       detents={[isTall ? TALL_DETENT : 'auto']}
+      maxContentHeight={maxHeight}
       scrollableRef={listRef ?? scrollRef}
       dismissible={!onDismissAttempt}
       onDismissAttempt={onDismissAttempt}
@@ -118,6 +121,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.gutter },
   titleRow: { marginRight: -SPACING.md },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
   footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });
