@@ -32,8 +32,8 @@ export const FEATURE_COPY: Record<PaidFeature, FeatureCopy> = {
     icon: 'templates',
     title: 'Holiday menus',
     summary: 'Thanksgiving, Christmas and Easter',
-    headline: 'The whole holiday, already planned',
-    detail: 'Start from a full Thanksgiving, Christmas or Easter menu, then change anything you like.',
+    headline: 'The holiday, all planned',
+    detail: 'Start from a full Thanksgiving, Christmas or Easter menu and make it yours.',
   },
   guestScaling: {
     icon: 'users',
@@ -53,7 +53,7 @@ export const FEATURE_COPY: Record<PaidFeature, FeatureCopy> = {
     icon: 'edit',
     title: 'Your own dishes',
     summary: 'Written once, saved for next time',
-    headline: 'Make room for the family recipe',
+    headline: 'Bring the family recipe',
     detail: 'Write your own steps and ingredients. They get a place in the plan and are saved for the next dinner.',
   },
   recipeImport: {
@@ -109,7 +109,7 @@ export const FEATURE_COPY: Record<PaidFeature, FeatureCopy> = {
     icon: 'phone',
     title: 'Cook together',
     summary: 'Their steps ring on their phones',
-    headline: 'Everyone hears their own bell',
+    headline: 'A bell for every cook',
     detail: `${IS_IOS ? 'Share the live plan' : 'Send a copy of the plan'}, and each helper’s steps ring on their phone. Joining is free.`,
   },
   watchApp: {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { VStack } from '@/components/stack';
@@ -10,13 +10,19 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Pitch } from './feature-copy';
 import { TableIllustration } from './table-illustration';
 
+/** Below this window height, divided by the text scale, the picture would push the headline out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 480;
+
 export function UnlockHero({ pitch }: { pitch: Pitch }): ReactElement {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Card isFlush>
-      <View style={[styles.picture, { backgroundColor: colors.hero, borderBottomColor: colors.outline }]}>
-        <TableIllustration icon={pitch.icon} />
-      </View>
+      {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
+        <View style={[styles.picture, { backgroundColor: colors.hero, borderBottomColor: colors.outline }]}>
+          <TableIllustration icon={pitch.icon} />
+        </View>
+      )}
       <VStack gap="xs" style={styles.text}>
         <Overline align="center">{pitch.title}</Overline>
         <Text variant="heading" role="heading" align="center">

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/button';
 import { Note } from '@/components/note';
 import { Screen } from '@/components/screen';
 import { VStack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { SPACING } from '@/constants/layout';
 import { useBillingRequest } from '@/hooks/use-billing-request';
 import { type ProductState, useUnlockProduct } from '@/hooks/use-unlock-product';
 import { FREE_DISH_COUNT, type PaidFeature } from '@/lib/entitlement';
@@ -31,6 +33,7 @@ export function UnlockOffer({ feature }: { feature: PaidFeature | null }): React
       isLoading={runningKind === 'restore'}
       isDisabled={runningKind !== null}
       onPress={() => sendRequest('restore')}
+      style={styles.restoreButton}
     />
   );
   const footer = (
@@ -39,7 +42,7 @@ export function UnlockOffer({ feature }: { feature: PaidFeature | null }): React
         <BillingNotice notice={notice} />
       ) : (
         <Text variant="bodySmall" color="textSecondary" align="center">
-          Pay once. No subscription, no ads.
+          Pay once for all of it. No subscription.
         </Text>
       )}
       <Button
@@ -54,7 +57,7 @@ export function UnlockOffer({ feature }: { feature: PaidFeature | null }): React
   return (
     <Screen title="Unlock Ovenbell" isModal actions={restoreButton} footer={footer}>
       <UnlockHero pitch={feature ? FEATURE_COPY[feature] : GENERAL_PITCH} />
-      <FeatureList />
+      <FeatureList omittedFeature={feature} />
       <Note icon="bell">
         Always free: menus of up to {FREE_DISH_COUNT} dishes, step alarms, widgets, tips, the Day before list and
         joining someone else’s dinner.
@@ -73,3 +76,5 @@ function describeMainButton(productState: ProductState): Pick<ButtonProps, 'labe
       return { label: `Unlock for ${productState.product.displayPrice}`, icon: 'unlock' };
   }
 }
+
+const styles = StyleSheet.create({ restoreButton: { paddingHorizontal: SPACING.xs } });

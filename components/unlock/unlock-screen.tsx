@@ -18,7 +18,7 @@ const THANK_YOU_PITCH: Pitch = {
   icon: 'check',
   title: 'Thank you',
   headline: 'Everything’s unlocked',
-  detail: 'It’s yours for this dinner and every one after it.',
+  detail: 'Yours for this dinner and all the rest.',
 };
 
 export function UnlockScreen({ feature }: { feature: PaidFeature | null }): ReactElement {
