@@ -7,6 +7,7 @@ import {
   hasTemperatureConflict,
   layOutDinner,
   type DishLayout,
+  type TimedStep,
 } from '../scheduling';
 import { getElapsedMin, MINUTE_MS } from '../time';
 import { applyDelays, delaySteps } from './delay-dishes';
@@ -39,6 +40,17 @@ function findDisplacedStepIds(plan: Plan, step: PlanStep, newEnd: number, capaci
     }
   });
   return displacedIds;
+}
+
+/** The step at or after `index` with which the dish next leaves an oven or air fryer, within the same phase. */
+function findOvenExit({ steps }: DishLayout, index: number): TimedStep | undefined {
+  return steps.find(
+    ({ step }, stepIndex) =>
+      stepIndex >= index &&
+      step.phase === steps[index]?.step.phase &&
+      step.tempF !== undefined &&
+      steps[stepIndex + 1]?.step.location !== step.location
+  );
 }
 
 /** The time that a check gained when the cook opened it early. Lengthening the check uses that up first. */
@@ -75,10 +87,11 @@ export function lengthenStep(
   if (!ownLayout || !ownStep) return dinner;
 
   const delayMs = Math.max(0, newEnd - step.plannedEnd - getLeadMs(ownLayout, index));
-  const { appliance } = ownStep;
+  const exit = findOvenExit(ownLayout, index);
+  const exitStep = plan.steps.find(({ id }) => id === exit?.step.id);
   const displacedIds =
-    appliance && appliance.kind !== 'stovetop'
-      ? findDisplacedStepIds(plan, step, newEnd, getCapacity(appliance))
+    exit?.appliance && exitStep
+      ? findDisplacedStepIds(plan, exitStep, exit.end + delayMs, getCapacity(exit.appliance))
       : new Set<string>();
   const laterOwnSteps = new Set(ownLayout.steps.slice(index));
   const dependentLayouts = layouts.flatMap((layout) => {

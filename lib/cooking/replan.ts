@@ -31,14 +31,27 @@ export function replanFromNow(dinner: Dinner, appliances: Appliance[], previousP
   const currentMinute = floorToMinute(now);
   const changed = keepRunningSteps(dinner, layOutDinner(dinner, appliances), currentMinute);
   const blockingChecks = getBlockingChecks(buildPlan(changed, appliances));
-  const delayedLayouts = layOutDinner(changed, appliances).flatMap((layout) => {
+  const layouts = layOutDinner(changed, appliances);
+  const delayedEnds = new Map<string | undefined, number>();
+
+  function delayLateSteps(layout: DishLayout): DishLayout[] {
     const latenessesMs = layout.steps.map((timedStep) => {
-      const canMove =
-        !timedStep.isPinned && timedStep.step.phase === 'servingDay' && !blockingChecks.has(timedStep.step.id);
-      return canMove ? getEarliestStart(timedStep, previousPlan, currentMinute) - timedStep.start : 0;
+      const { step, start, isPinned, dependency } = timedStep;
+      if (isPinned || step.phase !== 'servingDay') return 0;
+      const earliestStart = blockingChecks.has(step.id)
+        ? start
+        : getEarliestStart(timedStep, previousPlan, currentMinute);
+      return Math.max(earliestStart, delayedEnds.get(dependency?.step.id) ?? start) - start;
     });
     const lateIndex = latenessesMs.findIndex((latenessMs) => latenessMs > 0);
-    return lateIndex === -1 ? [] : [delaySteps(layout, lateIndex, Math.max(...latenessesMs))];
-  });
-  return applyDelays(changed, appliances, delayedLayouts);
+    if (lateIndex === -1) return [];
+    const delayed = delaySteps(layout, lateIndex, Math.max(...latenessesMs));
+    for (const { step, end } of delayed.steps) delayedEnds.set(step.id, end);
+    return [delayed];
+  }
+
+  // Roasts go first, because the dishes that need their drippings follow them.
+  const roasts = layouts.filter(({ dish }) => dish.category === 'roast');
+  const others = layouts.filter(({ dish }) => dish.category !== 'roast');
+  return applyDelays(changed, appliances, [...roasts, ...others].flatMap(delayLateSteps));
 }

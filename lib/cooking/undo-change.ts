@@ -21,8 +21,8 @@ export function undoChange(
   const previousPlan = buildPlan(previous, appliances);
   const blockingChecks = getBlockingChecks(previousPlan);
   const keptPins: Record<string, StepProgress> = {};
-  for (const { id, plannedStart, plannedEnd } of plan.steps) {
-    const hasFinished = plannedEnd <= now;
+  for (const { id, plannedStart, plannedEnd, isThermometerCheck } of plan.steps) {
+    const hasFinished = plannedEnd <= now && !isThermometerCheck;
     const isSinceChange = (hasFinished ? plannedEnd : plannedStart) > changedAt;
     const pin = pins[id];
     if (pin?.actualStart === undefined || plannedStart > now || !isSinceChange || blockingChecks.has(id)) continue;

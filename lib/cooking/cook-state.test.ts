@@ -1,0 +1,54 @@
+import { createCookingThanksgiving, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import { getThanksgivingTime as at } from '@/test/times';
+
+const dinner = createCookingThanksgiving();
+
+function getStatus(title, now, subject = dinner) {
+  return getState(subject, now).statuses.get(getStep(subject, title).id);
+}
+
+test('a step becomes active at its planned start without any action', () => {
+  expect(getStatus('Roast the turkey', at(11, 33))).toBe('pending');
+  expect(getStatus('Roast the turkey', at(11, 34))).toBe('active');
+});
+
+test('a step that ran out 10 minutes ago is overdue and not done', () => {
+  const { id, plannedEnd } = getStep(dinner, 'Prepare the turkey');
+  const state = getState(dinner, plannedEnd + 10 * 60_000);
+  expect(state.statuses.get(id)).toBe('active');
+  expect(state.overdue.map((step) => step.id)).toContain(id);
+});
+
+test('an ordinary step counts as done once it has been overdue for 45 minutes', () => {
+  expect(getStatus('Prepare the turkey', at(12, 19))).toBe('done');
+});
+
+test('a thermometer check stays current hours after its time', () => {
+  expect(getState(dinner, at(20)).current.title).toMatch(/^Check the turkey/);
+});
+
+test.each(['Rest the turkey', 'Make the gravy', 'Bake the rolls', 'Turn the oven up', 'Serve up'])(
+  '"%s" does not start before the turkey passes its check',
+  (title) => {
+    expect(getStatus(title, at(15, 50))).toBe('pending');
+  }
+);
+
+test('a dish that needs neither the turkey nor its oven goes on during the check', () => {
+  expect(getStatus('Mash the potatoes', at(15, 36))).toBe('active');
+});
+
+test('the rest starts after the check has passed', () => {
+  expect(getStatus('Rest the turkey', at(15, 6), markDone(dinner, 'Check the turkey', at(15, 2)))).toBe('active');
+});
+
+test('taking a dish out leads the steps of its minute', () => {
+  expect(getState(markDone(dinner, 'Check the turkey', at(15, 2)), at(15, 5)).current.title).toBe(
+    'Take out the turkey'
+  );
+});
+
+test('dinner is served at the serving time once every check has passed', () => {
+  const checked = markDone(markDone(dinner, 'Check the turkey', at(15, 2)), 'Check the dressing', at(15, 42));
+  expect([at(15, 59), at(16)].map((now) => getState(checked, now).isServed)).toEqual([false, true]);
+});

@@ -1,0 +1,79 @@
+import { buildPlan } from '../scheduling';
+import { createCookingThanksgiving, getStart, getState, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { getThanksgivingTime as at } from '@/test/times';
+
+import { getEarliestServeAt, pushBackDinner } from './push-back';
+import { buildShiftPreview } from './shift-preview';
+
+const dinner = createCookingThanksgiving();
+
+function pushBack(serveAt, now, subject = dinner) {
+  return pushBackDinner(subject, OVENS, { serveAt, now });
+}
+
+function getTurkeyWait(pushed) {
+  const { waitingDishes } = buildShiftPreview(buildPlan(dinner, OVENS), buildPlan(pushed, OVENS));
+  return waitingDishes.find(({ wait }) => wait.dishName === 'Whole turkey');
+}
+
+function getDialSteps(subject, from) {
+  return buildPlan(subject, OVENS)
+    .steps.filter((step) => step.dishId === null && step.location === 'oven' && step.plannedStart >= from)
+    .map((step) => [step.kind, step.plannedStart]);
+}
+
+test('a dish that has not started moves by the delta', () => {
+  expect(getStart(pushBack(at(16, 30), at(12)), 'Boil the potatoes')).toBe(at(15, 30));
+});
+
+test('a roast in the oven comes out as planned', () => {
+  expect(getStart(pushBack(at(16, 30), at(12)), 'Take out the turkey')).toBe(at(15, 5));
+});
+
+test('the preview shows the roast waiting after its rest', () => {
+  const waiting = getTurkeyWait(pushBack(at(16, 30), at(12)));
+  expect(waiting).toMatchObject({ addedMin: 30, isPastLimit: false, wait: { plannedStart: at(15, 35) } });
+});
+
+test('a dish has the status waiting during its wait', () => {
+  const pushed = markDone(pushBack(at(16, 30), at(12)), 'Check the turkey', at(15, 1));
+  expect(getState(pushed, at(15, 40)).statuses.get(getTurkeyWait(pushed).wait.id)).toBe('waiting');
+});
+
+test('a wait past its limit says to hold the dish at 140°F', () => {
+  expect(getTurkeyWait(pushBack(at(18), at(12))).wait.title).toBe('Keep hot at 140°F or above');
+});
+
+test('a prepared raw turkey waits in the refrigerator', () => {
+  expect(getTurkeyWait(pushBack(at(16, 30), at(11, 16))).wait.location).toBe('fridge');
+});
+
+test('an oven that is preheating stays on for a short delay', () => {
+  expect(getDialSteps(pushBack(at(16, 15), at(11, 25)), at(11)).slice(0, 2)).toEqual([
+    ['preheat', at(11, 19)],
+    ['turnUp', at(15, 20)],
+  ]);
+});
+
+test('an oven that is preheating is turned off and preheated again for a long delay', () => {
+  expect(getDialSteps(pushBack(at(18), at(11, 25)), at(11)).slice(0, 3)).toEqual([
+    ['preheat', at(11, 19)],
+    ['turnOff', at(11, 25)],
+    ['preheat', at(13, 19)],
+  ]);
+});
+
+test('an earlier serving time is offered after the roast passes early', () => {
+  const turkeyOnly = { ...dinner, dishes: dinner.dishes.slice(0, 1) };
+  const passed = markDone(markDone(turkeyOnly, 'Roast the turkey', at(14, 30)), 'Check the turkey', at(14, 31));
+  expect(getEarliestServeAt(passed, OVENS, { now: at(14, 31) })).toBe(at(15, 30));
+});
+
+test('no earlier serving time is offered while the roast needs all its time', () => {
+  expect(getEarliestServeAt(dinner, OVENS, { now: at(12) })).toBe(at(16));
+});
+
+test('serving earlier never shortens the rest of a roast', () => {
+  const earlier = pushBack(at(15), at(12));
+  expect(getStart(earlier, 'Carve the turkey')).toBe(getStep(earlier, 'Rest the turkey').plannedEnd);
+});

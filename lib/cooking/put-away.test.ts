@@ -1,0 +1,13 @@
+import { buildPlan } from '../scheduling';
+import { createCookingThanksgiving, OVENS } from '@/test/fixtures/cooking';
+import { getThanksgivingTime as at } from '@/test/times';
+
+import { getPutAwayDeadline } from './put-away';
+
+test('the turkey must be put away two hours after it left the oven, not after serving', () => {
+  const dinner = createCookingThanksgiving();
+  expect(getPutAwayDeadline(dinner, buildPlan(dinner, OVENS))).toMatchObject({
+    shortName: 'turkey',
+    deadline: at(17, 5),
+  });
+});
