@@ -6,7 +6,8 @@ import type { AlarmEntry } from './alarm-entry';
 const MAX_LINE_COUNT = 8;
 
 function formatLine({ dishName, action }: AlarmEntry): string {
-  return dishName === null ? action : `${dishName}: ${action}`;
+  const namesDish = dishName === null || action.toLowerCase().includes(dishName.toLowerCase());
+  return namesDish ? action : `${dishName}: ${action}`;
 }
 
 function formatText(dinner: Dinner, entries: AlarmEntry[]): Pick<Alarm, 'title' | 'heading' | 'body'> {

@@ -4,11 +4,9 @@ import type { AlarmEntry } from './alarm-entry';
 
 /** The step's title with the one temperature that matters: the target of a check, otherwise the dial setting. */
 export function describeAction(step: PlanStep): string {
-  if (step.isThermometerCheck && step.targetTempF !== null) return `${step.title}, done at ${step.targetTempF}°F`;
-  const dialTempF = getDialSetting(step);
-  // These two kinds have the dial setting in their title.
-  if (dialTempF === null || step.kind === 'turnUp' || step.kind === 'turnDown') return step.title;
-  return `${step.title}, dial ${dialTempF}°F`;
+  const tempF = step.isThermometerCheck ? step.targetTempF : getDialSetting(step);
+  if (tempF === null || step.title.includes(`${tempF}°F`)) return step.title;
+  return `${step.title}, ${step.isThermometerCheck ? 'done at' : 'dial'} ${tempF}°F`;
 }
 
 function describeCheckFirst(dinner: Dinner, check: PlanStep): string {
