@@ -13,6 +13,7 @@ import { createBillingStandIn } from './stand-ins/billing';
 import { createBrowserAlarmScheduler } from './stand-ins/browser-alarm-scheduler';
 import { dateTimePickerStandIn } from './stand-ins/date-time-picker';
 import { createNetworkStandIn } from './stand-ins/network';
+import { browserShareSheet } from './stand-ins/share-sheet';
 
 /** Keeps the services whose libraries work in a browser, and replaces the others with stand-ins. */
 export function createDevServices(clock: Clock, setup: AppSetup): Services {
@@ -26,6 +27,7 @@ export function createDevServices(clock: Clock, setup: AppSetup): Services {
     lifecycle: appLifecycle,
     locale: { ...deviceLocale, getHourCycle: () => setup.hourCycle ?? deviceLocale.getHourCycle() },
     network: createNetworkStandIn(setup.isOnline),
+    shareSheet: browserShareSheet,
     soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
   };

@@ -11,6 +11,7 @@ import { appLifecycle } from './lifecycle';
 import { deviceLocale } from './locale';
 import { deviceNetwork } from './network';
 import type { Services } from './services';
+import { deviceShareSheet } from './share-sheet/device-share-sheet';
 
 export function createDeviceServices(): Services {
   return {
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     lifecycle: appLifecycle,
     locale: deviceLocale,
     network: deviceNetwork,
+    shareSheet: deviceShareSheet,
     soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
   };

@@ -10,6 +10,7 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { Lifecycle } from './lifecycle';
 import type { Locale } from './locale';
 import type { Network } from './network';
+import type { ShareSheet } from './share-sheet/share-sheet';
 
 /** Everything that the app needs from the device. An entry point creates one of these and passes it to `Root`. */
 export type Services = {
@@ -22,6 +23,7 @@ export type Services = {
   lifecycle: Lifecycle;
   locale: Locale;
   network: Network;
+  shareSheet: ShareSheet;
   soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
 };

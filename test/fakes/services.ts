@@ -8,6 +8,7 @@ import { createNetworkStandIn } from '@/dev/stand-ins/network';
 import { DEFAULT_NOW } from '../times';
 import { createFakeAlarmScheduler } from './alarm-scheduler';
 import { createFakeKeepAwake, createFakeLifecycle, createFakeLocale, fakeDateTimePicker } from './device';
+import { createFakeShareSheet } from './share-sheet';
 import { createFakeSoundPlayer } from './sound-player';
 import { createFakeStorage } from './storage';
 
@@ -27,6 +28,7 @@ export function createFakeServices(setup: AppSetup = {}) {
     lifecycle,
     locale: createFakeLocale(setup.hourCycle),
     network: createNetworkStandIn(setup.isOnline),
+    shareSheet: createFakeShareSheet(),
     soundPlayer: createFakeSoundPlayer(),
     storage: createFakeStorage(),
   };
