@@ -2,7 +2,6 @@
 // check-native-syntax installs the parser outside the project and sets NODE_PATH.
 const { readFileSync } = require('node:fs');
 
-/* eslint-disable import/no-unresolved */
 const Parser = require('tree-sitter');
 const swiftGrammar = require('tree-sitter-swift');
 
