@@ -1,17 +1,9 @@
+import type { ResourceUse } from './resources';
 import type { ClashWindow } from './temperature-clashes';
 
-/** A hands-on step of at most this length may interrupt another. */
-const MAX_INTERRUPTION_MIN = 5;
-
-/** A half-open period in which a step takes `amount` of a resource: rack slots, burners or one person. */
-export type ResourceUse = { stepId: string; start: number; end: number; amount: number };
-
-export function occupiesHands(passive: boolean, durationMin: number): boolean {
-  return !passive && durationMin > MAX_INTERRUPTION_MIN;
-}
-
-/** One clash for each unbroken period in which `uses` exceed `capacity`. */
-export function findCapacityClashes(uses: ResourceUse[], capacity: number): ClashWindow[] {
+/** One clash for each unbroken period in which `allUses` exceed `capacity`. */
+export function findCapacityClashes(allUses: ResourceUse[], capacity: number): ClashWindow[] {
+  const uses = allUses.filter((use) => use.start < use.end);
   const changesByTime = new Map<number, number>();
   for (const { start, end, amount } of uses) {
     changesByTime.set(start, (changesByTime.get(start) ?? 0) + amount);

@@ -4,7 +4,7 @@ import { getSlotCount } from './appliances';
 import type { DishLayout, TimedStep } from './layout';
 import { getDialTempF } from './oven-rules';
 import { createPlanStep } from './plan-step';
-import { getHold, isHotHold } from './waits';
+import { getHold, getWaitEnd, getWaitStepId, isHotHold } from './waits';
 
 const LONG_HOT_WAIT = {
   title: 'Keep hot at 140°F or above',
@@ -105,7 +105,7 @@ function createWaitStep(
       ...getInheritedFields(recipeStep),
       ...placement,
       ...(isPastLimit ? longWait : { title: hold.instruction }),
-      id: `${recipeStep.id}.wait`,
+      id: getWaitStepId(recipeStep.id),
       kind: 'wait',
       plannedStart: recipeStep.plannedEnd,
       plannedEnd: end,
@@ -130,12 +130,10 @@ export function buildDishSteps(layout: DishLayout, stovetop: Appliance, progress
     const recipeStep = createRecipeStep(layout, timedStep, progress);
     planSteps.push(recipeStep, ...createRepeatSteps(recipeStep, timedStep, progress));
     if (leavesAppliance(timedStep, next))
-      planSteps.push(createTakeOutStep(recipeStep, layout.dish.shortName, progress));
+      planSteps.push(createTakeOutStep(recipeStep, timedStep.step.foodName ?? layout.dish.shortName, progress));
 
-    // The night between phases is not a wait step; the day-before work ends by putting the food away.
-    const isWithinPhase = (next?.step.phase ?? 'servingDay') === timedStep.step.phase;
-    const waitEnd = next?.start ?? layout.serveUpStart;
-    if (isWithinPhase && waitEnd > timedStep.end) {
+    const waitEnd = getWaitEnd(layout, index);
+    if (waitEnd !== null && waitEnd > timedStep.end) {
       planSteps.push(createWaitStep(recipeStep, waitEnd, getHold(layout.dish, index), stovetop, progress));
     }
   });

@@ -1,15 +1,13 @@
-import type { Appliance, Clash, Dinner, PlanStep } from '../model';
+import type { Clash, ClashKind, Dinner, PlanStep } from '../model';
 import { getElapsedMin } from '../time';
-import { getCapacity } from './appliances';
-import { findCapacityClashes, occupiesHands, type ResourceUse } from './capacity-clashes';
+import { findCapacityClashes } from './capacity-clashes';
 import type { OvenLoad } from './oven-actions';
+import type { Resource } from './resources';
 import { findTemperatureClashes, type ClashWindow } from './temperature-clashes';
 
-type ClashSubject = Pick<Clash, 'kind' | 'applianceId' | 'assigneeId'>;
+export const CLASH_KINDS: ClashKind[] = ['temperature', 'rack', 'burner', 'hands'];
 
-function toResourceUse(step: PlanStep, amount: number): ResourceUse {
-  return { stepId: step.id, start: step.plannedStart, end: step.plannedEnd, amount };
-}
+type ClashSubject = Pick<Clash, 'kind' | 'applianceId' | 'assigneeId'>;
 
 /** Describes the steps relative to the window, so the id changes with them but not with the serving time. */
 function createClashId(kind: Clash['kind'], window: ClashWindow, stepsById: Map<string, PlanStep>): string {
@@ -20,11 +18,16 @@ function createClashId(kind: Clash['kind'], window: ClashWindow, stepsById: Map<
   return `${kind}:${signatures.sort().join()}`;
 }
 
-/** All clashes among `stepsById`: temperature first, then by time. */
+/** The members of `clashes` that have not ended by `now`. */
+export function getUpcomingClashes(clashes: Clash[], now: number = -Infinity): Clash[] {
+  return clashes.filter((clash) => clash.windowEnd > now);
+}
+
+/** The clashes that had not ended at the last replanning: temperature first, then by time. */
 export function findClashes(
   dinner: Dinner,
   stepsById: Map<string, PlanStep>,
-  usedAppliances: Appliance[],
+  resources: Resource[],
   loadsByOvenId: Map<string, OvenLoad[]>
 ): Clash[] {
   const clashes: Clash[] = [];
@@ -36,27 +39,12 @@ export function findClashes(
     }
   }
 
-  const steps = [...stepsById.values()];
-  for (const appliance of usedAppliances) {
-    const subject = { applianceId: appliance.id, assigneeId: null };
-    addClashes({ ...subject, kind: 'temperature' }, findTemperatureClashes(loadsByOvenId.get(appliance.id) ?? []));
-    const uses = steps
-      .filter((step) => step.applianceId === appliance.id && step.slotCount > 0)
-      .map((step) => toResourceUse(step, step.slotCount));
-    const kind = appliance.kind === 'stovetop' ? 'burner' : 'rack';
-    addClashes({ ...subject, kind }, findCapacityClashes(uses, getCapacity(appliance)));
+  for (const [applianceId, loads] of loadsByOvenId) {
+    addClashes({ kind: 'temperature', applianceId, assigneeId: null }, findTemperatureClashes(loads));
   }
+  for (const { uses, capacity, ...subject } of resources) addClashes(subject, findCapacityClashes(uses, capacity));
 
-  // An extended check lasts longer, but the cook only holds the thermometer for a moment.
-  const handsOnSteps = steps.filter(
-    (step) => occupiesHands(step.passive, step.durationMin) && !step.isThermometerCheck && step.doneAt === null
-  );
-  for (const assigneeId of new Set(handsOnSteps.map((step) => step.assigneeId))) {
-    const uses = handsOnSteps.filter((step) => step.assigneeId === assigneeId).map((step) => toResourceUse(step, 1));
-    addClashes({ kind: 'hands', applianceId: null, assigneeId }, findCapacityClashes(uses, 1));
-  }
-
-  return clashes.sort(
+  return getUpcomingClashes(clashes, dinner.progress.pinnedAt).sort(
     (a, b) => Number(b.kind === 'temperature') - Number(a.kind === 'temperature') || a.windowStart - b.windowStart
   );
 }

@@ -1,6 +1,12 @@
 export { getCapacity, getStepAppliance } from './appliances';
 export { buildPlan } from './build-plan';
-export { encodeLayout, getPlannedDurationMin, layOutDinner, type DishLayout, type TimedStep } from './layout';
+export { CLASH_KINDS, getUpcomingClashes } from './find-clashes';
+export { clearWaits, encodeLayout, getPlannedDurationMin, layOutDinner } from './layout';
+export type { DishLayout, TimedStep } from './layout';
 export { findOvenBand } from './oven-plan';
 export { canShareOven, getDialTempF, getPreheatMin, getRampMin, hasTemperatureConflict } from './oven-rules';
+export { moveDishes, type Move } from './solver/move-dishes';
+export { listOtherAppliances } from './solver/remedies';
+export { hasFewerClashes, resolveAllClashes, scheduleDraft } from './solver/resolve-all-clashes';
+export type { Resolution, ResolveOptions } from './solver/resolve-all-clashes';
 export { getHold, getWaitPoints, isHeatedStep, isHotHold } from './waits';

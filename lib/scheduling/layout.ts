@@ -43,7 +43,10 @@ function createLayout(dish: Dish, dinner: Dinner, appliances: Appliance[], dayBe
     const start = progress?.actualStart ?? 0;
     const end = start + (progress?.actualDurationMin ?? getPlannedDurationMin(step, appliance)) * MINUTE_MS;
     const isPinned = progress?.actualStart !== undefined;
-    return { step, appliance, start, end, isPinned, canWaitAfter: waitPoints[index] ?? true, dependency: null };
+    // A step that ended before the last replanning cannot force its unstarted successor into the past.
+    const hasLapsed = isPinned && end < (dinner.progress.pinnedAt ?? -Infinity) && !step.isThermometerCheck;
+    const canWaitAfter = hasLapsed || (waitPoints[index] ?? true);
+    return { step, appliance, start, end, isPinned, canWaitAfter, dependency: null };
   });
   const serveAt = dinner.courses.find((course) => course.id === dish.courseId)?.serveAt ?? dinner.serveAt;
   return { dish, steps, serveUpStart: serveAt - SERVE_UP_MIN * MINUTE_MS, dayBeforeEnd };
@@ -64,22 +67,24 @@ function chainBackward(layout: DishLayout, latestEnds: Map<TimedStep, number>): 
   }
 }
 
-/** A step that ended before the last replanning cannot force its unstarted successor into the past. */
-function hasLapsed(timedStep: TimedStep, pinnedAt: number): boolean {
-  return timedStep.isPinned && timedStep.end < pinnedAt && !timedStep.step.isThermometerCheck;
+/** Delays the unpinned steps that lead up to `steps[index]` without a wait point, so that they end at `end`. */
+function closeGapBefore(steps: TimedStep[], index: number, end: number): void {
+  const previous = steps[index - 1];
+  if (!previous || previous.isPinned || previous.canWaitAfter) return;
+  moveStep(previous, end - (previous.end - previous.start));
+  closeGapBefore(steps, index - 1, previous.start);
 }
 
 /** Makes each unpinned step follow its predecessor and its dependency, so slack collects at wait points only. */
-function chainForward(layout: DishLayout, pinnedAt: number): void {
+function chainForward({ steps }: DishLayout): void {
   let previous: TimedStep | undefined;
-  for (const timedStep of layout.steps) {
+  for (const [index, timedStep] of steps.entries()) {
     const followsThaw = previous?.step.phase === 'thaw';
     if (!timedStep.isPinned) {
       let start = timedStep.start;
-      if (previous && !followsThaw) {
-        start = previous.canWaitAfter || hasLapsed(previous, pinnedAt) ? Math.max(start, previous.end) : previous.end;
-      }
+      if (previous && !followsThaw) start = previous.canWaitAfter ? Math.max(start, previous.end) : previous.end;
       moveStep(timedStep, Math.max(start, timedStep.dependency?.end ?? start));
+      if (timedStep.start > start) closeGapBefore(steps, index, timedStep.start);
     }
     // A refrigerator thaw is measured in days, so it lasts until preparation starts and never delays it.
     if (previous && followsThaw) previous.end = Math.max(previous.start, timedStep.start);
@@ -108,7 +113,6 @@ function linkDependencies(layouts: DishLayout[]): void {
 /** Times every recipe step of `dinner`. The result has the order of `dinner.dishes`. */
 export function layOutDinner(dinner: Dinner, appliances: Appliance[]): DishLayout[] {
   const dayBeforeEnd = setMinuteOfDay(addCalendarDays(dinner.serveAt, -1), DAY_BEFORE_END_MINUTE_OF_DAY);
-  const pinnedAt = dinner.progress.pinnedAt ?? -Infinity;
   const layouts = dinner.dishes.map((dish) => createLayout(dish, dinner, appliances, dayBeforeEnd));
   linkDependencies(layouts);
   const roasts = layouts.filter(({ dish }) => dish.category === 'roast');
@@ -124,23 +128,38 @@ export function layOutDinner(dinner: Dinner, appliances: Appliance[]): DishLayou
   }
   for (const layout of roasts) {
     chainBackward(layout, latestEnds);
-    chainForward(layout, pinnedAt);
+    chainForward(layout);
   }
-  for (const layout of others) chainForward(layout, pinnedAt);
+  for (const layout of others) chainForward(layout);
   return layouts;
 }
 
 /**
  * The inverse of `layOutDinner` for one dish: stores the times in `layout` as waits and a finish delay,
- * so that they move with the serving time.
+ * so that they move with the serving time. Returns `layout.dish` itself when nothing changes.
  */
 export function encodeLayout({ dish, steps, serveUpStart, dayBeforeEnd }: DishLayout): Dish {
   const dishEnd = Math.max(serveUpStart, steps.at(-1)?.end ?? serveUpStart);
-  const encodedSteps = steps.map(({ step, end, canWaitAfter }, index): Step => {
+  const encodedSteps = steps.map(({ step, start, end, isPinned, canWaitAfter }, index): Step => {
     const nextStart = steps[index + 1]?.start ?? dishEnd;
     const deadline = step.phase === 'dayBefore' ? Math.min(nextStart, dayBeforeEnd) : nextStart;
-    const waitMin = canWaitAfter && step.phase !== 'thaw' ? Math.max(0, getElapsedMin(end, deadline)) : 0;
+    let waitMin = canWaitAfter ? Math.max(0, getElapsedMin(end, deadline)) : 0;
+    // A thaw that has started keeps its start, so its wait is negative when the preparation moves earlier.
+    if (step.phase === 'thaw') waitMin = isPinned ? getElapsedMin(start, nextStart) - step.durationMin : 0;
     return waitMin === (step.waitMin ?? 0) ? step : { ...step, waitMin };
   });
-  return { ...dish, steps: encodedSteps, finishDelayMin: getElapsedMin(serveUpStart, dishEnd) };
+  const finishDelayMin = getElapsedMin(serveUpStart, dishEnd);
+  const isUnchanged =
+    finishDelayMin === (dish.finishDelayMin ?? 0) && encodedSteps.every((step, index) => step === dish.steps[index]);
+  return isUnchanged ? dish : { ...dish, steps: encodedSteps, finishDelayMin };
+}
+
+/** Returns `dish` to its plain backward schedule. Remedies such as `reheat` stay. */
+export function clearWaits(dish: Dish): Dish {
+  if (!dish.finishDelayMin && dish.steps.every((step) => !step.waitMin)) return dish;
+  return {
+    ...dish,
+    finishDelayMin: 0,
+    steps: dish.steps.map((step) => (step.waitMin ? { ...step, waitMin: 0 } : step)),
+  };
 }

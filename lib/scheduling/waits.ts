@@ -1,4 +1,5 @@
 import { DEFAULT_HOLD, type Dish, type Hold, type Step } from '../model';
+import type { DishLayout } from './layout';
 
 /** Day-before work ends by this local time. */
 export const DAY_BEFORE_END_MINUTE_OF_DAY = 21 * 60;
@@ -31,4 +32,18 @@ export function getHold(dish: Dish, index: number): Hold {
 
 export function isHotHold(hold: Hold): boolean {
   return hold.kind === 'covered' || hold.kind === 'heated';
+}
+
+export function getWaitStepId(stepId: string): string {
+  return `${stepId}.wait`;
+}
+
+/**
+ * When the wait after the step at `index` ends. `null` between phases: the night is not a wait, because day-before
+ * work ends by putting the food away.
+ */
+export function getWaitEnd({ steps, serveUpStart }: DishLayout, index: number): number | null {
+  const next = steps[index + 1];
+  const isWithinPhase = (next?.step.phase ?? 'servingDay') === steps[index]?.step.phase;
+  return isWithinPhase ? (next?.start ?? serveUpStart) : null;
 }
