@@ -50,4 +50,4 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 32, flexShrink: 1 } });
+const styles = StyleSheet.create({ value: { minWidth: 32 } });

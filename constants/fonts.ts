@@ -27,3 +27,6 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Limit of the system text scale in headers and the tab bar, which do not scroll and must leave room for content. */
+export const CHROME_MAX_SCALE = 1.3;

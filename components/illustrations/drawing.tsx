@@ -9,10 +9,12 @@ type CanvasProps = { width: DimensionValue; height: number; viewBox: string; chi
 
 /** Sets the outline that every shape inherits. Screen readers skip the drawing. */
 export function Canvas({ width, height, viewBox, children }: CanvasProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  const outlineColor = scheme === 'dark' ? colors.canvas : ART_COLORS.ink;
   return (
     <View aria-hidden style={{ width, height, maxWidth: '100%' }}>
       <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMax meet">
-        <G fill="none" stroke={ART_COLORS.ink} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
+        <G fill="none" stroke={outlineColor} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
           {children}
         </G>
       </Svg>

@@ -36,7 +36,7 @@ export const CANDLE: Figure = [
 ];
 
 export const TULIP_VASE: Figure = [
-  ['M-2-30l-14-28h3L0-36v-34h2v34l13-20h3L4-30z', 'pine'],
+  ['M-5-30l-14-29h6l11 20v-35h6v35l10-18h6L7-30z', 'pine'],
   ['M-29-75l7 2 2-8 6 6 5-4c5 12 3 20-5 22s-13-6-15-18z', 'pink'],
   ['M31-72l-7 2-2-8-6 6-5-4c-5 12-3 20 5 22s13-6 15-18z', 'butter'],
   ['M-10-94l6 4 5-7 5 7 6-4c1 14-2 22-11 22s-12-8-11-22z', 'red'],

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
+import { CHROME_MAX_SCALE } from '@/constants/fonts';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
 import { useTheme } from '@/hooks/use-theme';
@@ -53,7 +54,7 @@ export function FloatingTabBar({ state, navigation, insets, accessory }: Floatin
                   style={styles.tab}
                 >
                   <Icon name={icon} color={color} />
-                  <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+                  <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={CHROME_MAX_SCALE}>
                     {label}
                   </Text>
                 </SpringPressable>

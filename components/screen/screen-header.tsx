@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, RefObject } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CHROME_MAX_SCALE } from '@/constants/fonts';
 import { SPACING } from '@/constants/layout';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useTheme } from '@/hooks/use-theme';
@@ -77,7 +78,7 @@ export function ScreenHeader({
             variant={icon ? 'title' : 'subheading'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={CHROME_MAX_SCALE}
             style={styles.title}
           >
             {title}

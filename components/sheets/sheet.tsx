@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CHROME_MAX_SCALE } from '@/constants/fonts';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { SheetController } from '@/hooks/use-sheet';
 import { useTheme } from '@/hooks/use-theme';
@@ -82,7 +83,13 @@ function PresentedSheet({
       header={
         <VStack gap="sm" style={styles.header}>
           <HStack style={styles.titleRow}>
-            <Text variant="heading" role="heading" numberOfLines={3} style={styles.fill}>
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={CHROME_MAX_SCALE}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton
