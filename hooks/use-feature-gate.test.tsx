@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { Provider } from 'jotai';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import UnlockRoute from '@/app/unlock';
+import { Button } from '@/components/button';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { PaidRoute } from '@/components/unlock/paid-route';
 import { settleApp } from '@/test/render-app';
@@ -16,7 +17,7 @@ function GatedScreen({ feature, action }) {
   const { runIfUnlocked } = useFeatureGate();
   return (
     <>
-      <Button title="Run" onPress={() => runIfUnlocked(feature, action)} />
+      <Button label="Run" onPress={() => runIfUnlocked(feature, action)} />
       <LockBadge feature={feature} />
     </>
   );

@@ -8,7 +8,7 @@ import { blockedActionAtom, isUnlockedAtom } from '@/store/entitlement';
 type FeatureGate = {
   isUnlocked: boolean;
   isLocked(feature: PaidFeature | null): boolean;
-  /** Runs `action` now if `feature` is available. Otherwise opens Unlock, and runs it there after a purchase. */
+  /** Runs `action` now if `feature` is available, otherwise when Unlock closes after a purchase. */
   runIfUnlocked(feature: PaidFeature | null, action: () => void): void;
 };
 
