@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { formatItemName, type ShoppingItem } from '@/lib/shopping';
 
-const MAX_NAMED_DISH_COUNT = 3;
+const MAX_NAMED_DISH_COUNT = 6;
 
 type ShoppingRowProps = {
   item: ShoppingItem;
@@ -29,7 +29,7 @@ export function ShoppingRow({ item, onChange }: ShoppingRowProps): ReactElement 
   const isCompact = useIsCompactLayout();
   const title = formatItemName(item);
   const subtitle = describeUse(item);
-  const growthNotice = item.checkedQuantityText && `You need more now. You have ${item.checkedQuantityText}.`;
+  const growthNotice = item.checkedQuantityText && `Need more · have ${item.checkedQuantityText}`;
   const badge = item.quantityText ? (
     <Badge label={item.quantityText} tone={item.isChecked ? 'neutral' : 'heat'} />
   ) : null;

@@ -48,16 +48,21 @@ export function findAdjustableStep(entry: RecipeEntry, options: DishOptions): Ad
   return options.makeAhead ? undefined : { key: COOK_STEP_KEY, tempF, rangeF: entry.tempRangeF };
 }
 
-/** Replaces the cook step with the entry's variant. A check follows it there; other oven steps are dropped. */
+/** Replaces the cook step and any further baking with the entry's variant. A check follows it there. */
 function applyAppliance(entry: RecipeEntry, { applianceKind: kind }: DishOptions): readonly CatalogStep[] {
   if (kind !== 'airFryer' && kind !== 'microwave') return entry.steps;
   const variant = entry[kind];
   if (!variant) return entry.steps;
   const placement = { location: kind, tempF: variant.tempF, rackSlots: undefined };
   const title = `${APPLIANCE_VERBS[kind]} the ${entry.shortName}`;
+  const lastOvenStep = entry.steps.filter((step) => step.location === 'oven').at(-1);
+  const inheritedPause = lastOvenStep?.isThermometerCheck === false && {
+    hold: lastOvenStep.hold,
+    pausePoint: lastOvenStep.pausePoint,
+  };
+  const cookFields = { ...variant, ...placement, ...inheritedPause, title, tip: undefined, passive: true };
   return entry.steps.flatMap((step): CatalogStep[] => {
-    if (step.key === COOK_STEP_KEY)
-      return [{ ...step, ...variant, ...placement, title, tip: undefined, passive: true }];
+    if (step.key === COOK_STEP_KEY) return [{ ...step, ...cookFields }];
     if (step.isThermometerCheck) return [{ ...step, ...placement }];
     return step.location === 'oven' ? [] : [step];
   });

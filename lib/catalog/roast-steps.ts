@@ -64,7 +64,8 @@ function buildPrepareStep({ shortName, roast }: RoastEntry, options: DishOptions
 function describeCheck({ roast }: RoastEntry, options: DishOptions, weightLb: number): string {
   const range = findChartRange(roast, options, weightLb);
   const durations = range && [...new Set([range.min, range.max])].map(formatDuration).join(' to ');
-  const chartSentence = durations ? ` The federal chart gives ${durations} for ${weightLb} lb.` : '';
+  const roastLabel = `${weightLb} lb${isRoastedFromFrozen(options) ? ' from frozen' : ''}`;
+  const chartSentence = durations ? ` The federal chart gives ${durations} for ${roastLabel}.` : '';
   const subject = (options.roastCount ?? 1) > 1 ? 'Each one' : 'It';
   return `${subject} must read ${roast.targetTempF}°F ${roast.probeLocation}. If it reads lower, keep roasting and add time. Times are a guide only.${chartSentence}`;
 }

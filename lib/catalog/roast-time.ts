@@ -7,6 +7,10 @@ export function isRoastedFromFrozen(options: DishOptions): boolean {
   return options.frozen && options.thawMethod === 'none';
 }
 
+function getFrozenFactor(options: DishOptions): number {
+  return isRoastedFromFrozen(options) ? FROZEN_TIME_FACTOR : 1;
+}
+
 function interpolateDuration(points: readonly TimePoint[], weightLb: number): number {
   let [previousWeightLb, previousMin] = [0, 0];
   for (const [pointWeightLb, pointMin] of points) {
@@ -26,13 +30,16 @@ function getBandRange(band: ChartBand, weightLb: number): Range {
 
 /** The federal range in minutes, or `null` outside the chart. A boundary weight combines both of its bands. */
 export function findChartRange(roast: RoastProfile, options: DishOptions, weightLb: number): Range | null {
-  const isChartMethod = options.method === 'standard' && options.alternateTempF === undefined;
-  if (!isChartMethod || isRoastedFromFrozen(options)) return null;
+  if (options.method !== 'standard' || options.alternateTempF !== undefined) return null;
   const ranges = roast.chartBands
     .filter((band) => band.weightLb.min <= weightLb && weightLb <= band.weightLb.max)
     .map((band) => getBandRange(band, weightLb));
   if (ranges.length === 0) return null;
-  return { min: Math.min(...ranges.map(({ min }) => min)), max: Math.max(...ranges.map(({ max }) => max)) };
+  const factor = getFrozenFactor(options);
+  return {
+    min: Math.round(factor * Math.min(...ranges.map(({ min }) => min))),
+    max: Math.round(factor * Math.max(...ranges.map(({ max }) => max))),
+  };
 }
 
 /** The chart's longest time for any weight up to `weightLb`, because the chart itself is not monotonic. */
@@ -49,6 +56,5 @@ export function getRoastDurationMin(roast: RoastProfile, options: DishOptions, w
   const usesChart = options.usesChartTime && options.method === 'standard';
   const standardMin = usesChart ? Math.max(formulaMin, getChartMaximumMin(roast, weightLb)) : formulaMin;
   const methodFactor = options.method === 'standard' ? 1 : (roast.lowTempTimeFactor ?? 1);
-  const frozenFactor = isRoastedFromFrozen(options) ? FROZEN_TIME_FACTOR : 1;
-  return clampToRange(Math.round(standardMin * methodFactor * frozenFactor), STEP_DURATION_RANGE_MIN);
+  return clampToRange(Math.round(standardMin * methodFactor * getFrozenFactor(options)), STEP_DURATION_RANGE_MIN);
 }

@@ -26,7 +26,7 @@ const MEASURES = new Map<string, Measure>([
 
 /** Largest first, each with the smallest base amount that is shown in it. */
 const DISPLAY_UNITS = [
-  { unit: 'cup', dimension: 'volume', minAmount: 12 },
+  { unit: 'cup', dimension: 'volume', minAmount: 24 },
   { unit: 'tbsp', dimension: 'volume', minAmount: 3 },
   { unit: 'tsp', dimension: 'volume', minAmount: 0 },
   { unit: 'lb', dimension: 'weight', minAmount: 16 },

@@ -173,7 +173,7 @@ export const APPETIZERS: readonly RecipeEntry[] = [
     tempRangeF: APPETIZER_RANGE_F,
     ingredients: [
       [10, 'oz', 'frozen spinach'],
-      [1, 'can', 'artichoke hearts'],
+      [1, 'can', 'artichoke hearts (14 oz)'],
       [8, 'oz', 'cream cheese'],
       [0.5, 'cup', 'sour cream'],
       [3, 'oz', 'Parmesan cheese'],

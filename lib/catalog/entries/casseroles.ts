@@ -25,8 +25,8 @@ export const CASSEROLES: readonly RecipeEntry[] = [
     baseGuests: 12,
     tempRangeF: CASSEROLE_RANGE_F,
     ingredients: [
-      [4, 'can', 'cut green beans'],
-      [2, 'can', 'cream of mushroom soup'],
+      [4, 'can', 'cut green beans (14.5 oz)'],
+      [2, 'can', 'cream of mushroom soup (10.5 oz)'],
       [1, 'cup', 'whole milk'],
       [2, 'tsp', 'soy sauce'],
       [6, 'oz', 'crispy fried onions'],
@@ -164,7 +164,7 @@ export const CASSEROLES: readonly RecipeEntry[] = [
     tempRangeF: { min: 325, max: 375 },
     ingredients: [
       [1, 'lb', 'frozen corn'],
-      [2, 'can', 'cream-style corn'],
+      [2, 'can', 'cream-style corn (15 oz)'],
       [4, '', 'eggs'],
       [0.5, 'cup', 'whole milk'],
       [4, 'tbsp', 'butter'],

@@ -18,8 +18,8 @@ export const PIES: readonly RecipeEntry[] = [
     baseGuests: 12,
     ingredients: [
       [2, '', 'pie crusts'],
-      [2, 'can', 'pumpkin purée'],
-      [2, 'can', 'evaporated milk'],
+      [2, 'can', 'pumpkin purée (15 oz)'],
+      [2, 'can', 'evaporated milk (12 oz)'],
       [4, '', 'eggs'],
       [1.5, 'cup', 'brown sugar'],
       [4, 'tsp', 'pumpkin pie spice'],
