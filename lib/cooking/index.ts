@@ -1,3 +1,4 @@
+export { getAdvanceJobs } from './advance-jobs';
 export { getBlockingChecks } from './blocking-checks';
 export { completeStep, getLatenessMin, opensCheckEarly, reopenStep, type CompleteOptions } from './complete-step';
 export {
@@ -9,6 +10,7 @@ export {
   type StepStatus,
 } from './cook-state';
 export { finishDinner, startCooking, stopCooking } from './cooking-status';
+export { findEarlyRoast } from './early-roast';
 export { editDinner, type EditOptions } from './edit-dinner';
 export { extendStep, type ExtendOptions } from './extend-step';
 export { getEarliestServeAt, pushBackDinner } from './push-back';

@@ -27,3 +27,17 @@ export function getMinuteOfDay(time: number): number {
 export function setMinuteOfDay(time: number, minuteOfDay: number): number {
   return new Date(time).setHours(0, minuteOfDay, 0, 0);
 }
+
+export type DayGroup<Step> = { dayStart: number; steps: Step[] };
+
+/** Splits steps that are in time order by the local day on which they start. */
+export function groupByDay<Step extends { plannedStart: number }>(sortedSteps: Step[]): DayGroup<Step>[] {
+  const groups: DayGroup<Step>[] = [];
+  for (const step of sortedSteps) {
+    const dayStart = getDayStart(step.plannedStart);
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.dayStart === dayStart) lastGroup.steps.push(step);
+    else groups.push({ dayStart, steps: [step] });
+  }
+  return groups;
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/list-row';
+import { ProgressBar } from '@/components/progress-bar';
+import { RowGroup } from '@/components/row-group';
+import { VStack } from '@/components/stack';
+import { Overline, Text } from '@/components/text';
+import { SPACING } from '@/constants/layout';
+import { isCheckDue } from '@/lib/cooking';
+import type { Helper, PlanStep } from '@/lib/model';
+import { formatDuration, getElapsedMin } from '@/lib/time';
+
+type OpenStepListProps = {
+  title: string;
+  steps: PlanStep[];
+  helpers: Helper[];
+  now: number;
+  onSelect: (stepId: string) => void;
+};
+
+function describeTime(step: PlanStep, now: number): string {
+  const remainingMin = getElapsedMin(now, step.recheckAt ?? step.plannedEnd);
+  if (isCheckDue(step, now) || remainingMin === 0 || step.durationMin === 0) return 'Now';
+  return remainingMin > 0 ? formatDuration(remainingMin) : `${formatDuration(-remainingMin)} over`;
+}
+
+/** The steps beside the large one. Tapping a row shows it large, with its method and Done. */
+export function OpenStepList({ title, steps, helpers, now, onSelect }: OpenStepListProps): ReactElement | null {
+  if (steps.length === 0) return null;
+  return (
+    <VStack gap="sm">
+      <Overline role="heading" color="textSecondary">
+        {title}
+      </Overline>
+      <RowGroup>
+        {steps.map((step) => {
+          const helperName = helpers.find((helper) => helper.id === step.assigneeId)?.displayName;
+          const subtitle = [step.kind === 'wait' && `${step.dishName} is waiting`, helperName]
+            .filter(Boolean)
+            .join(' · ');
+          const time = describeTime(step, now);
+          return (
+            <ListRow
+              key={step.id}
+              title={step.title}
+              subtitle={subtitle}
+              accessibilityLabel={[step.title, subtitle, time].filter(Boolean).join(', ')}
+              trailing={
+                <Text weight="bold" isTabular align="right">
+                  {time}
+                </Text>
+              }
+              showsChevron={false}
+              onPress={() => onSelect(step.id)}
+            >
+              {now < step.plannedEnd && !step.isThermometerCheck && (
+                <View aria-hidden style={styles.progress}>
+                  <ProgressBar
+                    accessibilityLabel={step.title}
+                    progress={getElapsedMin(step.plannedStart, now) / step.durationMin}
+                  />
+                </View>
+              )}
+            </ListRow>
+          );
+        })}
+      </RowGroup>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { paddingVertical: SPACING.xs } });
