@@ -6,6 +6,7 @@ import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { findChromium, openApp } from '../browser/open-app';
 import { servePreview } from '../browser/serve-preview';
+import { scaleText } from './scale-text';
 import type { Scenario } from './scenario';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -46,19 +47,6 @@ function loadScenarios(): Scenario[] {
     if (nameFilters.length === 0 || nameFilters.includes(path.parse(fileName).name)) return scenarios;
     return scenarios.filter(({ name }) => nameFilters.some((filter) => name.startsWith(filter)));
   });
-}
-
-/** Imitates the system's text size setting, which react-native-web does not have. */
-async function scaleText(page: Page, scale: number): Promise<void> {
-  await page.evaluate((factor) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-    for (const element of elements.filter(({ dataset }) => !dataset.isScaled)) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
-      element.dataset.isScaled = 'true';
-    }
-  }, scale);
 }
 
 async function saveScreenshots(page: Page, scenario: Scenario): Promise<void> {
