@@ -1,6 +1,7 @@
 import { produce } from 'immer';
 
 import { MAX_COURSE_COUNT, moveServingTime, type Course, type CreateId, type Dinner } from '../model';
+import { addCalendarDays, DAY_MIN, getElapsedMin, getMinuteOfDay, setMinuteOfDay } from '../time';
 import { getCourseDishes, getMainCourseId, moveDishToCourse } from './dishes';
 import { acceptEdit, refuseEdit, type EditResult, type Refusal } from './edit-result';
 import { normalizeName } from './names';
@@ -41,4 +42,10 @@ export function removeCourse(dinner: Dinner, courseId: string): Dinner {
     dinner
   );
   return { ...movedDinner, courses: dinner.courses.filter((course) => course.id !== courseId) };
+}
+
+/** The clock time of `time` on the day that puts it nearest to `serveAt`, so that a course can pass midnight. */
+export function getNearestCourseTime(time: number, serveAt: number): number {
+  const sameDayTime = setMinuteOfDay(serveAt, getMinuteOfDay(time));
+  return addCalendarDays(sameDayTime, Math.round(getElapsedMin(sameDayTime, serveAt) / DAY_MIN));
 }

@@ -52,6 +52,11 @@ export function replaceDish(dinner: Dinner, dish: Dish): Dinner {
   );
 }
 
+/** Replaces the dish that has the id of `dish`, or adds `dish` if there is none. */
+export function upsertDish(dinner: Dinner, dish: Dish): EditResult<Dinner> {
+  return dinner.dishes.some(({ id }) => id === dish.id) ? acceptEdit(replaceDish(dinner, dish)) : addDish(dinner, dish);
+}
+
 export function moveDishToCourse(dinner: Dinner, dishId: string, courseId: string): Dinner {
   const dish = dinner.dishes.find(({ id }) => id === dishId);
   return dish ? replaceDish(dinner, { ...dish, courseId }) : dinner;

@@ -1,6 +1,7 @@
 export * from './appliances';
 export * from './courses';
 export * from './dinners';
+export * from './dish-options';
 export * from './dishes';
 export * from './edit-result';
 export * from './helpers';
@@ -8,6 +9,8 @@ export * from './ingredients';
 export * from './meat';
 export * from './names';
 export * from './ordering';
+export * from './roast-size';
 export * from './saved-dishes';
+export * from './started-steps';
 export * from './step-rules';
 export * from './steps';

@@ -1,6 +1,6 @@
 import { produce } from 'immer';
 
-import { configureDish } from '../catalog';
+import { configureDish, resetStep } from '../catalog';
 import {
   clampToRange,
   MAX_STEP_COUNT,
@@ -40,6 +40,13 @@ export function getEditableFields(step: Step): (keyof StepValues)[] {
   if (step.isThermometerCheck || step.phase === 'thaw') return ['durationMin', 'assigneeId'];
   const fields = ['title', 'instruction', 'durationMin', 'tempF', 'passive', 'pausePoint', 'assigneeId'] as const;
   return step.catalogStepKey === undefined ? [...fields, 'phase', 'location'] : [...fields];
+}
+
+/** Whether `resetStep` would change `step`. */
+export function isStepEdited(dish: Dish, step: Step): boolean {
+  const catalogStep = resetStep(dish, step.id).steps.find(({ id }) => id === step.id) ?? step;
+  const fields = [...getEditableFields(step), 'isDurationEdited', 'isTempEdited'] as const;
+  return fields.some((field) => step[field] !== catalogStep[field]);
 }
 
 function clampStep(step: Step): Step {

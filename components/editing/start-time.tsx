@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { VStack } from '@/components/stack';
+import { Overline, Text } from '@/components/text';
+import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { countCalendarDays, formatTime, formatWeekday } from '@/lib/time';
+
+type StartTimeProps = { label: string; time: number; serveAt: number };
+
+/** A labelled time for a footer. It names the weekday when that differs from the dinner's. */
+export function StartTime({ label, time, serveAt }: StartTimeProps): ReactElement {
+  const clockTime = formatTime(time, useHourCycle());
+  const isServingDay = countCalendarDays(time, serveAt) === 0;
+  return (
+    <VStack accessible style={styles.container}>
+      <Overline>{label}</Overline>
+      <Text variant="subheading" isTabular>
+        {isServingDay ? clockTime : `${formatWeekday(time).slice(0, 3)} ${clockTime}`}
+      </Text>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

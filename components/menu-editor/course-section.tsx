@@ -1,0 +1,110 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { describeCourseTime } from '@/components/editing/course-sheet';
+import { DragHandle } from '@/components/editing/drag-handle';
+import { SortableRows, type ScrollRef } from '@/components/editing/sortable-rows';
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
+import { Divider } from '@/components/row-group';
+import { Section } from '@/components/section-heading';
+import { useFeatureGate } from '@/hooks/use-feature-gate';
+import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { useMenuEdits } from '@/hooks/use-menu-edits';
+import { describeDish } from '@/lib/catalog';
+import { getCourseDishes, getDishAssignment, isMenuEditable, reorderDishes } from '@/lib/editing';
+import { getAddDishFeature } from '@/lib/entitlement';
+import { getDishName, type Course, type Dinner, type Dish } from '@/lib/model';
+import { formatTime } from '@/lib/time';
+
+type CourseSectionProps = {
+  dinner: Dinner;
+  course: Course;
+  scrollRef: ScrollRef;
+  onAddDish: (course: Course) => void;
+  onEditCourse: (course: Course) => void;
+  onShowDishActions: (dish: Dish) => void;
+};
+
+function describeDishRow(dish: Dish, { helpers }: Dinner): string {
+  const assignment = getDishAssignment(dish);
+  const person =
+    assignment.kind === 'shared' ? 'shared' : helpers.find(({ id }) => id === assignment.helperId)?.displayName;
+  return [describeDish(dish), person].filter(Boolean).join(' · ');
+}
+
+export function CourseSection({
+  dinner,
+  course,
+  scrollRef,
+  onAddDish,
+  onEditCourse,
+  onShowDishActions,
+}: CourseSectionProps): ReactElement {
+  const router = useRouter();
+  const hourCycle = useHourCycle();
+  const { editMenu } = useMenuEdits(dinner.id);
+  const isAddLocked = useFeatureGate().isLocked(getAddDishFeature(dinner));
+  const isEditable = isMenuEditable(dinner);
+  const hasCourses = dinner.courses.length > 1;
+  const dishes = getCourseDishes(dinner, course.id);
+
+  function handleReorder(dishIds: string[]): boolean {
+    editMenu((current) => reorderDishes(current, dishIds));
+    return true;
+  }
+
+  const addButton = (
+    <Button
+      label="Add dish"
+      accessibilityLabel={`Add dish${hasCourses ? ` to ${course.name}` : ''}${isAddLocked ? ', locked' : ''}`}
+      icon={isAddLocked ? 'lock' : 'plus'}
+      variant="outline"
+      size="small"
+      onPress={() => onAddDish(course)}
+    />
+  );
+
+  return (
+    <Section title={course.name} action={isEditable && addButton}>
+      <Card isFlush>
+        {hasCourses && (
+          <ListRow
+            icon="clock"
+            tone="primary"
+            title={`Served at ${formatTime(course.serveAt, hourCycle)}`}
+            subtitle={dishes.length > 0 ? describeCourseTime(course.serveAt, dinner) : 'No dishes yet'}
+            accessibilityLabel={`Edit ${course.name}, served at ${formatTime(course.serveAt, hourCycle)}`}
+            trailing={isEditable && <Icon name="edit" size={20} color="textSecondary" />}
+            showsChevron={false}
+            onPress={isEditable ? () => onEditCourse(course) : undefined}
+          />
+        )}
+        {hasCourses && dishes.length > 0 && <Divider isInset />}
+        <SortableRows
+          items={dishes}
+          scrollRef={scrollRef}
+          onReorder={handleReorder}
+          renderRow={(dish) => (
+            <ListRow
+              dishIcon={dish.icon}
+              title={getDishName(dish)}
+              subtitle={describeDishRow(dish, dinner)}
+              onPress={() => router.push(`/dinner/${dinner.id}/dish/${dish.id}`)}
+              action={
+                isEditable && (
+                  <DragHandle
+                    accessibilityLabel={`Move or remove ${getDishName(dish)}`}
+                    onPress={() => onShowDishActions(dish)}
+                  />
+                )
+              }
+            />
+          )}
+        />
+      </Card>
+    </Section>
+  );
+}

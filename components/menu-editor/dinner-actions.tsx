@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ActionMenuSheet, ConfirmSheet, type MenuAction } from '@/components/sheets';
+import { LockBadge } from '@/components/unlock/lock-badge';
+import { useDinnerActions } from '@/hooks/use-dinner-actions';
+import { getDuplicateFeature, useDuplicateDinner } from '@/hooks/use-duplicate-dinner';
+import { useFeatureGate } from '@/hooks/use-feature-gate';
+import { useSheet, type SheetController } from '@/hooks/use-sheet';
+import type { PaidFeature } from '@/lib/entitlement';
+import type { Dinner } from '@/lib/model';
+
+type DinnerActionsProps = { controller: SheetController; dinner: Dinner; onRename: () => void };
+
+/** The overflow menu of the Menu Editor. */
+export function DinnerActions({ controller, dinner, onRename }: DinnerActionsProps): ReactElement {
+  const router = useRouter();
+  const deleteSheet = useSheet();
+  const duplicateDinner = useDuplicateDinner();
+  const { deleteDinner } = useDinnerActions();
+  const { runIfUnlocked } = useFeatureGate();
+  const isHost = !dinner.membership;
+  const hasDishes = dinner.dishes.length > 0;
+
+  /** The host's unlock covers a helper's copy. */
+  function gateAction(paidFeature: PaidFeature, onPress: () => void): Pick<MenuAction, 'trailing' | 'onPress'> {
+    const feature = isHost ? paidFeature : null;
+    return { trailing: <LockBadge feature={feature} />, onPress: () => runIfUnlocked(feature, onPress) };
+  }
+
+  function handleDelete(): void {
+    router.dismissTo('/');
+    deleteDinner(dinner.id);
+  }
+
+  const renameActions: MenuAction[] = isHost ? [{ label: 'Rename', icon: 'edit', onPress: onRename }] : [];
+  const actions: MenuAction[] = [
+    ...renameActions,
+    {
+      label: 'Duplicate',
+      icon: 'copy',
+      trailing: <LockBadge feature={getDuplicateFeature(dinner)} />,
+      onPress: () => duplicateDinner(dinner),
+    },
+    {
+      label: 'Shopping list',
+      icon: 'basket',
+      ...gateAction('shoppingList', () => router.push(`/dinner/${dinner.id}/shopping`)),
+    },
+    {
+      label: 'Share the timings',
+      icon: 'share',
+      isDisabled: !hasDishes,
+      onPress: () => router.push(`/dinner/${dinner.id}/share`),
+    },
+    {
+      label: 'Cook together',
+      icon: 'users',
+      ...gateAction('cookTogether', () => router.push(`/dinner/${dinner.id}/together`)),
+    },
+    { label: 'Delete dinner', icon: 'trash', isDestructive: true, onPress: () => deleteSheet.open() },
+  ];
+
+  return (
+    <>
+      <ActionMenuSheet controller={controller} title={dinner.name} actions={actions} />
+      <ConfirmSheet
+        controller={deleteSheet}
+        title={`Delete ${dinner.name}?`}
+        message="Its menu and timeline go, and its alarms are turned off. This can’t be undone."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={handleDelete}
+      />
+    </>
+  );
+}

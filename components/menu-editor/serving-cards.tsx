@@ -1,0 +1,97 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/card';
+import { DateTimeSheet } from '@/components/sheets';
+import { HStack } from '@/components/stack';
+import { Stepper } from '@/components/stepper';
+import { Overline, Text } from '@/components/text';
+import { LockBadge } from '@/components/unlock/lock-badge';
+import { SPACING } from '@/constants/layout';
+import { useFeatureGate } from '@/hooks/use-feature-gate';
+import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+import { useMenuEdits } from '@/hooks/use-menu-edits';
+import { useNow } from '@/hooks/use-now';
+import { useSheet } from '@/hooks/use-sheet';
+import { isMenuEditable } from '@/lib/editing';
+import { GUEST_RANGE, moveServingTime, type Dinner } from '@/lib/model';
+import { formatDate, formatTime } from '@/lib/time';
+
+type ServingCardsProps = { dinner: Dinner; onGuestCountChange: (guestCount: number) => void };
+
+function ServingTimeCard({ dinner }: { dinner: Dinner }): ReactElement {
+  const router = useRouter();
+  const now = useNow('minute');
+  const timeSheet = useSheet();
+  const { editMenu } = useMenuEdits(dinner.id);
+  const time = formatTime(dinner.serveAt, useHourCycle());
+  const date = formatDate(dinner.serveAt);
+
+  // While cooking, a new time needs the preview of Cook Mode, which shows what has to wait.
+  const changeTime = (): void =>
+    dinner.status === 'cooking' ? router.push(`/dinner/${dinner.id}/cook`) : timeSheet.open();
+  const pressProps = isMenuEditable(dinner)
+    ? { onPress: changeTime, accessibilityLabel: `Serving at ${time}, ${date}` }
+    : {};
+
+  return (
+    <>
+      <Card {...pressProps} style={styles.card}>
+        <Overline>Serving</Overline>
+        <Text variant="subheading" isTabular>
+          {time}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {date}
+        </Text>
+      </Card>
+      <DateTimeSheet
+        controller={timeSheet}
+        title="When is dinner?"
+        mode="dateTime"
+        value={dinner.serveAt}
+        minimum={Math.min(now, dinner.serveAt)}
+        onConfirm={(serveAt) => editMenu((current) => moveServingTime(current, serveAt))}
+      />
+    </>
+  );
+}
+
+function GuestsCard({ dinner, onGuestCountChange }: ServingCardsProps): ReactElement {
+  const isLocked = useFeatureGate().isLocked('guestScaling');
+  const isEditable = isMenuEditable(dinner);
+  return (
+    <Card style={styles.card}>
+      <HStack justify="space-between">
+        <Overline>Guests</Overline>
+        {isEditable && <LockBadge feature="guestScaling" isCompact />}
+      </HStack>
+      {isEditable ? (
+        <Stepper
+          label={isLocked ? 'guests, locked' : 'guests'}
+          value={dinner.guests}
+          range={GUEST_RANGE}
+          onChange={onGuestCountChange}
+        />
+      ) : (
+        <Text variant="subheading" isTabular>
+          {dinner.guests}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function ServingCards({ dinner, onGuestCountChange }: ServingCardsProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  return (
+    <HStack gap={isCompact ? 'sm' : 'md'} align="stretch" isWrapping>
+      <ServingTimeCard dinner={dinner} />
+      <GuestsCard dinner={dinner} onGuestCountChange={onGuestCountChange} />
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACING.md } });
