@@ -162,6 +162,16 @@ describe('edits', () => {
     expect(listStepKeys(reordered)).toEqual(['sauce', 'boil', 'cook']);
   });
 
+  it('day-before work that was moved to the serving day stays there', () => {
+    const dish = editCatalogStep(createCatalogDish('cornbread-dressing'), 'crumble', { phase: 'servingDay' });
+    expect(findCatalogStep(configureDish(dish, { reheat: true }), 'crumble').phase).toBe('servingDay');
+  });
+
+  it('make-ahead takes moved work back to the day before', () => {
+    const dish = editCatalogStep(createCatalogDish('cornbread-dressing'), 'crumble', { phase: 'servingDay' });
+    expect(findCatalogStep(configureDish(dish, { makeAhead: true }), 'crumble').phase).toBe('dayBefore');
+  });
+
   it('a removed step stays removed', () => {
     expect(listStepKeys(configureDish({ ...turkey, removedStepKeys: ['carve'] }, { weightLb: 20 }))).not.toContain(
       'carve'

@@ -83,12 +83,14 @@ export function configureDish(dish: Dish, changes: DishChanges): Dish {
   return { ...next, steps: mergeSteps(currentSteps, buildCatalogSteps(dish), buildCatalogSteps(next)) };
 }
 
-/** Discards every edit to one catalog step, except its position and assignee. */
+/** Discards every edit to one catalog step, except its position, day and assignee. */
 export function resetStep(dish: Dish, stepId: string): Dish {
   const catalogStep = buildCatalogSteps(dish).find((step) => step.id === stepId);
   if (!catalogStep) return dish;
   const steps = dish.steps.map((step) =>
-    step.id === stepId ? { ...catalogStep, assigneeId: step.assigneeId, waitMin: step.waitMin } : step
+    step.id === stepId
+      ? { ...catalogStep, phase: step.phase, assigneeId: step.assigneeId, waitMin: step.waitMin }
+      : step
   );
   return configureDish({ ...dish, steps }, {});
 }

@@ -67,10 +67,14 @@ function carryWaits(currentSteps: Step[], steps: Step[]): Step[] {
  * `previousSteps`, to the catalog's `nextSteps`.
  */
 export function mergeSteps(currentSteps: Step[], previousSteps: Step[], nextSteps: Step[]): Step[] {
+  // Day-before work that was moved to the serving day stays there, unless the new options move steps themselves.
+  const keepsPhases = previousSteps.every(({ id, phase }) => (findStep(nextSteps, id)?.phase ?? phase) === phase);
   const steps = currentSteps.flatMap((current, index) => {
     if (current.catalogStepKey === undefined) return [alignPhase(current, currentSteps.slice(index + 1), nextSteps)];
     const next = findStep(nextSteps, current.id);
-    return next ? [mergeStep(current, findStep(previousSteps, current.id), next)] : [];
+    if (!next) return [];
+    const merged = mergeStep(current, findStep(previousSteps, current.id), next);
+    return [keepsPhases ? { ...merged, phase: current.phase } : merged];
   });
 
   const assigneeId = getDishAssigneeId(currentSteps);
