@@ -49,7 +49,7 @@ it('undoes a mistaken check', async () => {
 
 it('says when everything is bought', async () => {
   await openShopping(checkedDinner);
-  expect(screen.getByText('You have everything')).toBeOnTheScreen();
+  expect(screen.getByText('All bought')).toBeOnTheScreen();
 });
 
 it('unchecks everything', async () => {

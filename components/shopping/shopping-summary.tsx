@@ -20,9 +20,7 @@ export function ShoppingSummary({ dinner, items }: { dinner: Dinner; items: Shop
           <HStack gap="md">
             <IconTile icon={isComplete ? 'checkCircle' : 'basket'} tone={isComplete ? 'success' : undefined} />
             <VStack isFlexible>
-              <Text variant="heading">
-                {isComplete ? 'You have everything' : `${items.length - checkedCount} left to buy`}
-              </Text>
+              <Text variant="heading">{isComplete ? 'All bought' : `${items.length - checkedCount} left to buy`}</Text>
               <Text variant="bodySmall" color="textSecondary">
                 {`${dinner.name} for ${dinner.guests} ${plur('guest', dinner.guests)}`}
               </Text>
