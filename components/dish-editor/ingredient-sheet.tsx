@@ -4,8 +4,10 @@ import { Button } from '@/components/button';
 import { FormSheet } from '@/components/editing/form-sheet';
 import { TextInput } from '@/components/form';
 import type { SheetController } from '@/hooks/use-sheet';
-import { parseIngredients, type EditResult, type IngredientValues } from '@/lib/editing';
+import type { EditResult, IngredientValues } from '@/lib/editing';
 import { formatQuantity } from '@/lib/shopping';
+
+import { parseIngredients } from './ingredient-form';
 
 type IngredientSheetProps = {
   controller: SheetController;

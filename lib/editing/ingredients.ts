@@ -1,24 +1,11 @@
-import { MAX_INGREDIENT_COUNT, MAX_TITLE_LENGTH, type CreateId, type Dish, type Ingredient } from '../model';
-import { parseIngredientLine } from '../recipe-import';
+import { MAX_INGREDIENT_COUNT, type CreateId, type Dish, type Ingredient } from '../model';
 import { acceptEdit, refuseEdit, type EditResult, type Refusal } from './edit-result';
 
 /** `qty` is the amount for the guest count that is passed with it. */
 export type IngredientValues = Pick<Ingredient, 'name' | 'qty' | 'unit'>;
 
-function refuseIngredientLimit(): Refusal {
+export function refuseIngredientLimit(): Refusal {
   return refuseEdit(`A dish can have up to ${MAX_INGREDIENT_COUNT} ingredients.`);
-}
-
-/** Reads one ingredient from each line of `text`, skipping blank lines and headings such as "For the sauce:". */
-export function parseIngredients(text: string): EditResult<IngredientValues[]> {
-  const lines = text.split(/[\r\n]+/).filter((line) => line.trim() !== '');
-  if (lines.length > MAX_INGREDIENT_COUNT) return refuseIngredientLimit();
-  const ingredients = lines.map(parseIngredientLine).filter(({ isHeading, name }) => !isHeading && name !== '');
-  if (ingredients.length === 0) return refuseEdit('Enter an ingredient, such as “2 cups flour”.');
-  if (ingredients.some(({ name }) => name.length > MAX_TITLE_LENGTH)) {
-    return refuseEdit(`Use ${MAX_TITLE_LENGTH} characters or fewer for each ingredient.`);
-  }
-  return acceptEdit(ingredients.map(({ name, qty, unit }) => ({ name, qty, unit })));
 }
 
 function toBaseValues(dish: Dish, { name, qty, unit }: IngredientValues, guests: number): IngredientValues {
