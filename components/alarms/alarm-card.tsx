@@ -15,12 +15,12 @@ import { FadeInView } from '../fade-in-view';
 import { IconTile } from '../icon-tile';
 import { HStack, VStack } from '../stack';
 import { Overline, Text } from '../text';
+import { AlarmBody } from './alarm-body';
 
 export function AlarmCard({ alarm }: { alarm: Alarm }): ReactElement {
   const store = useStore();
   const { colors } = useTheme();
   const hourCycle = useHourCycle();
-  const lines = alarm.body.split('\n');
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(alarm.title), [alarm.title]);
 
@@ -39,15 +39,7 @@ export function AlarmCard({ alarm }: { alarm: Alarm }): ReactElement {
             </Text>
           </VStack>
         </HStack>
-        {lines.map((line, index) => (
-          <Text
-            key={index}
-            variant={lines.length === 1 && alarm.critical ? 'heading' : 'bodyLarge'}
-            weight={lines.length === 1 && alarm.critical ? 'black' : 'bold'}
-          >
-            {line}
-          </Text>
-        ))}
+        <AlarmBody alarm={alarm} />
       </ScrollView>
       <HStack isWrapping>
         {alarm.kind !== 'test' && (
@@ -76,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   scroller: { flexGrow: 0 },
-  content: { gap: SPACING.sm },
+  content: { gap: SPACING.md },
 });

@@ -39,7 +39,7 @@ const LEVEL_COPY: Record<AlarmLevel, AlarmCopy> = {
     icon: 'clock',
     badge: 'May be late',
     title: 'Alarms may be late',
-    message: 'Your phone can hold them back by up to an hour. Allow alarms and reminders so each one is on time.',
+    message: 'Your phone can delay them by up to an hour. Allow alarms so each one is on time.',
     whenLocked: 'May be late',
     whenMuted: 'May be silent',
   },
@@ -67,9 +67,10 @@ const PROMPT_COPY: Partial<AlarmCopy> = {
   tone: 'info',
   icon: 'bell',
   title: 'Let Ovenbell ring for each step',
-  message: 'Allow alarms so you can lock your phone, see to your guests and still hear when the next step is due.',
+  message: 'Allow alarms so you can lock your phone and still hear when a step is due.',
 };
 
+const ALARMKIT_MESSAGE = 'Allow alarms to ring through silent mode and Focus. Until then, unmute your phone.';
 const ANDROID_SILENCED_MESSAGE = 'Turn up the alarm volume, and let alarms through Do Not Disturb.';
 
 export const REMEDY_LABELS: Record<NonNullable<AlarmStatus['remedy']>, string> = {
@@ -82,6 +83,7 @@ export const REMEDY_LABELS: Record<NonNullable<AlarmStatus['remedy']>, string> =
 export function getAlarmCopy({ capability, level, remedy }: AlarmStatus): AlarmCopy {
   const copy = LEVEL_COPY[level];
   if (level === 'inAppOnly' && remedy === 'prompt') return { ...copy, ...PROMPT_COPY };
+  if (level === 'needsSound' && remedy !== null) return { ...copy, message: ALARMKIT_MESSAGE };
   if (level === 'silenced' && capability.platform === 'android') return { ...copy, message: ANDROID_SILENCED_MESSAGE };
   return copy;
 }

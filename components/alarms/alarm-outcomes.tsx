@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { AlarmStatus } from '@/hooks/use-alarm-status';
-import { selectAlarmPath } from '@/lib/alarms';
 
 import { Badge } from '../badge';
 import type { IconName } from '../icon';
@@ -40,10 +39,9 @@ function OutcomeRow({ situation, outcome }: { situation: string; outcome: Outcom
 /** What a step alarm does in each state that the phone can be in. */
 export function AlarmOutcomes({ status }: { status: AlarmStatus }): ReactElement {
   const { whenLocked, whenMuted } = getAlarmCopy(status);
-  const isAlarmStreamMuted = status.level === 'silenced' && selectAlarmPath(status.capability, true) === 'systemAlarm';
   return (
     <RowGroup>
-      <OutcomeRow situation="Ovenbell open" outcome={isAlarmStreamMuted ? 'Silent' : 'Rings'} />
+      <OutcomeRow situation="Ovenbell open" outcome="Rings" />
       <OutcomeRow situation="Phone locked" outcome={whenLocked} />
       <OutcomeRow situation="Locked and muted" outcome={whenMuted} />
     </RowGroup>

@@ -30,17 +30,18 @@ export function AlarmReadinessSheet({
   const readyCopy = status?.level === 'ringsWhenMuted' && !hasFailure ? getAlarmCopy(status) : null;
   const hasRemedy = hasFailure || (!readyCopy && Boolean(status?.remedy));
 
+  function handleConfirm(): void {
+    // A cook who goes straight on is still asked, since no alarm could otherwise ring on a locked phone.
+    if (onConfirm && status?.remedy === 'prompt') status.improveAlarms();
+    controller.close(onConfirm);
+  }
+
   return (
     <Sheet
       controller={controller}
       title="Will you hear your alarms?"
       footer={
-        <Button
-          label={confirmLabel}
-          variant={hasRemedy ? 'outline' : 'primary'}
-          isFlexible
-          onPress={() => controller.close(onConfirm)}
-        />
+        <Button label={confirmLabel} variant={hasRemedy ? 'outline' : 'primary'} isFlexible onPress={handleConfirm} />
       }
     >
       {readyCopy ? (

@@ -49,7 +49,7 @@ export function AlarmSoundSection(): ReactElement {
               onPress={() => selectSound(sound)}
               action={
                 <IconButton
-                  icon={isPlaying ? 'stop' : 'play'}
+                  icon={isPlaying ? 'pause' : 'play'}
                   iconSize={20}
                   color="accent"
                   accessibilityLabel={`${isPlaying ? 'Stop' : 'Play'} ${name}`}

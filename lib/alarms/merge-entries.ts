@@ -2,6 +2,7 @@ import type { AlarmSound, Dinner } from '../model';
 import { floorToMinute } from '../time';
 import type { Alarm } from './alarm';
 import type { AlarmEntry } from './alarm-entry';
+import { isCheckWarning } from './step-entries';
 
 const MAX_LINE_COUNT = 8;
 
@@ -20,7 +21,7 @@ function formatText(dinner: Dinner, entries: AlarmEntry[]): Pick<Alarm, 'title' 
   // The count is first, so that a truncated title still shows that there is more than one step.
   const stepCount = entries.filter((entry) => entry.stepIds.length > 0).length;
   const prefix = stepCount > 1 ? `${stepCount} steps · ` : '';
-  const title = lines.reduce((text, line) => `${text}${text.endsWith(':') ? ' ' : ' · '}${line}`);
+  const title = lines.reduce((text, line) => `${text}${isCheckWarning(text) ? ' ' : ' · '}${line}`);
   return { title: prefix + title, heading: prefix + dinner.name, body: lines.join('\n') };
 }
 

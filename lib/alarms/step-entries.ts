@@ -9,10 +9,17 @@ export function describeAction(step: PlanStep): string {
   return `${step.title}, ${step.isThermometerCheck ? 'done at' : 'dial'} ${tempF}°F`;
 }
 
+const CHECK_WARNING_SUFFIX = 'Only then:';
+
+/** Whether `line` of an alarm's text is the warning that precedes steps which wait for a check. */
+export function isCheckWarning(line: string): boolean {
+  return line.endsWith(CHECK_WARNING_SUFFIX);
+}
+
 function describeCheckFirst(dinner: Dinner, check: PlanStep): string {
   const shortName = dinner.dishes.find((dish) => dish.id === check.dishId)?.shortName ?? 'meat';
   const target = check.targetTempF === null ? '' : ` It must reach ${check.targetTempF}°F.`;
-  return `Check the ${shortName} first.${target} Only then:`;
+  return `Check the ${shortName} first.${target} ${CHECK_WARNING_SUFFIX}`;
 }
 
 function createStepEntry(step: PlanStep, isBlocked: boolean): AlarmEntry {

@@ -45,6 +45,10 @@ test.each([
   expect(getSoundCounts(await startRingingApp(preset))).toEqual(expectedCounts);
 });
 
+test('with Android’s alarm stream muted, the app plays the sound', async () => {
+  expect(getSoundCounts(await startRingingApp('silenced')).app).toBe(1);
+});
+
 test('an alarm whose scheduling failed rings in the app', async () => {
   const app = await startCookingApp('ringsWhenMuted');
   jest.spyOn(app.services.alarmScheduler, 'schedule').mockRejectedValue(new Error('Native failure'));

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { RING_TIMEOUT_MS, selectAlarmPath, type Alarm } from '@/lib/alarms';
+import { getAlarmLevel, RING_TIMEOUT_MS, selectAlarmPath, type Alarm } from '@/lib/alarms';
 import type { ScheduledAlarm } from '@/services/alarms/alarm-scheduler';
 
 import { servicesAtom, type AppStore } from '../app-store';
@@ -68,7 +68,10 @@ export function startAlarmRinger(store: AppStore): () => void {
   function ringAlarm(alarm: Alarm, scheduled: ScheduledAlarm[]): void {
     if (handledIds.has(alarm.id)) return;
     handledIds.add(alarm.id);
-    const source = scheduled.some(({ id, path }) => id === alarm.id && path === 'systemAlarm') ? 'system' : 'app';
+    const capability = store.get(alarmCapabilityAtom);
+    const isSilenced = capability !== null && getAlarmLevel(capability) === 'silenced';
+    const isSystemAlarm = scheduled.some(({ id, path }) => id === alarm.id && path === 'systemAlarm');
+    const source = isSystemAlarm && !isSilenced ? 'system' : 'app';
     hideAlarms(store, (ringing) => ringing.alarm.fireAt < alarm.fireAt);
     store.set(ringingAlarmsAtom, (ringingAlarms) => [...ringingAlarms, { alarm, source }]);
     if (source === 'system') return;
