@@ -32,11 +32,11 @@ export function CheckboxRow({ value, onChange, ...rowProps }: ToggleRowProps): R
       pressableProps={{ role: 'checkbox', 'aria-checked': value }}
       leading={
         <StateIndicator>
-          <Checkbox
-            value={value}
-            color={value ? colors.primaryBorder : colors.outline}
-            style={[styles.checkbox, !value && { backgroundColor: colors.canvas }]}
-          />
+          {value ? (
+            <Checkbox value color={colors.primaryBorder} style={styles.checkbox} />
+          ) : (
+            <View style={[styles.checkbox, styles.emptyCheckbox, { borderColor: colors.outline }]} />
+          )}
         </StateIndicator>
       }
     />
@@ -89,4 +89,5 @@ export function RadioRow({ isSelected, trailing, ...rowProps }: RadioRowProps): 
 const styles = StyleSheet.create({
   indicator: { pointerEvents: 'none' },
   checkbox: { width: 24, height: 24, borderRadius: 6, overflow: 'hidden' },
+  emptyCheckbox: { borderWidth: 2 },
 });

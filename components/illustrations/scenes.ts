@@ -80,17 +80,6 @@ export const STATE_SCENES = {
       { figure: SPARKLE, x: 170, y: 48, scale: 0.8 },
     ],
   },
-  unlock: {
-    placements: [
-      { figure: food.PIE, x: 32, y: 164, scale: 0.8 },
-      { figure: food.GRAVY_BOAT, x: 210, y: 164, scale: 0.8 },
-      { figure: food.TURKEY, x: 120, y: 164, scale: 0.95 },
-      { figure: kitchen.CLOCHE_LID, x: 106, y: 78, rotation: -16 },
-      { figure: SPARKLE, x: 188, y: 76, scale: 1.2 },
-      { figure: SPARKLE, x: 44, y: 124, scale: 0.8 },
-      { figure: SPARKLE, x: 166, y: 40, scale: 0.7 },
-    ],
-  },
   missing: {
     placements: [
       { figure: kitchen.EMPTY_PLATTER, x: 120, y: 164, scale: 1.15 },
