@@ -1,4 +1,9 @@
+import { createSampleDinner } from '@/dev/sample-dinners';
+
+import { THANKSGIVING_SERVE_AT } from '../../times';
 import type { Scenario } from '../scenario';
+
+const dinner = createSampleDinner('sunday-roast', THANKSGIVING_SERVE_AT);
 
 export const scenarios: Scenario[] = [
   {
@@ -6,5 +11,14 @@ export const scenarios: Scenario[] = [
     url: '/',
     setup: { hasSampleDinners: true, isDevPanelHidden: false },
     prepare: (page) => page.getByRole('button', { name: 'Dev panel' }).click(),
+  },
+  {
+    name: 'storage-write-failed',
+    url: `/dinner/${dinner.id}/shopping`,
+    setup: { dinners: [dinner], isUnlocked: true },
+    async prepare(page) {
+      await page.evaluate('void (ovenbell.services.storage.setItem = () => Promise.reject(new Error("disk full")))');
+      await page.getByRole('checkbox').first().click();
+    },
   },
 ];
