@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+import { configureFonts, PaperProvider, type ProviderProps } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '@/constants/fonts';
 import { useSettings } from '@/hooks/use-settings';
@@ -13,13 +13,16 @@ const PAPER_FONTS = configureFonts({
   config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+/**
+ * `colors` replaces Paper's palette, so it lists each color that the Paper components in use read.
+ * Importing Paper's own themes as a base would add all of its components to the bundle.
+ */
+function createPaperTheme({ scheme, colors }: Theme): ProviderProps['theme'] {
   return {
-    ...baseTheme,
+    version: 3,
+    dark: scheme === 'dark',
     fonts: PAPER_FONTS,
     colors: {
-      ...baseTheme.colors,
       primary: colors.accent,
       onPrimary: colors.canvas,
       background: colors.canvas,
@@ -27,6 +30,8 @@ function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
       surfaceVariant: colors.divider,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
+      onSurfaceDisabled: colors.textSecondary,
+      surfaceDisabled: colors.divider,
       outline: colors.outline,
       error: colors.danger,
       inverseSurface: colors.inverse,
