@@ -16,7 +16,10 @@ export function DinnerRoute({ screen: DinnerScreen }: { screen: ComponentType<Di
   const plan = usePlan(dinnerId);
   if (!dinner || !plan) {
     return (
-      <MissingScreen title="This dinner was deleted" message="It’s no longer on this device, and its alarms are off." />
+      <MissingScreen
+        title="This dinner was deleted"
+        message="It’s gone from this device, and none of its alarms will ring."
+      />
     );
   }
   return <DinnerScreen key={dinner.id} dinner={dinner} plan={plan} />;

@@ -27,12 +27,12 @@ async function pushDetail(Detail) {
 }
 
 it('goes back to backHref when there is no history', async () => {
-  const detail = () => (
+  const Detail = () => (
     <Screen title="Detail" backHref="/parent">
       {null}
     </Screen>
   );
-  const app = await renderInShell({ index: Home, parent: Home, detail }, { url: '/detail' });
+  const app = await renderInShell({ index: Home, parent: Home, detail: Detail }, { url: '/detail' });
 
   await pressButton('Back');
 

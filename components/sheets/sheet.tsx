@@ -15,7 +15,7 @@ import { Text } from '../text';
 
 const TALL_DETENT = 0.92;
 
-type SheetProps = {
+type BottomSheetProps = {
   controller: SheetController;
   title: string;
   children: ReactNode;
@@ -32,7 +32,7 @@ type SheetProps = {
 };
 
 /** The app's one bottom sheet. Its content is mounted only while `controller.isVisible` is true. */
-export function Sheet(props: SheetProps): ReactElement | null {
+export function Sheet(props: BottomSheetProps): ReactElement | null {
   return props.controller.isVisible ? <PresentedSheet {...props} /> : null;
 }
 
@@ -45,7 +45,7 @@ function PresentedSheet({
   listRef,
   isTall = Boolean(listRef),
   onDismissAttempt,
-}: SheetProps): ReactElement {
+}: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - SPACING.sm;
   const isAnimated = !useReducedMotion();
@@ -86,6 +86,7 @@ function PresentedSheet({
             <Text
               variant="heading"
               role="heading"
+              testID="header-title"
               numberOfLines={3}
               maxFontSizeMultiplier={CHROME_MAX_SCALE}
               style={styles.fill}
