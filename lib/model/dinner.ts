@@ -21,6 +21,14 @@ export const helperSchema = z.object({
   deviceRecordId: z.optional(z.string()),
 });
 
+const membershipSchema = z.object({
+  helperId: z.string(),
+  /** The host's appliances. */
+  appliances: z.array(applianceSchema).check(z.minLength(1)),
+  /** The end of day-before work in the host's time zone, so that both phones plan the same times. */
+  dayBeforeEnd: z.optional(z.number()),
+});
+
 export const dinnerSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -40,10 +48,8 @@ export const dinnerSchema = z.object({
   /** Shopping item key to the amount that was needed when it was checked. */
   shoppingChecks: z.record(z.string(), z.number()),
   sharedZoneId: z.optional(z.string()),
-  /** Present only on a helper's read-only copy of another host's dinner, with that host's appliances. */
-  membership: z.optional(
-    z.object({ helperId: z.string(), appliances: z.array(applianceSchema).check(z.minLength(1)) })
-  ),
+  /** Present only on a helper's read-only copy of another host's dinner. */
+  membership: z.optional(membershipSchema),
 });
 
 export type Course = z.infer<typeof courseSchema>;
