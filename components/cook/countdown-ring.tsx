@@ -27,7 +27,7 @@ export function CountdownRing({ start, end, diameter, children }: CountdownRingP
   const isOverdue = now > end;
   const progress = end > start ? clampToRange((now - start) / (end - start), { min: 0, max: 1 }) : 1;
   const text = distanceMs < LONG_COUNTDOWN_MS ? `${isOverdue ? '+' : ''}${formatCountdown(distanceMs)}` : distanceText;
-  const fontSize = Math.round(diameter * Math.min(0.26, 1.3 / text.length));
+  const fontSize = Math.round(diameter * Math.min(0.24, 1.3 / text.length));
   const circle = { cx: '50', cy: '50', r: TRACK_RADIUS, strokeWidth: TRACK_WIDTH, fill: 'none' };
 
   return (

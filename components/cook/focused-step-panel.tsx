@@ -30,12 +30,17 @@ function getLabel(step: PlanStep, now: number): string {
   return subject ? `${state} · ${subject}` : state;
 }
 
+/** The gauge shows the target of a check, so the title need not repeat it. */
+function getTitle(step: PlanStep): string {
+  return step.title.replace(` for ${step.targetTempF}°F`, '');
+}
+
 export function FocusedStepPanel({ step, plan, now, ringDiameter, onAddTime }: FocusedStepPanelProps): ReactElement {
   const { showsTips } = useSettings();
   const isExtended = step.isThermometerCheck && !isCheckDue(step, now);
   return (
     <VStack gap="md">
-      <StepHeadline label={getLabel(step, now)} title={isExtended ? 'Keep cooking' : step.title} />
+      <StepHeadline label={getLabel(step, now)} title={isExtended ? 'Keep cooking' : getTitle(step)} />
       <StepGauge step={step} plan={plan} now={now} ringDiameter={ringDiameter} />
       {step.isThermometerCheck && onAddTime && (
         <Section title={isExtended ? 'Need even longer?' : 'Not there yet?'}>

@@ -23,6 +23,7 @@ import { DoneButton } from './done-button';
 import { EarlyServingBanner } from './early-serving-banner';
 import { FocusedStepPanel } from './focused-step-panel';
 import { IdlePanel } from './idle-panel';
+import { IngredientsButton } from './ingredients-button';
 import { NextStepCard } from './next-step-card';
 import { OpenStepList } from './open-step-list';
 import { ShiftSheet } from './shift-sheet';
@@ -105,7 +106,10 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
     >
       <AlarmStatusBanner />
       <Panes gap={isWide ? 'xl' : 'lg'} align={isWide ? 'flex-start' : 'stretch'}>
-        <VStack isFlexible={isWide}>{mainPane}</VStack>
+        <VStack isFlexible={isWide}>
+          {mainPane}
+          {step && <IngredientsButton dinner={dinner} step={step} />}
+        </VStack>
         {sidePane}
       </Panes>
       {shiftSheet.isVisible && (

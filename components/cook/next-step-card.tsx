@@ -5,6 +5,7 @@ import { LOCATION_ICONS } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { HStack, VStack } from '@/components/stack';
 import { Overline, Text } from '@/components/text';
+import { SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { getDialSetting, type PlanStep } from '@/lib/model';
 import { formatDuration, formatTime, getElapsedMin } from '@/lib/time';
@@ -15,11 +16,11 @@ export function NextStepCard({ step, isBlocked, now }: NextStepCardProps): React
   const hourCycle = useHourCycle();
   const isWaitingForCheck = isBlocked && step.plannedStart <= now;
   const dialTempF = getDialSetting(step);
-  const details = [step.dishName ?? step.applianceName, dialTempF === null ? null : `Dial ${dialTempF}°F`].filter(
+  const details = [step.kind === 'wait' && step.dishName, dialTempF === null ? null : `Dial ${dialTempF}°F`].filter(
     Boolean
   );
   return (
-    <Card>
+    <Card style={{ paddingVertical: SPACING.md }}>
       <HStack accessible gap="md">
         <IconTile icon={step.isThermometerCheck ? 'thermometer' : LOCATION_ICONS[step.location]} />
         <VStack isFlexible>
@@ -29,7 +30,9 @@ export function NextStepCard({ step, isBlocked, now }: NextStepCardProps): React
               ? 'after the check'
               : `${formatTime(step.plannedStart, hourCycle)} · in ${formatDuration(getElapsedMin(now, step.plannedStart))}`}
           </Overline>
-          <Text variant="subheading">{step.title}</Text>
+          <Text variant="bodyLarge" weight="black">
+            {step.title}
+          </Text>
           {details.length > 0 && (
             <Text variant="bodySmall" color="textSecondary">
               {details.join(' · ')}

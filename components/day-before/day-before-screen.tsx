@@ -2,14 +2,17 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ReminderPermissionPrompt } from '@/components/alarms/reminder-permission-prompt';
+import { IngredientsSheet } from '@/components/cook/ingredients-sheet';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { EmptyView } from '@/components/empty-view';
+import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section-heading';
 import { useDinnerActions } from '@/hooks/use-dinner-actions';
+import { useSheet } from '@/hooks/use-sheet';
 import { completeStep, getAdvanceJobs, reopenStep } from '@/lib/cooking';
-import type { PlanStep } from '@/lib/model';
+import { getDishName, type Dish, type PlanStep } from '@/lib/model';
 import { formatDate } from '@/lib/time';
 
 import { JobRow } from './job-row';
@@ -19,6 +22,11 @@ export function DayBeforeScreen({ dinner, plan }: DinnerScreenProps): ReactEleme
   const router = useRouter();
   const { changeDinner } = useDinnerActions();
   const days = getAdvanceJobs(dinner, plan);
+  const ingredientsSheet = useSheet<Dish>();
+  const preparedDishIds = new Set(
+    days.flatMap(({ steps }) => steps.filter((step) => step.phase === 'dayBefore').map((step) => step.dishId))
+  );
+  const preparedDishes = dinner.dishes.filter((dish) => preparedDishIds.has(dish.id) && dish.ingredients.length > 0);
   const timelineHref = `/dinner/${dinner.id}/timeline` as const;
 
   function setJobDone({ id: stepId }: PlanStep, isDone: boolean): void {
@@ -57,6 +65,21 @@ export function DayBeforeScreen({ dinner, plan }: DinnerScreenProps): ReactEleme
           </RowGroup>
         </Section>
       ))}
+      {preparedDishes.length > 0 && (
+        <Section title="Ingredients">
+          <RowGroup>
+            {preparedDishes.map((dish) => (
+              <ListRow
+                key={dish.id}
+                dishIcon={dish.icon}
+                title={getDishName(dish)}
+                onPress={() => ingredientsSheet.open(dish)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <IngredientsSheet controller={ingredientsSheet} dinner={dinner} />
     </Screen>
   );
 }

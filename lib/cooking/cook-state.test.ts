@@ -52,3 +52,7 @@ test('dinner is served at the serving time once every check has passed', () => {
   const checked = markDone(markDone(dinner, 'Check the turkey', at(15, 2)), 'Check the dressing', at(15, 42));
   expect([at(15, 59), at(16)].map((now) => getState(checked, now).isServed)).toEqual([false, true]);
 });
+
+test('a thaw that began days ago is not the current step', () => {
+  expect(getState(dinner, at(10)).current).toBeNull();
+});

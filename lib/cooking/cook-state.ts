@@ -16,7 +16,7 @@ export type CookState = {
   current: PlanStep | null;
   /** The first pending step of this phone's cook. */
   next: PlanStep | null;
-  /** Other steps within their time, and other unpassed checks. The host sees the helpers' steps too. */
+  /** Other steps within their time, and other unpassed checks, by their end. The host sees the helpers' steps too. */
   running: PlanStep[];
   /** Other steps whose time ran out without Done. Their status is `active`. */
   overdue: PlanStep[];
@@ -67,13 +67,20 @@ function isOverdue(step: PlanStep, now: number): boolean {
   return !step.isThermometerCheck && now >= getVisibleEnd(step);
 }
 
+/** A thaw lasts for days, but needs the cook only at its start. */
+function isOpen(step: PlanStep, status: StepStatus | undefined, now: number): boolean {
+  if (step.phase === 'thaw' && now >= step.plannedStart + OVERDUE_MS) return false;
+  return status === 'active' || status === 'waiting';
+}
+
 /** Lower is more urgent. */
 function getUrgency(step: PlanStep, now: number): number {
   if (isCheckDue(step, now)) return 0;
-  if (isOverdue(step, now)) return 4;
+  if (isOverdue(step, now)) return 5;
   if (now < step.plannedStart + ATTENTION_MS) return 1;
-  if (!step.passive && !step.isThermometerCheck) return 2;
-  return step.kind === 'wait' || step.phase === 'thaw' ? 5 : 3;
+  if (step.isThermometerCheck) return 3;
+  if (!step.passive) return 2;
+  return step.kind === 'wait' ? 6 : 4;
 }
 
 /** Among equals, due checks and new steps go in plan order; otherwise the step that started last leads. */
@@ -87,7 +94,7 @@ export function getCookState(dinner: Dinner, plan: Plan, now: number): CookState
   const blockingChecks = getBlockingChecks(plan);
   const statuses = getStepStatuses(plan, now, blockingChecks);
   const visibleSteps = dinner.membership ? plan.steps.filter((step) => isOwnStep(dinner, step)) : plan.steps;
-  const openSteps = visibleSteps.filter((step) => ['active', 'waiting'].includes(statuses.get(step.id) ?? ''));
+  const openSteps = visibleSteps.filter((step) => isOpen(step, statuses.get(step.id), now));
   const ownOpenSteps = openSteps.filter((step) => isOwnStep(dinner, step));
   const current = pickCurrentStep(ownOpenSteps, now);
   const otherSteps = openSteps.filter((step) => step !== current);
@@ -97,7 +104,7 @@ export function getCookState(dinner: Dinner, plan: Plan, now: number): CookState
     blockingChecks,
     current,
     next: plan.steps.find((step) => statuses.get(step.id) === 'pending' && isOwnStep(dinner, step)) ?? null,
-    running: otherSteps.filter((step) => !isOverdue(step, now)),
+    running: otherSteps.filter((step) => !isOverdue(step, now)).sort((a, b) => a.plannedEnd - b.plannedEnd),
     overdue: otherSteps.filter((step) => isOverdue(step, now)),
     isServed: serveUps.length > 0 && serveUps.every((step) => statuses.get(step.id) === 'done'),
   };
@@ -111,6 +118,7 @@ export function getCookStateChangeTimes(plan: Plan): number[] {
     step.plannedEnd,
     step.recheckAt ?? step.plannedEnd,
     canBeOverdue(step) ? step.plannedEnd + OVERDUE_MS : step.plannedEnd,
+    step.phase === 'thaw' ? step.plannedStart + OVERDUE_MS : step.plannedStart,
   ]);
   return [...new Set(times)].sort((a, b) => a - b);
 }

@@ -13,6 +13,7 @@ export { finishDinner, startCooking, stopCooking } from './cooking-status';
 export { findEarlyRoast } from './early-roast';
 export { editDinner, type EditOptions } from './edit-dinner';
 export { extendStep, type ExtendOptions } from './extend-step';
+export { updateStepProgress } from './pin-steps';
 export { getEarliestServeAt, pushBackDinner } from './push-back';
 export { getPutAwayDeadline, type PutAwayDeadline } from './put-away';
 export { buildShiftPreview, type MovedStep, type ShiftPreview, type WaitingDish } from './shift-preview';

@@ -35,9 +35,10 @@ export const scenarios: Scenario[] = [
   createScenario('cook-rolls', checked, at(15, 22) + 12_000),
   createScenario('cook-late', cooking, at(15, 17), /^Done/),
   createScenario('cook-shift', cooking, at(12, 30), /Push dinner back/),
+  createScenario('cook-ingredients', cooking, at(11, 15), /Ingredients/),
   createScenario('cook-served', served, at(16, 5)),
   createScenario('cook-stopped', draft, at(10)),
   { name: 'cook-bar', url: '/', setup: { dinners: [cooking], now: at(12, 30), isUnlocked: true } },
-  createScenario('day-before', markDone(draft, 'Thaw the turkey', DEFAULT_NOW), DEFAULT_NOW),
+  createScenario('day-before', markDone(draft, 'Move the turkey', DEFAULT_NOW), DEFAULT_NOW),
   createScenario('day-before-empty', sundayRoast, DEFAULT_NOW),
 ];
