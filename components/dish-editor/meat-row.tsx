@@ -8,11 +8,25 @@ import { getMeatKind, getSafeTargetF, MEAT_KINDS, MEAT_TARGETS_F, setMeatKind, t
 
 import { OptionRow, type Option } from './option-row';
 
+const NO_MEAT_OPTION = { title: 'No raw meat', dishIcon: 'salad' } as const;
 const MEAT_OPTIONS: Record<MeatKind, Pick<Option, 'title' | 'dishIcon'>> = {
   poultry: { title: 'Poultry or stuffing', dishIcon: 'chicken' },
   groundMeat: { title: 'Ground meat or sausage', dishIcon: 'sausage' },
   wholeCut: { title: 'Beef, pork, lamb or fish', dishIcon: 'beef' },
 };
+
+type MeatOptionRowProps = { kind: MeatKind | null; onSelect: (kind: MeatKind | null) => void };
+
+export function MeatOptionRow({ kind: selectedKind, onSelect }: MeatOptionRowProps): ReactElement {
+  const options = [null, ...MEAT_KINDS].map((kind): Option => ({
+    ...(kind ? MEAT_OPTIONS[kind] : NO_MEAT_OPTION),
+    key: kind ?? 'none',
+    subtitle: kind ? `Ends with a check for ${MEAT_TARGETS_F[kind]}°F` : undefined,
+    isSelected: kind === selectedKind,
+    onSelect: () => onSelect(kind),
+  }));
+  return <OptionRow title="Meat" icon="thermometer" options={options} />;
+}
 
 /** Asks which meat a custom dish holds, which decides its thermometer check. */
 export function MeatRow({ draft }: { draft: DishDraft }): ReactElement {
@@ -28,24 +42,9 @@ export function MeatRow({ draft }: { draft: DishDraft }): ReactElement {
     else applyKind(kind);
   }
 
-  const meatOptions = MEAT_KINDS.map((kind): Option => ({
-    ...MEAT_OPTIONS[kind],
-    key: kind,
-    subtitle: `Ends with a check for ${MEAT_TARGETS_F[kind]}°F`,
-    isSelected: kind === currentKind,
-    onSelect: () => selectKind(kind),
-  }));
-  const noMeatOption: Option = {
-    key: 'none',
-    title: 'No raw meat',
-    dishIcon: 'salad',
-    isSelected: currentKind === null,
-    onSelect: () => selectKind(null),
-  };
-
   return (
     <>
-      <OptionRow title="Meat" icon="thermometer" options={[noMeatOption, ...meatOptions]} />
+      <MeatOptionRow kind={currentKind} onSelect={selectKind} />
       <ConfirmSheet
         controller={confirmSheet}
         title="Was it marked by mistake?"

@@ -5,7 +5,7 @@ import { createTextSchema, parseNumber } from '@/lib/input';
 import { clampToRange, MAX_INSTRUCTION_LENGTH, MAX_TITLE_LENGTH, type Range, type StepPhase } from '@/lib/model';
 import { DAY_MIN } from '@/lib/time';
 
-/** A new or imported step may have no time yet. */
+/** A new or imported step may have no time or temperature yet. */
 export type InitialStepValues = Omit<StepValues, 'durationMin'> & { durationMin?: number };
 
 export type StepFormValues = Pick<StepValues, 'title' | 'phase' | 'location' | 'passive' | 'pausePoint'> & {
@@ -40,7 +40,7 @@ export function toFormValues({ durationMin, tempF, ...step }: InitialStepValues)
     instruction: step.instruction ?? '',
     duration:
       durationMin === undefined ? '' : String(Number((durationMin / getDurationUnitMin(step.phase)).toFixed(2))),
-    temperature: String(tempF ?? DEFAULT_STEP_TEMP_F),
+    temperature: String(tempF ?? (hasTemperature(step.location) ? '' : DEFAULT_STEP_TEMP_F)),
     phase: step.phase,
     location: step.location,
     passive: step.passive,

@@ -50,6 +50,8 @@ type StepSheetProps = {
   hasRawMeat?: boolean;
   /** Receives unclamped numbers. The sheet closes unless the edit is refused. */
   onSubmit: (values: StepValues, changes: Partial<StepValues>) => EditResult<unknown>;
+  /** Precedes the fields. */
+  intro?: ReactNode;
   /** Follows the fields, such as a button that removes the step. */
   children?: ReactNode;
 };
@@ -61,6 +63,7 @@ export function StepSheet({
   helpers = [],
   hasRawMeat,
   onSubmit,
+  intro,
   children,
   ...sheetProps
 }: StepSheetProps): ReactElement {
@@ -86,6 +89,7 @@ export function StepSheet({
   return (
     <FormSheet {...sheetProps} isTall={canEdit('title')} isDirty={isDirty} onSubmit={() => void form.handleSubmit()}>
       <RefusalNote message={refusalMessage} />
+      {intro}
       {canEdit('title') ? (
         <form.AppField name="title" validators={FIELD_VALIDATORS.title}>
           {(field) => <field.TextField label="What to do" placeholder="Roast the squash" returnKeyType="done" />}

@@ -30,10 +30,9 @@ type CourseSheetProps = {
   onAdded?: (course: Course) => void;
 };
 
-/** "1 hr before dinner". */
-export function describeCourseTime(serveAt: number, dinner: Dinner): string {
+function describeCourseTime(serveAt: number, dinner: Dinner): string {
   const offsetMin = getElapsedMin(dinner.serveAt, serveAt);
-  if (offsetMin === 0) return 'At the serving time';
+  if (offsetMin === 0) return 'With the main course';
   return `${formatDuration(Math.abs(offsetMin))} ${offsetMin < 0 ? 'before' : 'after'} the main course`;
 }
 

@@ -8,16 +8,19 @@ import { ChoiceChips, type ChoiceOption } from '@/components/chip';
 import { RefusalNote } from '@/components/editing/refusal-note';
 import { EmptyView } from '@/components/empty-view';
 import { SearchField } from '@/components/form';
+import { Note } from '@/components/note';
 import { RowGroupItem } from '@/components/row-group';
 import { ConfirmSheet, Sheet } from '@/components/sheets';
 import { Overline } from '@/components/text';
 import { SPACING } from '@/constants/layout';
 import { useAddDishes } from '@/hooks/use-add-dishes';
+import { useFeatureGate } from '@/hooks/use-feature-gate';
 import { useNewDishOptions } from '@/hooks/use-new-dish-options';
 import { useSavedDishes } from '@/hooks/use-saved-dishes';
 import { useSheet, type SheetController } from '@/hooks/use-sheet';
 import { CATEGORY_LABELS, createDish } from '@/lib/catalog';
 import { createDishFromSaved, isCustomDish, isSameName } from '@/lib/editing';
+import { FREE_DISH_COUNT, getAddDishFeature } from '@/lib/entitlement';
 import type { Course, Dinner, Dish, DishCategory } from '@/lib/model';
 
 import { CatalogDishRow, type CatalogRowState } from './catalog-dish-row';
@@ -51,6 +54,7 @@ export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps):
   const { addedDishIds, refusalMessage, getAddFeature, toggleDish } = useAddDishes(dinner, controller);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CatalogFilter>('all');
+  const isFull = useFeatureGate().isLocked(getAddDishFeature(dinner));
   const isSearching = query.trim() !== '';
   const addedCount = Object.values(addedDishIds).filter(Boolean).length;
   const savedOptions: ChoiceOption<CatalogFilter>[] =
@@ -122,6 +126,7 @@ export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps):
               onChange={(nextFilter) => showRows('', nextFilter)}
             />
           </ScrollView>
+          {isFull && <Note icon="lock">{`A free menu has up to ${FREE_DISH_COUNT} dishes. Unlock for more.`}</Note>}
           <RefusalNote message={refusalMessage} />
         </>
       }

@@ -1,22 +1,24 @@
 import { useRouter } from 'expo-router';
+import plur from 'plur';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { describeCourseTime } from '@/components/editing/course-sheet';
 import { DragHandle } from '@/components/editing/drag-handle';
 import { SortableRows, type ScrollRef } from '@/components/editing/sortable-rows';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Divider } from '@/components/row-group';
 import { Section } from '@/components/section-heading';
+import { useDinnerAppliances } from '@/hooks/use-dinner-appliances';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useMenuEdits } from '@/hooks/use-menu-edits';
 import { describeDish } from '@/lib/catalog';
 import { getCourseDishes, getDishAssignment, isMenuEditable, reorderDishes } from '@/lib/editing';
 import { getAddDishFeature } from '@/lib/entitlement';
-import { getDishName, type Course, type Dinner, type Dish } from '@/lib/model';
+import { getDishName, type Appliance, type Course, type Dinner, type Dish } from '@/lib/model';
+import { getPlannedDurationMin, getStepAppliance } from '@/lib/scheduling';
 import { formatTime } from '@/lib/time';
 
 type CourseSectionProps = {
@@ -28,11 +30,16 @@ type CourseSectionProps = {
   onShowDishActions: (dish: Dish) => void;
 };
 
-function describeDishRow(dish: Dish, { helpers }: Dinner): string {
+/** Uses the times that the timeline shows, which a convection oven shortens. */
+function describeDishRow(dish: Dish, { helpers }: Dinner, appliances: Appliance[]): string {
+  const steps = dish.steps.map((step) => ({
+    ...step,
+    durationMin: getPlannedDurationMin(step, getStepAppliance(step, dish, appliances)),
+  }));
   const assignment = getDishAssignment(dish);
   const person =
     assignment.kind === 'shared' ? 'shared' : helpers.find(({ id }) => id === assignment.helperId)?.displayName;
-  return [describeDish(dish), person].filter(Boolean).join(' · ');
+  return [describeDish({ ...dish, steps }), person].filter(Boolean).join(' · ');
 }
 
 export function CourseSection({
@@ -45,6 +52,7 @@ export function CourseSection({
 }: CourseSectionProps): ReactElement {
   const router = useRouter();
   const hourCycle = useHourCycle();
+  const appliances = useDinnerAppliances(dinner);
   const { editMenu } = useMenuEdits(dinner.id);
   const isAddLocked = useFeatureGate().isLocked(getAddDishFeature(dinner));
   const isEditable = isMenuEditable(dinner);
@@ -75,7 +83,7 @@ export function CourseSection({
             icon="clock"
             tone="primary"
             title={`Served at ${formatTime(course.serveAt, hourCycle)}`}
-            subtitle={dishes.length > 0 ? describeCourseTime(course.serveAt, dinner) : 'No dishes yet'}
+            subtitle={dishes.length > 0 ? `${dishes.length} ${plur('dish', dishes.length)}` : 'No dishes yet'}
             accessibilityLabel={`Edit ${course.name}, served at ${formatTime(course.serveAt, hourCycle)}`}
             trailing={isEditable && <Icon name="edit" size={20} color="textSecondary" />}
             showsChevron={false}
@@ -91,7 +99,7 @@ export function CourseSection({
             <ListRow
               dishIcon={dish.icon}
               title={getDishName(dish)}
-              subtitle={describeDishRow(dish, dinner)}
+              subtitle={describeDishRow(dish, dinner, appliances)}
               onPress={() => router.push(`/dinner/${dinner.id}/dish/${dish.id}`)}
               action={
                 isEditable && (

@@ -59,7 +59,7 @@ export function MenuEditorScreen({ dinner, plan }: DinnerScreenProps): ReactElem
       footer={hasDishes && <MenuFooter dinner={dinner} plan={plan} />}
     >
       <StatusBanner dinner={dinner} />
-      <ServingCards dinner={dinner} onGuestCountChange={scaling.setGuestCount} />
+      <ServingCards dinner={dinner} plan={plan} onGuestCountChange={scaling.setGuestCount} />
       {scaling.roastChoices.map((choice) => (
         <RoastChoiceBanner key={choice.dish.id} choice={choice} guests={dinner.guests} scaling={scaling} />
       ))}
@@ -67,7 +67,7 @@ export function MenuEditorScreen({ dinner, plan }: DinnerScreenProps): ReactElem
         <EmptyView
           illustration="emptyMenu"
           title={isEditable ? 'What’s on the menu?' : 'Nothing on the menu'}
-          message="Start with the roast, then add the sides. Ovenbell works out when each one has to start."
+          message="Add the roast, then the sides. Ovenbell works out when to start each one."
           actions={
             isEditable ? [{ label: 'Add dish', icon: 'plus', onPress: () => addDishSheet.open(mainCourse) }] : []
           }

@@ -13,17 +13,19 @@ export function RoastChoiceBanner({ choice, guests, scaling }: RoastChoiceBanner
   const previousText = formatRoastSize(previousSize.weightLb, previousSize.roastCount);
   const suggestedText = formatRoastSize(suggestedSize.weightLb, suggestedSize.roastCount);
   const sentences = [
-    suggestedSize.roastCount > 1 && `That’s too much for one roast, so cook ${suggestedSize.roastCount} side by side.`,
+    suggestedSize.roastCount > 1
+      ? `One roast would be too large, so get ${suggestedText} and cook them together.`
+      : `Get ${suggestedText}.`,
     dish.isWeightEdited
       ? `The plan is still timed for your ${previousText}.`
-      : 'The plan is now timed for this size. Already bought yours?',
+      : 'The plan is now timed for that. Already bought yours?',
   ];
   return (
     <Banner
       tone="info"
       icon="weight"
-      title={`${getDishName(dish)} for ${guests} ${plur('guest', guests)}: ${suggestedText}`}
-      message={sentences.filter(Boolean).join(' ')}
+      title={`${getDishName(dish)} for ${guests} ${plur('guest', guests)}`}
+      message={sentences.join(' ')}
       actions={[
         { label: `Use ${suggestedText}`, onPress: () => scaling.acceptSuggestedSize(choice) },
         { label: `Keep ${previousText}`, onPress: () => scaling.keepPreviousSize(choice) },

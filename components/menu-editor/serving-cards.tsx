@@ -1,8 +1,9 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
+import { ShiftSheet } from '@/components/cook/shift-sheet';
+import type { DinnerScreenProps } from '@/components/dinner-route';
 import { DateTimeSheet } from '@/components/sheets';
 import { HStack } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
@@ -19,19 +20,18 @@ import { isMenuEditable } from '@/lib/editing';
 import { GUEST_RANGE, moveServingTime, type Dinner } from '@/lib/model';
 import { formatDate, formatTime } from '@/lib/time';
 
-type ServingCardsProps = { dinner: Dinner; onGuestCountChange: (guestCount: number) => void };
+type GuestsCardProps = { dinner: Dinner; onGuestCountChange: (guestCount: number) => void };
 
-function ServingTimeCard({ dinner }: { dinner: Dinner }): ReactElement {
-  const router = useRouter();
+function ServingTimeCard({ dinner, plan }: DinnerScreenProps): ReactElement {
   const now = useNow('minute');
   const timeSheet = useSheet();
+  const shiftSheet = useSheet();
   const { editMenu } = useMenuEdits(dinner.id);
   const time = formatTime(dinner.serveAt, useHourCycle());
   const date = formatDate(dinner.serveAt);
 
-  // While cooking, a new time needs the preview of Cook Mode, which shows what has to wait.
-  const changeTime = (): void =>
-    dinner.status === 'cooking' ? router.push(`/dinner/${dinner.id}/cook`) : timeSheet.open();
+  // While cooking, a new time needs the Shift Preview, which shows what has to wait.
+  const changeTime = (): void => (dinner.status === 'cooking' ? shiftSheet.open() : timeSheet.open());
   const pressProps = isMenuEditable(dinner)
     ? { onPress: changeTime, accessibilityLabel: `Serving at ${time}, ${date}` }
     : {};
@@ -47,6 +47,7 @@ function ServingTimeCard({ dinner }: { dinner: Dinner }): ReactElement {
           {date}
         </Text>
       </Card>
+      {shiftSheet.isVisible && <ShiftSheet controller={shiftSheet} dinner={dinner} plan={plan} />}
       <DateTimeSheet
         controller={timeSheet}
         title="When is dinner?"
@@ -59,7 +60,7 @@ function ServingTimeCard({ dinner }: { dinner: Dinner }): ReactElement {
   );
 }
 
-function GuestsCard({ dinner, onGuestCountChange }: ServingCardsProps): ReactElement {
+function GuestsCard({ dinner, onGuestCountChange }: GuestsCardProps): ReactElement {
   const isLocked = useFeatureGate().isLocked('guestScaling');
   const isEditable = isMenuEditable(dinner);
   return (
@@ -84,11 +85,11 @@ function GuestsCard({ dinner, onGuestCountChange }: ServingCardsProps): ReactEle
   );
 }
 
-export function ServingCards({ dinner, onGuestCountChange }: ServingCardsProps): ReactElement {
+export function ServingCards({ dinner, plan, onGuestCountChange }: DinnerScreenProps & GuestsCardProps): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
     <HStack gap={isCompact ? 'sm' : 'md'} align="stretch" isWrapping>
-      <ServingTimeCard dinner={dinner} />
+      <ServingTimeCard dinner={dinner} plan={plan} />
       <GuestsCard dinner={dinner} onGuestCountChange={onGuestCountChange} />
     </HStack>
   );

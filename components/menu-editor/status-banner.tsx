@@ -36,7 +36,7 @@ export function StatusBanner({ dinner }: { dinner: Dinner }): ReactElement | nul
       tone="info"
       icon="flame"
       title="You’re cooking this dinner"
-      message="Steps that have started stay put. To serve later, push dinner back in Cook Mode."
+      message="Steps that have started stay put. You can still change the rest."
       actions={[{ label: 'Open Cook Mode', onPress: () => router.push(`/dinner/${dinner.id}/cook`) }]}
     />
   );

@@ -1,7 +1,8 @@
 import { createEmptyDish, createId, createTestDinner, createTestDish, expectEdited } from '../../test/editing';
+import { getThanksgivingTime } from '../../test/times';
 import { MAX_COURSE_COUNT, MAX_DISH_COUNT, MAX_INGREDIENT_COUNT } from '../model';
 import { HOUR_MS } from '../time';
-import { addCourse, removeCourse, sortCourses, updateCourse } from './courses';
+import { addCourse, getNearestCourseTime, removeCourse, sortCourses, updateCourse } from './courses';
 import { addDish, getCourseDishes, moveDishToCourse, removeDish, renameDish, reorderDishes } from './dishes';
 import { addHelper, assignDish, countAssignedSteps, removeHelper, renameHelper } from './helpers';
 import { addIngredients } from './ingredients';
@@ -63,6 +64,11 @@ describe('courses', () => {
   test('the dishes of a removed course return to the main course', () => {
     const removed = removeCourse(moveDishToCourse(withDessert, gravy.id, dessertCourse.id), dessertCourse.id);
     expect(getCourseDishes(removed, mainCourse.id)).toHaveLength(4);
+  });
+
+  test('a course at 12:30 AM follows a dinner at 10 PM', () => {
+    const serveAt = getThanksgivingTime(22);
+    expect(getNearestCourseTime(getThanksgivingTime(0, 30), serveAt)).toBe(serveAt + 2.5 * HOUR_MS);
   });
 
   test('the main course cannot be removed', () => {

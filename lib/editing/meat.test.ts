@@ -1,7 +1,7 @@
 import { createEmptyDish, createId, createTestDish, expectEdited, findStep, STEP_VALUES } from '../../test/editing';
 import { getMeatKind, isMeatRaw, setMeatKind } from './meat';
 import { findIncompleteDishRefusal } from './step-rules';
-import { addStep } from './steps';
+import { addStep, moveStep, updateStep } from './steps';
 
 const ROAST = { title: 'Roast', location: 'oven', tempF: 375 };
 
@@ -35,6 +35,13 @@ test('meat cooked the day before is checked before it is stored, and for 165 °F
     { ...ROAST, title: 'Reheat' },
   ]);
   expect(listSteps(dish)).toEqual(['Roast', 145, 'Cover and refrigerate overnight', 'Reheat', 165]);
+});
+
+test('a check that follows frying stays there when another step is edited', () => {
+  const dish = createMeat('poultry', [ROAST, { title: 'Fry', location: 'stovetop' }]);
+  const fried = moveStep(dish, dish.steps[2].id, -1, createId);
+  const edited = expectEdited(updateStep(fried, fried.steps[0].id, { durationMin: 30 }, createId));
+  expect(listSteps(edited)).toEqual(['Roast', 'Fry', 165]);
 });
 
 test('a meat without a cooking step is incomplete', () => {

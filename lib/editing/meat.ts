@@ -63,16 +63,43 @@ function buildCheck(dish: Dish, cookingStep: Step | undefined, targetTempF: numb
   };
 }
 
+function keepLastOfEachPhase(steps: Step[]): Step[] {
+  return [...new Map<StepPhase, Step>(steps.map((step) => [step.phase, step])).values()];
+}
+
+/** For each day, the step that its check follows: the heated step before it now, or cooking that was added later. */
+function findCheckedSteps(steps: Step[], previousSteps: Step[]): Step[] {
+  const cookingSteps = getCookingSteps(steps);
+  const isNewCooking = (step: Step): boolean =>
+    cookingSteps.includes(step) &&
+    !previousSteps.some(
+      ({ id, phase, location }) => id === step.id && phase === step.phase && location === step.location
+    );
+  const precedesCheck = (step: Step, index: number): boolean =>
+    steps.slice(index).some((later) => later.isThermometerCheck && later.phase === step.phase);
+
+  const candidates = steps.filter(
+    (step, index) =>
+      isHeatedStep(step) && !step.isThermometerCheck && (precedesCheck(step, index) || isNewCooking(step))
+  );
+  return keepLastOfEachPhase(candidates.length > 0 ? candidates : cookingSteps);
+}
+
 /**
- * Gives a custom dish one check after the last cooking step of each day, so that meat is never stored partly cooked.
- * The check of a second day is for reheated meat. A `targetF` of `undefined` removes the checks.
+ * Gives a custom dish one check after each day's cooking, so that meat is never stored partly cooked. The check of a
+ * second day is for reheated meat. A `targetF` of `undefined` removes the checks. `previousSteps` are the steps before
+ * the edit, which tell newly added cooking from a side task that already followed the check.
  */
-export function rebuildChecks(dish: Dish, targetF: number | undefined, createId: CreateId): Dish {
+export function rebuildChecks(
+  dish: Dish,
+  targetF: number | undefined,
+  createId: CreateId,
+  previousSteps = dish.steps
+): Dish {
   const ownSteps = dish.steps.filter((step) => !step.isThermometerCheck);
   if (targetF === undefined) return { ...dish, steps: ownSteps };
 
-  const lastStepsByPhase = new Map<StepPhase, Step>(getCookingSteps(ownSteps).map((step) => [step.phase, step]));
-  const checkedSteps = [...lastStepsByPhase.values()];
+  const checkedSteps = findCheckedSteps(dish.steps, previousSteps);
   if (checkedSteps.length === 0)
     return { ...dish, steps: [...ownSteps, buildCheck(dish, undefined, targetF, createId)] };
 

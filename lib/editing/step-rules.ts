@@ -14,19 +14,23 @@ function findIndexById(steps: Step[], stepId: string): number {
   return steps.findIndex((step) => step.id === stepId);
 }
 
-/** A thermometer check stays right after heat, and neither cooking nor a catalog step crosses it. */
+/** Whether `check` can follow `step`. A catalog check has its own location; any other takes that of `step`. */
+export function canPrecedeCheck(step: Step | undefined, check: Step): boolean {
+  if (!step) return false;
+  return check.catalogStepKey === undefined ? isHeatedStep(step) : step.location === check.location;
+}
+
+/** A thermometer check stays right after its cooking, and neither that cooking nor a catalog step crosses it. */
 function keepsCheck(check: Step, steps: Step[], nextSteps: Step[]): boolean {
   const index = findIndexById(steps, check.id);
   const nextIndex = findIndexById(nextSteps, check.id);
-  const followsHeat = (list: Step[], checkIndex: number): boolean =>
-    isHeatedStep(list[checkIndex - 1] ?? { location: 'counter' });
-  if (followsHeat(steps, index) && !followsHeat(nextSteps, nextIndex)) return false;
+  if (canPrecedeCheck(steps[index - 1], check) && !canPrecedeCheck(nextSteps[nextIndex - 1], check)) return false;
 
-  const cookingSteps = getCookingSteps(steps);
   return steps.every((step, stepIndex) => {
     const wasBefore = stepIndex < index;
-    const isBound = step.catalogStepKey !== undefined || (wasBefore && cookingSteps.includes(step));
-    return !isBound || wasBefore === findIndexById(nextSteps, step.id) < nextIndex;
+    const isBefore = findIndexById(nextSteps, step.id) < nextIndex;
+    const isBound = step.catalogStepKey !== undefined || (wasBefore && canPrecedeCheck(step, check));
+    return !isBound || wasBefore === isBefore;
   });
 }
 

@@ -61,8 +61,8 @@ describe('addStep', () => {
     expect(listKeys(dish)).toEqual(['thaw', 'prepare', 'cook', 'Brown', 'check', 'rest', 'carve']);
   });
 
-  test('puts a counter step last', () => {
-    expect(listKeys(addToTurkey({ title: 'Garnish' })).at(-1)).toBe('Garnish');
+  test.each(['counter', 'stovetop'])('puts a %s step last', (location) => {
+    expect(listKeys(addToTurkey({ title: 'Garnish', location })).at(-1)).toBe('Garnish');
   });
 
   test('ends day-before work in the refrigerator', () => {

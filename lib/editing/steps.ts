@@ -13,13 +13,12 @@ import {
   type Step,
   type StepLocation,
 } from '../model';
-import { isHeatedStep } from '../scheduling';
 import { DAY_MIN } from '../time';
 import { isCustomDish } from './dishes';
 import { acceptEdit, refuseEdit, type EditResult, type Refusal } from './edit-result';
 import { getSafeTargetF, rebuildChecks } from './meat';
 import { shiftId, sortByIds } from './ordering';
-import { findOrderRefusal, findRemovalRefusal, getPhaseIndex } from './step-rules';
+import { canPrecedeCheck, findOrderRefusal, findRemovalRefusal, getPhaseIndex } from './step-rules';
 
 export type StepValues = Pick<
   Step,
@@ -49,7 +48,9 @@ export function isStepEdited(dish: Dish, step: Step): boolean {
   return fields.some((field) => step[field] !== catalogStep[field]);
 }
 
-function clampStep(step: Step): Step {
+export function clampStepValues<Values extends Pick<Step, 'phase' | 'location' | 'durationMin' | 'tempF'>>(
+  step: Values
+): Values {
   const durationRange = step.phase === 'thaw' ? THAW_RANGE_MIN : STEP_DURATION_RANGE_MIN;
   const tempF = clampToRange(Math.round(step.tempF ?? DEFAULT_STEP_TEMP_F), STEP_TEMP_RANGE_F);
   return {
@@ -62,16 +63,23 @@ function clampStep(step: Step): Step {
 /** Stores `steps`, with each thermometer check matched to the cooking that it follows. */
 function setSteps(dish: Dish, steps: Step[], createId: CreateId): Dish {
   const nextDish = { ...dish, steps };
-  return configureDish(isCustomDish(dish) ? rebuildChecks(nextDish, getSafeTargetF(dish), createId) : nextDish, {});
+  return configureDish(
+    isCustomDish(dish) ? rebuildChecks(nextDish, getSafeTargetF(dish), createId, dish.steps) : nextDish,
+    {}
+  );
 }
 
-/** The end of the step's day, except that heat precedes a catalog check and the day before ends in the refrigerator. */
+function isCatalogCheck(step: Step): boolean {
+  return step.isThermometerCheck && step.catalogStepKey !== undefined;
+}
+
+/** The end of the step's day, except that cooking precedes a catalog check and the day before ends in the fridge. */
 function findInsertionIndex(steps: Step[], step: Step): number {
   const endIndex = steps.filter((other) => getPhaseIndex(other) <= getPhaseIndex(step)).length;
   const checkIndex = steps.findIndex(
-    (other) => other.isThermometerCheck && other.catalogStepKey !== undefined && other.phase === step.phase
+    (other) => isCatalogCheck(other) && other.phase === step.phase && canPrecedeCheck(step, other)
   );
-  if (isHeatedStep(step) && checkIndex !== -1) return checkIndex;
+  if (checkIndex !== -1) return checkIndex;
   const lastStep = steps[endIndex - 1];
   return lastStep?.phase === 'dayBefore' && step.phase === 'dayBefore' && lastStep.location === 'fridge'
     ? endIndex - 1
@@ -114,7 +122,7 @@ export function limitSteps(dish: Dish): EditResult<Dish> {
 
 /** The time of a step that the cook writes is planned as entered, also in a convection oven. */
 export function addStep(dish: Dish, values: StepValues, createId: CreateId): EditResult<Dish> {
-  const step = clampStep({
+  const step = clampStepValues({
     ...values,
     id: createId(),
     dishId: dish.id,
@@ -142,14 +150,10 @@ export function updateStep(
     // A hold describes the food as it leaves one location.
     if (draft.location !== step.location) delete draft.hold;
   });
-  const nextStep = clampStep(changedStep);
+  const nextStep = clampStepValues(changedStep);
   const otherSteps = dish.steps.filter((other) => other !== step);
-  // A step that no longer heats the food would part a catalog check from the cooking.
-  const separatesCheck =
-    isHeatedStep(step) &&
-    !isHeatedStep(nextStep) &&
-    !isCustomDish(dish) &&
-    dish.steps[dish.steps.indexOf(step) + 1]?.isThermometerCheck;
+  const followingStep = dish.steps[dish.steps.indexOf(step) + 1];
+  const separatesCheck = nextStep.location !== step.location && followingStep && isCatalogCheck(followingStep);
   const steps =
     nextStep.phase === step.phase && !separatesCheck
       ? dish.steps.map((other) => (other === step ? nextStep : other))
