@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
 import { addCalendarDays, formatDate, getDayStart, getMinuteOfDay, setMinuteOfDay } from '@/lib/time';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
-
-import { PICKER_COLORS } from './picker-colors';
 
 const WEEKDAY_LABELS = ['SUN', 'MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT'];
 const CELL_COUNT = 6 * WEEKDAY_LABELS.length;
@@ -14,27 +14,11 @@ function getMonthStart(time: number, monthOffset = 0): Date {
   return new Date(date.getFullYear(), date.getMonth() + monthOffset, 1);
 }
 
-export function MonthCalendar({
-  value,
-  minimum,
-  colorScheme,
-  accentColor,
-  onChange,
-}: DateTimePickerProps): ReactElement {
-  const colors = PICKER_COLORS[colorScheme];
+export function MonthCalendar({ value, minimum, accentColor, onChange }: DateTimePickerProps): ReactElement {
   const [month, setMonth] = useState(() => getMonthStart(value));
 
-  function renderArrow(label: string, glyph: string, monthOffset: number): ReactElement {
-    return (
-      <Pressable
-        role="button"
-        aria-label={label}
-        style={styles.circle}
-        onPress={() => setMonth(getMonthStart(month.getTime(), monthOffset))}
-      >
-        <Text style={[styles.arrow, { color: accentColor }]}>{glyph}</Text>
-      </Pressable>
-    );
+  function shiftMonth(monthOffset: number): void {
+    setMonth(getMonthStart(month.getTime(), monthOffset));
   }
 
   function renderDay(day: number): ReactElement | null {
@@ -50,7 +34,7 @@ export function MonthCalendar({
         style={[styles.circle, isSelected && { backgroundColor: accentColor }, isDisabled && styles.disabled]}
         onPress={() => onChange(setMinuteOfDay(day, getMinuteOfDay(value)))}
       >
-        <Text style={[styles.day, { color: isSelected ? colors.onAccent : colors.label }]}>
+        <Text variant="bodyLarge" color={isSelected ? 'canvas' : 'text'} isTabular>
           {new Date(day).getDate()}
         </Text>
       </Pressable>
@@ -60,15 +44,15 @@ export function MonthCalendar({
   return (
     <View style={styles.calendar}>
       <View style={styles.header}>
-        <Text style={[styles.month, { color: colors.label }]}>
+        <Text variant="bodyLarge" weight="bold" style={styles.month}>
           {month.toLocaleDateString('en-US', { month: 'long', year: 'numeric' })}
         </Text>
-        {renderArrow('Previous month', '‹', -1)}
-        {renderArrow('Next month', '›', 1)}
+        <IconButton icon="back" color="accent" accessibilityLabel="Previous month" onPress={() => shiftMonth(-1)} />
+        <IconButton icon="chevronRight" color="accent" accessibilityLabel="Next month" onPress={() => shiftMonth(1)} />
       </View>
       <View style={styles.grid}>
         {WEEKDAY_LABELS.map((label) => (
-          <Text key={label} style={[styles.weekday, { color: colors.secondaryLabel }]}>
+          <Text key={label} variant="caption" weight="bold" color="textSecondary" style={styles.weekday}>
             {label}
           </Text>
         ))}
@@ -85,12 +69,10 @@ export function MonthCalendar({
 const styles = StyleSheet.create({
   calendar: { width: '100%', maxWidth: 380, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 8 },
-  month: { flex: 1, fontSize: 17, fontWeight: '600' },
-  arrow: { fontSize: 30, lineHeight: 32 },
+  month: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  weekday: { width: '14.28%', paddingVertical: 6, textAlign: 'center', fontSize: 12, fontWeight: '600' },
+  weekday: { width: '14.28%', paddingVertical: 6, textAlign: 'center' },
   cell: { width: '14.28%', minHeight: 44, alignItems: 'center' },
   circle: { width: 44, minHeight: 44, borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
-  day: { fontSize: 19 },
   disabled: { opacity: 0.3 },
 });

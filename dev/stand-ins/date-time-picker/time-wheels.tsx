@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/text';
+import { useTheme } from '@/hooks/use-theme';
 import { getMinuteOfDay, HOUR_MIN, setMinuteOfDay } from '@/lib/time';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
 
-import { PICKER_COLORS } from './picker-colors';
-
-const ROW_HEIGHT = 40;
-const ROW_OFFSETS = [-2, -1, 0, 1, 2];
+// Seven rows are as tall as the calendar, so the sheet keeps its height when the mode changes.
+const ROW_HEIGHT = 48;
+const ROW_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const MINUTE_INTERVAL = 5;
 
 type WheelRow = { text: string; minuteOfDay: number };
@@ -52,12 +53,11 @@ function getWheels({ value, hourCycle }: DateTimePickerProps): Wheel[] {
 
 /** Clicking a row turns its wheel to that row. */
 export function TimeWheels(props: DateTimePickerProps): ReactElement {
-  const colors = PICKER_COLORS[props.colorScheme];
+  const { colors } = useTheme();
 
   function renderRow(wheel: Wheel, offset: number): ReactElement {
     const row = wheel.getRow(offset);
     if (!row) return <View key={offset} style={styles.row} />;
-    const distance = Math.abs(offset);
     return (
       <Pressable
         key={offset}
@@ -67,7 +67,12 @@ export function TimeWheels(props: DateTimePickerProps): ReactElement {
         style={styles.row}
         onPress={() => props.onChange(setMinuteOfDay(props.value, row.minuteOfDay))}
       >
-        <Text style={{ color: colors.label, fontSize: 23 - 2 * distance, opacity: 1 / (1 + distance) }}>
+        <Text
+          variant="subheading"
+          weight={offset === 0 ? 'bold' : 'medium'}
+          isTabular
+          style={{ opacity: 1 / (1 + Math.abs(offset)) }}
+        >
           {row.text}
         </Text>
       </Pressable>
@@ -76,7 +81,7 @@ export function TimeWheels(props: DateTimePickerProps): ReactElement {
 
   return (
     <View style={styles.wheels}>
-      <View style={[styles.selection, { backgroundColor: colors.selection }]} />
+      <View style={[styles.selection, { backgroundColor: colors.divider }]} />
       {getWheels(props).map((wheel) => (
         <View key={wheel.name}>{ROW_OFFSETS.map((offset) => renderRow(wheel, offset))}</View>
       ))}
@@ -86,6 +91,6 @@ export function TimeWheels(props: DateTimePickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   wheels: { flexDirection: 'row', justifyContent: 'center', width: '100%', maxWidth: 380, alignSelf: 'center' },
-  selection: { position: 'absolute', left: 0, right: 0, top: 2 * ROW_HEIGHT, height: ROW_HEIGHT, borderRadius: 10 },
+  selection: { position: 'absolute', left: 0, right: 0, top: 3 * ROW_HEIGHT, height: ROW_HEIGHT, borderRadius: 10 },
   row: { width: 72, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

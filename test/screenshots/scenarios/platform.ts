@@ -13,6 +13,15 @@ export const scenarios: Scenario[] = [
     prepare: (page) => page.getByRole('button', { name: 'Dev panel' }).click(),
   },
   {
+    name: 'dev-time-picker',
+    url: `/dinner/${dinner.id}`,
+    setup: { dinners: [dinner] },
+    async prepare(page) {
+      await page.getByRole('button', { name: /^Serving at/ }).click();
+      await page.getByRole('radio', { name: '4:00 PM' }).click();
+    },
+  },
+  {
     name: 'storage-write-failed',
     url: `/dinner/${dinner.id}/shopping`,
     setup: { dinners: [dinner], isUnlocked: true },
