@@ -1,6 +1,6 @@
 import { buildPlan } from '../scheduling';
 import { createCookingThanksgiving, getStart, getState, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { getLatenessMin, reopenStep } from './complete-step';
 
@@ -11,48 +11,54 @@ function getStarts(subject) {
 }
 
 test('Done early on an ordinary step leaves all times alone', () => {
-  expect(getStarts(markDone(dinner, 'Prepare the turkey', at(11, 20)))).toEqual(getStarts(dinner));
+  expect(getStarts(markDone(dinner, 'Prepare the turkey', getTime(11, 20)))).toEqual(getStarts(dinner));
 });
 
 test('Done early on the roast opens its check', () => {
-  const state = getState(markDone(dinner, 'Roast the turkey', at(14, 40)), at(14, 40));
-  expect(state.current).toMatchObject({ isThermometerCheck: true, plannedStart: at(14, 40) });
+  const state = getState(markDone(dinner, 'Roast the turkey', getTime(14, 40)), getTime(14, 40));
+  expect(state.current).toMatchObject({ isThermometerCheck: true, plannedStart: getTime(14, 40) });
 });
 
 test('a roast that passes early rests longer and is carved on time', () => {
-  const passed = markDone(markDone(dinner, 'Roast the turkey', at(14, 40)), 'Check the turkey', at(14, 42));
-  expect([getStart(passed, 'Rest the turkey'), getStart(passed, 'Carve the turkey')]).toEqual([at(14, 45), at(15, 35)]);
+  const passed = markDone(markDone(dinner, 'Roast the turkey', getTime(14, 40)), 'Check the turkey', getTime(14, 42));
+  expect([getStart(passed, 'Rest the turkey'), getStart(passed, 'Carve the turkey')]).toEqual([
+    getTime(14, 45),
+    getTime(15, 35),
+  ]);
 });
 
 test('Done late on a hands-on step reports its lateness', () => {
-  expect(getLatenessMin(getStep(dinner, 'Prepare the turkey'), at(11, 44))).toBe(10);
+  expect(getLatenessMin(getStep(dinner, 'Prepare the turkey'), getTime(11, 44))).toBe(10);
 });
 
 test('Done late on a hands-on step moves nothing unless asked', () => {
-  expect(getStarts(markDone(dinner, 'Prepare the turkey', at(11, 44)))).toEqual(getStarts(dinner));
+  expect(getStarts(markDone(dinner, 'Prepare the turkey', getTime(11, 44)))).toEqual(getStarts(dinner));
 });
 
 test('Done late on the preparation can delay the roast and what waits for it', () => {
-  const late = markDone(dinner, 'Prepare the turkey', at(11, 44), true);
+  const late = markDone(dinner, 'Prepare the turkey', getTime(11, 44), true);
   const starts = ['Roast the turkey', 'Make the gravy', 'Bake the rolls'].map((title) => getStart(late, title));
-  expect(starts).toEqual([at(11, 44), at(15, 40), at(15, 25)]);
+  expect(starts).toEqual([getTime(11, 44), getTime(15, 40), getTime(15, 25)]);
 });
 
 test('a check that passes late starts the full rest from then', () => {
-  const late = markDone(dinner, 'Check the turkey', at(15, 15));
-  expect([getStart(late, 'Rest the turkey'), getStart(late, 'Carve the turkey')]).toEqual([at(15, 15), at(15, 45)]);
+  const late = markDone(dinner, 'Check the turkey', getTime(15, 15));
+  expect([getStart(late, 'Rest the turkey'), getStart(late, 'Carve the turkey')]).toEqual([
+    getTime(15, 15),
+    getTime(15, 45),
+  ]);
 });
 
 test('a check that passed on time but is reported late can leave the plan alone', () => {
-  expect(getStarts(markDone(dinner, 'Check the turkey', at(15, 15), false))).toEqual(getStarts(dinner));
+  expect(getStarts(markDone(dinner, 'Check the turkey', getTime(15, 15), false))).toEqual(getStarts(dinner));
 });
 
 test('a repeated Done changes nothing', () => {
-  const done = markDone(dinner, 'Prepare the turkey', at(11, 20));
-  expect(markDone(done, 'Prepare the turkey', at(11, 50), true)).toBe(done);
+  const done = markDone(dinner, 'Prepare the turkey', getTime(11, 20));
+  expect(markDone(done, 'Prepare the turkey', getTime(11, 50), true)).toBe(done);
 });
 
 test('reopening a step removes its Done mark', () => {
-  const done = markDone(dinner, 'Prepare the turkey', at(11, 20));
+  const done = markDone(dinner, 'Prepare the turkey', getTime(11, 20));
   expect(getStep(reopenStep(done, getStep(done, 'Prepare the turkey').id), 'Prepare the turkey').doneAt).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { createCookingThanksgiving, getState, getStep, markDone } from '@/test/fixtures/cooking';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 const dinner = createCookingThanksgiving();
 
@@ -8,8 +8,8 @@ function getStatus(title, now, subject = dinner) {
 }
 
 test('a step becomes active at its planned start without any action', () => {
-  expect(getStatus('Roast the turkey', at(11, 33))).toBe('pending');
-  expect(getStatus('Roast the turkey', at(11, 34))).toBe('active');
+  expect(getStatus('Roast the turkey', getTime(11, 33))).toBe('pending');
+  expect(getStatus('Roast the turkey', getTime(11, 34))).toBe('active');
 });
 
 test('a step that ran out 10 minutes ago is overdue and not done', () => {
@@ -20,39 +20,41 @@ test('a step that ran out 10 minutes ago is overdue and not done', () => {
 });
 
 test('an ordinary step counts as done once it has been overdue for 45 minutes', () => {
-  expect(getStatus('Prepare the turkey', at(12, 19))).toBe('done');
+  expect(getStatus('Prepare the turkey', getTime(12, 19))).toBe('done');
 });
 
 test('a thermometer check stays current hours after its time', () => {
-  expect(getState(dinner, at(20)).current.title).toMatch(/^Check the turkey/);
+  expect(getState(dinner, getTime(20)).current.title).toMatch(/^Check the turkey/);
 });
 
 test.each(['Rest the turkey', 'Make the gravy', 'Bake the rolls', 'Turn the oven up', 'Serve up'])(
   '"%s" does not start before the turkey passes its check',
   (title) => {
-    expect(getStatus(title, at(15, 50))).toBe('pending');
+    expect(getStatus(title, getTime(15, 50))).toBe('pending');
   }
 );
 
 test('a dish that needs neither the turkey nor its oven goes on during the check', () => {
-  expect(getStatus('Mash the potatoes', at(15, 36))).toBe('active');
+  expect(getStatus('Mash the potatoes', getTime(15, 36))).toBe('active');
 });
 
 test('the rest starts after the check has passed', () => {
-  expect(getStatus('Rest the turkey', at(15, 6), markDone(dinner, 'Check the turkey', at(15, 2)))).toBe('active');
+  expect(getStatus('Rest the turkey', getTime(15, 6), markDone(dinner, 'Check the turkey', getTime(15, 2)))).toBe(
+    'active'
+  );
 });
 
 test('taking a dish out leads the steps of its minute', () => {
-  expect(getState(markDone(dinner, 'Check the turkey', at(15, 2)), at(15, 5)).current.title).toBe(
+  expect(getState(markDone(dinner, 'Check the turkey', getTime(15, 2)), getTime(15, 5)).current.title).toBe(
     'Take out the turkey'
   );
 });
 
 test('dinner is served at the serving time once every check has passed', () => {
-  const checked = markDone(markDone(dinner, 'Check the turkey', at(15, 2)), 'Check the dressing', at(15, 42));
-  expect([at(15, 59), at(16)].map((now) => getState(checked, now).isServed)).toEqual([false, true]);
+  const checked = markDone(markDone(dinner, 'Check the turkey', getTime(15, 2)), 'Check the dressing', getTime(15, 42));
+  expect([getTime(15, 59), getTime(16)].map((now) => getState(checked, now).isServed)).toEqual([false, true]);
 });
 
 test('a thaw that began days ago is not the current step', () => {
-  expect(getState(dinner, at(10)).current).toBeNull();
+  expect(getState(dinner, getTime(10)).current).toBeNull();
 });

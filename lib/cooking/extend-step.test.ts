@@ -1,12 +1,12 @@
 import { buildPlan } from '../scheduling';
 import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { extendStep } from './extend-step';
 
 const dinner = createCookingThanksgiving();
 
-function extendCheck(minutes, now = at(15), subject = dinner) {
+function extendCheck(minutes, now = getTime(15), subject = dinner) {
   return extendStep(subject, OVENS, { stepId: getStep(subject, 'Check the turkey').id, minutes, now });
 }
 
@@ -26,12 +26,12 @@ test('a dish that does not wait for the turkey stays', () => {
 });
 
 test('the serving time moves by the overrun of the last dish', () => {
-  expect(extendCheck(10).serveAt).toBe(at(16, 10));
+  expect(extendCheck(10).serveAt).toBe(getTime(16, 10));
 });
 
 test('the serving time stays when every dish still ends by it', () => {
   const withoutRolls = { ...dinner, dishes: dinner.dishes.filter((dish) => dish.shortName !== 'rolls') };
-  expect(extendCheck(10, at(15), withoutRolls).serveAt).toBe(at(16));
+  expect(extendCheck(10, getTime(15), withoutRolls).serveAt).toBe(getTime(16));
 });
 
 test('a pan that needs the rack space of the turkey waits for it', () => {
@@ -39,20 +39,20 @@ test('a pan that needs the rack space of the turkey waits for it', () => {
 });
 
 test('the check is due again the extension after the tap', () => {
-  expect(getStep(extendCheck(10, at(15, 4)), 'Check the turkey').recheckAt).toBe(at(15, 14));
+  expect(getStep(extendCheck(10, getTime(15, 4)), 'Check the turkey').recheckAt).toBe(getTime(15, 14));
 });
 
 test('an overdue check gains the extension from now', () => {
-  expect(getStart(extendCheck(10, at(15, 12)), 'Rest the turkey')).toBe(at(15, 22));
+  expect(getStart(extendCheck(10, getTime(15, 12)), 'Rest the turkey')).toBe(getTime(15, 22));
 });
 
 test('two extensions add up', () => {
-  expect(getShiftMin(extendCheck(5, at(15, 10), extendCheck(10)), 'Carve the turkey')).toBe(15);
+  expect(getShiftMin(extendCheck(5, getTime(15, 10), extendCheck(10)), 'Carve the turkey')).toBe(15);
 });
 
 test('extending a check that was opened early uses the time gained', () => {
-  const opened = markDone(dinner, 'Roast the turkey', at(14, 30));
-  expect(getShiftMin(extendCheck(10, at(14, 31), opened), 'Carve the turkey')).toBe(0);
+  const opened = markDone(dinner, 'Roast the turkey', getTime(14, 30));
+  expect(getShiftMin(extendCheck(10, getTime(14, 31), opened), 'Carve the turkey')).toBe(0);
 });
 
 test('an extension adds no temperature clash', () => {
@@ -60,6 +60,6 @@ test('an extension adds no temperature clash', () => {
 });
 
 test('a passed check cannot be extended', () => {
-  const passed = markDone(dinner, 'Check the turkey', at(15, 1));
-  expect(extendCheck(10, at(15, 2), passed)).toBe(passed);
+  const passed = markDone(dinner, 'Check the turkey', getTime(15, 1));
+  expect(extendCheck(10, getTime(15, 2), passed)).toBe(passed);
 });

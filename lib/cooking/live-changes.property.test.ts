@@ -4,7 +4,7 @@ import { configureDish } from '../catalog';
 import { TEMPLATE_IDS } from '../model';
 import { buildPlan, hasTemperatureConflict } from '../scheduling';
 import { createTemplateDinner, getState, OVENS } from '@/test/fixtures/cooking';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { completeStep, editDinner, extendStep, pushBackDinner, startCooking, undoChange } from './index';
 
@@ -33,16 +33,19 @@ function applyAction(dinner, previous, { type, choice }, now) {
     return pushBackDinner(dinner, OVENS, { serveAt: dinner.serveAt + 4 * minutes * MINUTE_MS, now });
   if (type === 'undo') return previous ? undoChange(dinner, OVENS, { previous, now }) : dinner;
   if (type === 'restart') return JSON.parse(JSON.stringify(dinner));
-  const reweigh = (dish) => (dish.weightLb ? configureDish(dish, { weightLb: 4 + (choice % 18) }) : dish);
-  return editDinner(dinner, OVENS, { now, edit: (subject) => ({ ...subject, dishes: subject.dishes.map(reweigh) }) });
+  const changeWeight = (dish) => (dish.weightLb ? configureDish(dish, { weightLb: 4 + (choice % 18) }) : dish);
+  return editDinner(dinner, OVENS, {
+    now,
+    edit: (subject) => ({ ...subject, dishes: subject.dishes.map(changeWeight) }),
+  });
 }
 
 /** Calls `assertTransition` with the dinner and plan before and after each action of random scenarios. */
 function checkTransitions(assertTransition) {
   const property = fc.property(scenarioArbitrary, ({ templateId, firstActionMin, actions }) => {
-    let dinner = startCooking(createTemplateDinner(templateId), OVENS, { now: at(6) });
+    let dinner = startCooking(createTemplateDinner(templateId), OVENS, { now: getTime(6) });
     let previous = null;
-    let now = at(10, 30) + firstActionMin * MINUTE_MS;
+    let now = getTime(10, 30) + firstActionMin * MINUTE_MS;
     for (const action of actions) {
       now += action.elapsedSeconds * 1000;
       const next = applyAction(dinner, previous, action, now);

@@ -1,6 +1,6 @@
 import { buildPlan } from '../scheduling';
 import { createCookingThanksgiving, OVENS } from '@/test/fixtures/cooking';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { getPutAwayDeadline } from './put-away';
 
@@ -8,6 +8,6 @@ test('the turkey must be put away two hours after it left the oven, not after se
   const dinner = createCookingThanksgiving();
   expect(getPutAwayDeadline(dinner, buildPlan(dinner, OVENS))).toMatchObject({
     shortName: 'turkey',
-    deadline: at(17, 5),
+    deadline: getTime(17, 5),
   });
 });
