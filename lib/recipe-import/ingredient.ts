@@ -25,7 +25,7 @@ export type ParsedIngredient = {
 
 type Amount = { qty: number; unitId: string; description: string };
 
-const GROUP_HEADING = /^for [^:]*$|:$/i;
+const GROUP_HEADING = /^for [^:,]*$|^#|:$/i;
 const UNABBREVIATED_UNITS = new Set(['cup', 'pint', 'quart', 'gallon']);
 
 const PARSE_OPTIONS: ParseIngredientOptions = {
