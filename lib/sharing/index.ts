@@ -1,0 +1,10 @@
+export { getChecksum } from './checksum';
+export type { DecodeFailureReason, EncodeResult } from './codec';
+export * from './helper';
+export * from './host';
+export * from './invite-text';
+export { MAX_INVITE_TEXT_LENGTH } from './limits';
+export * from './messages';
+export * from './plan-content';
+export * from './schedule-checksum';
+export { applyStepChanges } from './step-changes';
