@@ -9,6 +9,7 @@ import { settingsAtom } from '@/store/settings';
 import { flushWrites } from '@/store/storage/persistence';
 
 import type { BillingStandInOptions } from './stand-ins/billing';
+import type { PlanShareStandInOptions } from './stand-ins/plan-share';
 
 /** The state that the app starts in, for the dev entry, tests and screenshots. It must survive JSON. */
 export type AppSetup = {
@@ -22,6 +23,7 @@ export type AppSetup = {
   isUnlocked?: boolean;
   alarmCapability?: AlarmCapability;
   billing?: BillingStandInOptions;
+  planShare?: PlanShareStandInOptions;
 };
 
 /** Writes the data of `setup` to storage. A dinner that is already stored keeps its stored state. */

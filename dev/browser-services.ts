@@ -13,7 +13,9 @@ import { createBillingStandIn } from './stand-ins/billing';
 import { createBrowserAlarmScheduler } from './stand-ins/browser-alarm-scheduler';
 import { dateTimePickerStandIn } from './stand-ins/date-time-picker';
 import { createNetworkStandIn } from './stand-ins/network';
+import { createPlanShareStandIn } from './stand-ins/plan-share';
 import { browserShareSheet } from './stand-ins/share-sheet';
+import { browserTextFiles } from './stand-ins/text-files';
 
 /** Keeps the services whose libraries work in a browser, and replaces the others with stand-ins. */
 export function createDevServices(clock: Clock, setup: AppSetup): Services {
@@ -27,8 +29,10 @@ export function createDevServices(clock: Clock, setup: AppSetup): Services {
     lifecycle: appLifecycle,
     locale: { ...deviceLocale, getHourCycle: () => setup.hourCycle ?? deviceLocale.getHourCycle() },
     network: createNetworkStandIn(setup.isOnline),
+    planShare: createPlanShareStandIn(setup.planShare),
     shareSheet: browserShareSheet,
     soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
+    textFiles: browserTextFiles,
   };
 }

@@ -3,6 +3,7 @@ import { createDeviceServices } from '@/services/device-services';
 import type { Services } from '@/services/services';
 
 import { createBillingStandIn } from './stand-ins/billing';
+import { createPlanShareStandIn } from './stand-ins/plan-share';
 
 /** Keeps the real services, except for the clock and those that need a store or cloud account. */
 export function createDevServices(clock: Clock): Services {
@@ -10,5 +11,6 @@ export function createDevServices(clock: Clock): Services {
     ...createDeviceServices(),
     billing: createBillingStandIn(),
     clock,
+    planShare: createPlanShareStandIn(),
   };
 }

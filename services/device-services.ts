@@ -10,8 +10,10 @@ import { deviceKeepAwake } from './keep-awake';
 import { appLifecycle } from './lifecycle';
 import { deviceLocale } from './locale';
 import { deviceNetwork } from './network';
+import { devicePlanShare } from './plan-share/device-plan-share';
 import type { Services } from './services';
 import { deviceShareSheet } from './share-sheet/device-share-sheet';
+import { deviceTextFiles } from './text-files/device-text-files';
 
 export function createDeviceServices(): Services {
   return {
@@ -24,8 +26,10 @@ export function createDeviceServices(): Services {
     lifecycle: appLifecycle,
     locale: deviceLocale,
     network: deviceNetwork,
+    planShare: devicePlanShare,
     shareSheet: deviceShareSheet,
     soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
+    textFiles: deviceTextFiles,
   };
 }

@@ -10,7 +10,9 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { Lifecycle } from './lifecycle';
 import type { Locale } from './locale';
 import type { Network } from './network';
+import type { PlanShare } from './plan-share/plan-share';
 import type { ShareSheet } from './share-sheet/share-sheet';
+import type { TextFiles } from './text-files/text-files';
 
 /** Everything that the app needs from the device. An entry point creates one of these and passes it to `Root`. */
 export type Services = {
@@ -23,7 +25,9 @@ export type Services = {
   lifecycle: Lifecycle;
   locale: Locale;
   network: Network;
+  planShare: PlanShare;
   shareSheet: ShareSheet;
   soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
+  textFiles: TextFiles;
 };

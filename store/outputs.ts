@@ -4,6 +4,7 @@ import { startAlarmRinger } from './alarms/ringer';
 import type { AppStore } from './app-store';
 import { startEntitlementUpdates } from './entitlement';
 import { startLocaleUpdates } from './locale';
+import { startSharing } from './sharing/subscriber';
 
 /** Keeps something outside the store in step with it, until the returned function is called. */
 type StartSubscriber = (store: AppStore) => () => void;
@@ -11,6 +12,7 @@ type StartSubscriber = (store: AppStore) => () => void;
 const SUBSCRIBERS: StartSubscriber[] = [
   startEntitlementUpdates,
   startLocaleUpdates,
+  startSharing,
   startAlarmReconciler,
   startAlarmRinger,
   startAlarmResponses,

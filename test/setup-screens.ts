@@ -15,3 +15,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 20_000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// The mocked ScrollView has no native tag, which makes Reanimated warn on every render of a sortable list.
+jest.requireActual('react-native').ScrollView.prototype.getScrollableNode = () => 1;

@@ -4,6 +4,7 @@ import type { AppSetup } from '@/dev/app-setup';
 import { createBillingStandIn } from '@/dev/stand-ins/billing';
 import { createAdjustableClock, createFrozenClock } from '@/dev/stand-ins/clock';
 import { createNetworkStandIn } from '@/dev/stand-ins/network';
+import { createPlanShareStandIn } from '@/dev/stand-ins/plan-share';
 
 import { DEFAULT_NOW } from '../times';
 import { createFakeAlarmScheduler } from './alarm-scheduler';
@@ -11,6 +12,7 @@ import { createFakeKeepAwake, createFakeLifecycle, createFakeLocale, fakeDateTim
 import { createFakeShareSheet } from './share-sheet';
 import { createFakeSoundPlayer } from './sound-player';
 import { createFakeStorage } from './storage';
+import { createFakeTextFiles } from './text-files';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -28,8 +30,10 @@ export function createFakeServices(setup: AppSetup = {}) {
     lifecycle,
     locale: createFakeLocale(setup.hourCycle),
     network: createNetworkStandIn(setup.isOnline),
+    planShare: createPlanShareStandIn(setup.planShare),
     shareSheet: createFakeShareSheet(),
     soundPlayer: createFakeSoundPlayer(),
     storage: createFakeStorage(),
+    textFiles: createFakeTextFiles(),
   };
 }
