@@ -113,7 +113,9 @@ function removesClash(clash: Clash, previousPlan: Plan, plan: Plan, now: number 
   const next = getUpcomingClashes(plan.clashes, now);
   if (isTemperatureClash(clash))
     return hasFewerClashes(next.filter(isTemperatureClash), previous.filter(isTemperatureClash));
-  const addsNoClash = next.every((other) => previous.some((old) => old.id === other.id || isSameClash(old, other)));
+  const addsNoClash = next.every(({ kind, stepIds }) =>
+    previous.some((old) => old.kind === kind && stepIds.every((stepId) => old.stepIds.includes(stepId)))
+  );
   return addsNoClash && !next.some((other) => isSameClash(other, clash)) && hasFewerClashes(next, previous);
 }
 

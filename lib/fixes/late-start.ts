@@ -33,7 +33,9 @@ export function findLateStart(dinner: Dinner, plan: Plan, now: number): LateStar
   if (dinner.status !== 'draft' || dinner.progress.pinnedAt !== undefined) return null;
   const remainingIds = new Set(dinner.dishes.flatMap((dish) => getRemainingSteps(dish, dinner).map(({ id }) => id)));
   for (const action of plan.ovenActions) if (remainingIds.has(action.stepId)) remainingIds.add(action.id);
-  const missedSteps = plan.steps.filter((step) => step.plannedStart < floorToMinute(now) && remainingIds.has(step.id));
+  const missedSteps = plan.steps.filter(
+    (step) => step.plannedStart < floorToMinute(now) && step.doneAt === null && remainingIds.has(step.id)
+  );
   const [firstStep] = missedSteps;
   if (!firstStep) return null;
   return { firstStep, missedThawDishIds: missedSteps.flatMap((step) => (step.phase === 'thaw' && step.dishId) || []) };

@@ -110,9 +110,14 @@ function linkDependencies(layouts: DishLayout[]): void {
   }
 }
 
+/** 9 pm on the day before `dinner`. A helper's copy keeps the host's, whatever time zone the helper is in. */
+export function getDayBeforeEnd({ serveAt, membership }: Dinner): number {
+  return membership?.dayBeforeEnd ?? setMinuteOfDay(addCalendarDays(serveAt, -1), DAY_BEFORE_END_MINUTE_OF_DAY);
+}
+
 /** Times every recipe step of `dinner`. The result has the order of `dinner.dishes`. */
 export function layOutDinner(dinner: Dinner, appliances: Appliance[]): DishLayout[] {
-  const dayBeforeEnd = setMinuteOfDay(addCalendarDays(dinner.serveAt, -1), DAY_BEFORE_END_MINUTE_OF_DAY);
+  const dayBeforeEnd = getDayBeforeEnd(dinner);
   const layouts = dinner.dishes.map((dish) => createLayout(dish, dinner, appliances, dayBeforeEnd));
   linkDependencies(layouts);
   const roasts = layouts.filter(({ dish }) => dish.category === 'roast');

@@ -17,6 +17,8 @@ import {
 } from './temporal-network';
 
 const SHORTER_FINISH_DELAYS_MIN = [0, 5, 10];
+/** Building the network costs about this much for each step, as measured against scanning one activity. */
+const SETUP_WORK_UNITS_PER_STEP = 20;
 
 export type ScheduleOptions = SearchLimits &
   Exemptions & {
@@ -28,7 +30,7 @@ export type ScheduleResult = {
   layouts: DishLayout[] | null;
   /** The dishes that stood in the way, most often first. */
   blockingDishIds: string[];
-  /** Search nodes times the activities that each one scans. */
+  /** The setup, plus the search nodes times the activities that each one scans. */
   workUnitCount: number;
 };
 
@@ -79,13 +81,14 @@ export function findSchedule(problem: Problem, dishes: Dish[], options: Schedule
   const fixedBlock = createFixedBlock();
   const getBlock: GetBlock = (stepId) => (stepId === null ? fixedBlock : (blocksByStepId.get(stepId) ?? fixedBlock));
 
+  const setupWorkUnitCount = blocksByStepId.size * SETUP_WORK_UNITS_PER_STEP;
   setLowerBounds(problem, layouts, getBlock, options);
   const contradictoryDishIds = addConstraints([
     ...layouts.flatMap((layout) => listDishConstraints(layout, getBlock)),
     ...(options.listExtraConstraints?.(layouts, getBlock) ?? []),
   ]);
   if (contradictoryDishIds) {
-    return { layouts: null, blockingDishIds: contradictoryDishIds, workUnitCount: blocksByStepId.size };
+    return { layouts: null, blockingDishIds: contradictoryDishIds, workUnitCount: setupWorkUnitCount };
   }
 
   const courseSteps = dinner.courses.flatMap((course) => buildCourseSteps(course, dinner));
@@ -96,7 +99,7 @@ export function findSchedule(problem: Problem, dishes: Dish[], options: Schedule
     hotWaits: layouts.flatMap((layout) => listHotWaits(layout, getBlock)),
   };
   const { shiftsMs, failureCounts, nodeCount } = searchSchedule(space, options);
-  const workUnitCount = blocksByStepId.size + nodeCount * space.conflictModel.activities.length;
+  const workUnitCount = setupWorkUnitCount + nodeCount * space.conflictModel.activities.length;
   if (!shiftsMs) {
     const blockingDishIds = [...failureCounts].sort((a, b) => b[1] - a[1]).map(([dishId]) => dishId);
     return { layouts: null, blockingDishIds, workUnitCount };

@@ -1,6 +1,6 @@
 import type { Appliance, Dinner, Dish, OvenAction, StepProgress } from '../../model';
 import { ceilToMinute, HOUR_MIN, MINUTE_MS, setMinuteOfDay } from '../../time';
-import { encodeLayout, layOutDinner, type DishLayout, type TimedStep } from '../layout';
+import { encodeLayout, getDayBeforeEnd, layOutDinner, type DishLayout, type TimedStep } from '../layout';
 import { canShareOven, getPreheatMin, getRampMin } from '../oven-rules';
 
 const DAY_BEFORE_START_MINUTE_OF_DAY = 8 * HOUR_MIN;
@@ -53,7 +53,7 @@ export function createProblem(dinner: Dinner, appliances: Appliance[], options: 
     dinner: { ...dinner, dishes: layouts.map(encodeLayout), progress: { ...dinner.progress, steps } },
     appliances,
     notBefore: ceilToMinute(options.notBefore ?? -Infinity),
-    dayBeforeStart: setMinuteOfDay(layouts[0]?.dayBeforeEnd ?? dinner.serveAt, DAY_BEFORE_START_MINUTE_OF_DAY),
+    dayBeforeStart: setMinuteOfDay(getDayBeforeEnd(dinner), DAY_BEFORE_START_MINUTE_OF_DAY),
     servingDayStart: Math.min(morning, getFirstStart(layouts) - EARLY_START_MARGIN_MIN * MINUTE_MS),
     pastOvenActions: options.pastOvenActions ?? [],
   };
@@ -67,12 +67,14 @@ export function getEarliestStart(problem: Problem, { step, start }: TimedStep): 
 }
 
 /** When the oven of `timedStep` can be at its temperature, given the setting that it has now. */
-export function getOvenReadyAt({ notBefore, pastOvenActions }: Problem, { step, appliance }: TimedStep): number {
+export function getOvenReadyAt({ notBefore, pastOvenActions }: Problem, { step, appliance, start }: TimedStep): number {
   if (appliance?.kind !== 'oven' || step.tempF === undefined) return -Infinity;
   const lastAction = pastOvenActions.filter((action) => action.applianceId === appliance.id).at(-1);
   if (!lastAction || lastAction.tempF === null) return notBefore + getPreheatMin(appliance) * MINUTE_MS;
-  const rampMin = canShareOven(lastAction.tempF, step.tempF) ? 0 : getRampMin(lastAction.tempF, step.tempF);
-  return Math.max(notBefore, lastAction.start + lastAction.durationMin * MINUTE_MS) + rampMin * MINUTE_MS;
+  const settledAt = Math.max(notBefore, lastAction.start + lastAction.durationMin * MINUTE_MS);
+  const readyAt = settledAt + getRampMin(lastAction.tempF, step.tempF) * MINUTE_MS;
+  // A dish that can share the present setting may keep its time.
+  return canShareOven(lastAction.tempF, step.tempF) ? Math.min(readyAt, start) : readyAt;
 }
 
 export function hasPinnedStep(dish: Dish, { progress }: Dinner): boolean {

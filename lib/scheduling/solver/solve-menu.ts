@@ -7,17 +7,21 @@ import { findSchedule, type ScheduleResult } from './find-schedule';
 import { hasPinnedStep, type Problem } from './problem';
 import { applyRemedy, listRemedies } from './remedies';
 
-const BASE_NODE_COUNT = 60;
-const NODE_COUNT_PER_DISH = 10;
+const BASE_NODE_COUNT = 50;
+const NODE_COUNT_PER_DISH = 5;
 const IMPROVEMENT_NODE_COUNT = 60;
-/** Once the searches have done this much work, no further remedy is tried. */
-const MAX_WORK_UNIT_COUNT = 400_000;
-const MAX_SWAP_COUNT = 3;
-/** A menu loses one dish per failed search for each this many dishes, so that a huge menu shrinks quickly. */
-const DISHES_PER_REMOVAL = 12;
+/** No kitchen fits dishes with more steps than this, so they are not searched together. */
+const MAX_SEARCHED_STEP_COUNT = 250;
+/** The work after which no further remedy is tried, and the further work for dishes that did not fit. */
+const REMEDY_WORK_UNIT_COUNT = 120_000;
+const FALLBACK_WORK_UNIT_COUNT = 40_000;
+/** How many of the dishes that blocked a search are candidates for a change. */
+const MAX_BLOCKER_COUNT = 3;
+/** A failed search removes one dish, or half of the dishes beyond this many, so that a huge menu shrinks quickly. */
+const LARGE_MENU_DISH_COUNT = 12;
 
 /** The clashes that a dish which does not fit may keep, least harmful first. */
-const FALLBACK_KINDS: ClashKind[][] = [['hands'], ['hands', 'burner', 'rack']];
+const FALLBACK_KINDS: ClashKind[][] = [['hands'], ['hands', 'burner', 'rack'], ['temperature']];
 
 /** How one dish takes part in a search: with which remedy, and which kinds of clash it may still have. */
 type Choice = { dish: Dish; exemptKinds: ClashKind[] };
@@ -29,20 +33,32 @@ type Context = {
   problem: Problem;
   baseDishes: Map<string, Dish>;
   remediesByDishId: Map<string, DishChanges[]>;
-  workUnitCount: number;
+  remainingWorkUnitCount: number;
 };
 
-function runSearch(context: Context, choices: Choices, improvementNodeCount = 0): ScheduleResult {
-  const result = findSchedule(
-    context.problem,
-    [...choices.values()].map(({ dish }) => dish),
-    {
-      maxNodeCount: BASE_NODE_COUNT + NODE_COUNT_PER_DISH * choices.size,
-      improvementNodeCount,
-      isExempt: (dishId, kind) => dishId !== null && !!choices.get(dishId)?.exemptKinds.includes(kind),
-    }
-  );
-  context.workUnitCount += result.workUnitCount;
+function isLinkedDish(dish: Dish): boolean {
+  return dish.category === 'roast' || dish.steps.some((step) => step.dependsOnRoast);
+}
+
+function isSetAside({ exemptKinds }: Choice): boolean {
+  return exemptKinds.length === CLASH_KINDS.length;
+}
+
+/** With `timesEveryDish` it also lowers hot waiting. Without, it leaves out set-aside dishes that affect no other. */
+function runSearch(context: Context, choices: Choices, timesEveryDish = false): ScheduleResult {
+  const activeChoices = [...choices.values()].filter((choice) => !isSetAside(choice));
+  if (activeChoices.reduce((sum, { dish }) => sum + dish.steps.length, 0) > MAX_SEARCHED_STEP_COUNT) {
+    return { layouts: null, blockingDishIds: [...choices.keys()].reverse(), workUnitCount: 0 };
+  }
+  const dishes = [...choices.values()]
+    .filter((choice) => timesEveryDish || !isSetAside(choice) || isLinkedDish(choice.dish))
+    .map(({ dish }) => dish);
+  const result = findSchedule(context.problem, dishes, {
+    maxNodeCount: BASE_NODE_COUNT + NODE_COUNT_PER_DISH * activeChoices.length,
+    improvementNodeCount: timesEveryDish ? IMPROVEMENT_NODE_COUNT : 0,
+    isExempt: (dishId, kind) => dishId !== null && !!choices.get(dishId)?.exemptKinds.includes(kind),
+  });
+  context.remainingWorkUnitCount -= result.workUnitCount;
   return result;
 }
 
@@ -66,14 +82,29 @@ function rankForRemoval({ baseDishes, remediesByDishId }: Context, choices: Choi
     .sort((a, b) => getRank(a) - getRank(b));
 }
 
+/** Looks for one new temperature or appliance that makes the whole menu fit, so that every dish is served fresh. */
+function findFreshRemedy(context: Context, choices: Choices, blockingDishIds: string[]): Choices | null {
+  if (choices.size > LARGE_MENU_DISH_COUNT) return null;
+  for (const dish of rankForRemoval(context, choices, blockingDishIds.slice(0, MAX_BLOCKER_COUNT))) {
+    for (const changes of context.remediesByDishId.get(dish.id) ?? []) {
+      if (changes.reheat || changes.makeAhead) continue;
+      const nextChoices = replaceChoice(choices, applyRemedy(dish, changes));
+      if (runSearch(context, nextChoices).layouts) return nextChoices;
+    }
+  }
+  return null;
+}
+
 /** Sets the most obstructive dishes aside until the others fit. `null` if even that leaves a contradiction. */
 function removeUntilSolvable(context: Context, allChoices: Choices, firstBlockingIds: string[]): Choices | null {
   let choices = allChoices;
   let blockingDishIds = firstBlockingIds;
   for (;;) {
-    const removalCount = Math.ceil((choices.size - listUnplacedDishes(choices).length) / DISHES_PER_REMOVAL);
-    const removedDishes = rankForRemoval(context, choices, blockingDishIds).slice(0, removalCount);
-    if (removedDishes.length === 0) return null;
+    const placedDishes = rankForRemoval(context, choices, [...choices.keys()].reverse());
+    const blockers = rankForRemoval(context, choices, blockingDishIds);
+    if (blockers.length === 0) return null;
+    const removalCount = Math.max(1, Math.floor((placedDishes.length - LARGE_MENU_DISH_COUNT) / 2));
+    const removedDishes = [...new Set([...blockers, ...placedDishes])].slice(0, removalCount);
     for (const dish of removedDishes) choices = replaceChoice(choices, dish, CLASH_KINDS);
     const result = runSearch(context, choices);
     if (result.layouts) return choices;
@@ -85,7 +116,7 @@ function removeUntilSolvable(context: Context, allChoices: Choices, firstBlockin
 function insertDish(context: Context, choices: Choices, dish: Dish, exemptKinds: ClashKind[] = []): Choices | null {
   const remedies = exemptKinds.length === 0 ? (context.remediesByDishId.get(dish.id) ?? []) : [];
   for (const changes of [null, ...remedies]) {
-    if (context.workUnitCount > MAX_WORK_UNIT_COUNT) break;
+    if (context.remainingWorkUnitCount <= 0) break;
     const nextChoices = replaceChoice(choices, changes ? applyRemedy(dish, changes) : dish, exemptKinds);
     if (runSearch(context, nextChoices).layouts) return nextChoices;
   }
@@ -94,9 +125,9 @@ function insertDish(context: Context, choices: Choices, dish: Dish, exemptKinds:
 
 /** Makes room for `dish` by setting a dish that blocks it aside, and then puts that one back. */
 function swapDish(context: Context, choices: Choices, dish: Dish): Choices | null {
-  if (context.workUnitCount > MAX_WORK_UNIT_COUNT) return null;
+  if (context.remainingWorkUnitCount <= 0) return null;
   const { blockingDishIds } = runSearch(context, replaceChoice(choices, dish));
-  for (const blocker of rankForRemoval(context, choices, blockingDishIds).slice(0, MAX_SWAP_COUNT)) {
+  for (const blocker of rankForRemoval(context, choices, blockingDishIds).slice(0, MAX_BLOCKER_COUNT)) {
     const withoutBlocker = insertDish(context, replaceChoice(choices, blocker, CLASH_KINDS), dish);
     const withBoth = withoutBlocker && insertDish(context, withoutBlocker, blocker);
     if (withBoth) return withBoth;
@@ -106,10 +137,10 @@ function swapDish(context: Context, choices: Choices, dish: Dish): Choices | nul
 
 function reinsertDishes(context: Context, solvableChoices: Choices): Choices {
   let choices = solvableChoices;
+  context.remainingWorkUnitCount = REMEDY_WORK_UNIT_COUNT;
   for (const dish of listUnplacedDishes(choices)) choices = insertDish(context, choices, dish) ?? choices;
   for (const dish of listUnplacedDishes(choices)) choices = swapDish(context, choices, dish) ?? choices;
-  // The fallbacks have a budget of their own, since they decide how good a partial plan is.
-  context.workUnitCount = MAX_WORK_UNIT_COUNT / 2;
+  context.remainingWorkUnitCount = FALLBACK_WORK_UNIT_COUNT;
   for (const dish of listUnplacedDishes(choices)) {
     const inserted = FALLBACK_KINDS.reduce<Choices | null>(
       (found, exemptKinds) => found ?? insertDish(context, choices, dish, exemptKinds),
@@ -123,20 +154,22 @@ function reinsertDishes(context: Context, solvableChoices: Choices): Choices {
 /** Chooses remedies and times for a whole menu. `null` if some dish cannot be ready in time whatever the others do. */
 export function solveMenu(problem: Problem, allowedRemedies?: readonly Remedy[]): MenuSolution | null {
   const { dinner, appliances } = problem;
-  const context: Context = { problem, baseDishes: new Map(), remediesByDishId: new Map(), workUnitCount: 0 };
+  const context: Context = { problem, baseDishes: new Map(), remediesByDishId: new Map(), remainingWorkUnitCount: 0 };
   for (const dish of dinner.dishes)
     context.baseDishes.set(dish.id, hasPinnedStep(dish, dinner) ? dish : clearWaits(dish));
   const allChoices = new Map([...context.baseDishes].map(([dishId, dish]) => [dishId, { dish, exemptKinds: [] }]));
-  const waitsOnly = runSearch(context, allChoices, IMPROVEMENT_NODE_COUNT);
+  const waitsOnly = runSearch(context, allChoices, true);
   if (waitsOnly.layouts) return { layouts: waitsOnly.layouts, unplacedDishIds: [] };
 
   for (const dish of context.baseDishes.values()) {
     if (!hasPinnedStep(dish, dinner))
       context.remediesByDishId.set(dish.id, listRemedies(dish, appliances, allowedRemedies));
   }
-  const solvableChoices = removeUntilSolvable(context, allChoices, waitsOnly.blockingDishIds);
+  const { blockingDishIds } = waitsOnly;
+  const solvableChoices =
+    findFreshRemedy(context, allChoices, blockingDishIds) ?? removeUntilSolvable(context, allChoices, blockingDishIds);
   if (!solvableChoices) return null;
   const choices = reinsertDishes(context, solvableChoices);
-  const { layouts } = runSearch(context, choices, IMPROVEMENT_NODE_COUNT);
+  const { layouts } = runSearch(context, choices, true);
   return layouts && { layouts, unplacedDishIds: listUnplacedDishes(choices).map((dish) => dish.id) };
 }
