@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen';
+import { DinnersScreen } from '@/components/dinners/dinners-screen';
 
 export default function DinnersRoute(): ReactElement {
-  return (
-    <Screen title="Dinners" icon="dinner">
-      {null}
-    </Screen>
-  );
+  return <DinnersScreen />;
 }

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen';
+import { SettingsScreen } from '@/components/settings/settings-screen';
 
 export default function SettingsRoute(): ReactElement {
-  return (
-    <Screen title="Settings" icon="settings">
-      {null}
-    </Screen>
-  );
+  return <SettingsScreen />;
 }

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/screen';
+import { TemplatesScreen } from '@/components/templates/templates-screen';
 
 export default function TemplatesRoute(): ReactElement {
-  return (
-    <Screen title="Templates" icon="templates">
-      {null}
-    </Screen>
-  );
+  return <TemplatesScreen />;
 }

@@ -1,0 +1,3 @@
+export * from './appliance-list';
+export * from './appliance-schema';
+export * from './describe-appliance';
