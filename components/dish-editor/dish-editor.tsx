@@ -102,7 +102,7 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
         <>
           <FixBanner draft={draft} />
           <form.AppField name="name" validators={{ onDynamic: nameSchema }} listeners={{ onChange: handleNameChange }}>
-            {(field) => <field.TextField label="Name" placeholder="Grandma’s oyster stuffing" returnKeyType="done" />}
+            {(field) => <field.TextField label="Name" placeholder="What’s it called?" returnKeyType="done" />}
           </form.AppField>
           {getDishCapabilities(dish).hasWeight && (
             <RoastSection

@@ -9,7 +9,7 @@ import type { DishDraft } from '@/hooks/use-dish-draft';
 import { useSheet } from '@/hooks/use-sheet';
 import { DISH_ICONS } from '@/lib/model';
 
-const TILE_SIZE = 52;
+const TILE_SIZE = 51;
 
 export function IconRow({ draft: { dish, applyEdit } }: { draft: DishDraft }): ReactElement {
   const sheet = useSheet();

@@ -52,7 +52,7 @@ export function IngredientSheet({
     >
       <TextInput
         label={ingredient ? 'Amount and ingredient' : 'One on each line'}
-        placeholder={ingredient ? '2 cups flour' : '2 cups flour\n3 eggs\nsalt'}
+        placeholder="Such as “2 cups flour”"
         hint={hint}
         error={error}
         value={text}

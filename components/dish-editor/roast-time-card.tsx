@@ -44,7 +44,7 @@ export function RoastTimeCard({ draft: { dish, applyEdit }, timedSteps }: RoastT
       </VStack>
       {dish.method !== 'standard' && (
         <Note icon="info" color="text">
-          {`This is below the federal ${MIN_MEAT_OVEN_TEMP_F}°F minimum, so use it only for a whole cut that isn’t boned, rolled or stuffed.`}
+          {`This is below the federal ${MIN_MEAT_OVEN_TEMP_F}°F minimum, so use it only for a whole cut that isn’t rolled or stuffed.`}
         </Note>
       )}
       {chartRange?.exceedsFormula && (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import Sortable from 'react-native-sortables';
 
 import { DragHandle } from '@/components/editing/drag-handle';
-import { LOCATION_ICONS } from '@/components/icon';
+import { LOCATION_ICONS, type IconName } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
-import type { Helper } from '@/lib/model';
+import type { Helper, Step } from '@/lib/model';
 import type { TimedStep } from '@/lib/scheduling';
 import { formatDuration, formatShortDate, formatTime, getElapsedMin } from '@/lib/time';
 
@@ -21,13 +21,18 @@ type StepRowProps = {
   onShowActions?: () => void;
 };
 
+function getStepIcon(step: Step): IconName {
+  if (step.isThermometerCheck) return 'thermometer';
+  return step.passive && step.location === 'counter' ? 'hourglass' : LOCATION_ICONS[step.location];
+}
+
 function listTraits({ step, canWaitAfter }: TimedStep, helpers: Helper[], hasStarted: boolean): string[] {
   const isEdited = step.catalogStepKey !== undefined && (step.isDurationEdited || step.isTempEdited);
   const traits = [
     hasStarted && 'Started',
     helpers.find((helper) => helper.id === step.assigneeId)?.displayName,
     !step.passive && 'Hands-on',
-    step.pausePoint && canWaitAfter && 'Can wait after',
+    step.pausePoint && canWaitAfter && step.phase !== 'thaw' && 'Pause point',
     isEdited && 'Edited',
   ];
   return traits.filter((trait) => typeof trait === 'string');
@@ -44,12 +49,11 @@ export function StepRow({ timedStep, helpers, hasStarted, onEdit, onShowActions 
 
   const row = (
     <ListRow
-      icon={step.isThermometerCheck ? 'thermometer' : LOCATION_ICONS[step.location]}
+      icon={getStepIcon(step)}
       tone={step.isThermometerCheck ? 'primary' : 'neutral'}
       title={step.title}
       subtitle={subtitle}
       accessibilityLabel={[step.title, subtitle, ...traits].join(', ')}
-      showsChevron={false}
       onPress={onEdit}
       action={
         isMovable &&

@@ -86,13 +86,23 @@ export function StepSheet({
   const isThaw = values.phase === 'thaw';
   const showsTemperature = canEdit('tempF') && hasTemperature(values.location);
 
+  function changeLocation(location: StepLocation): void {
+    form.setFieldValue('location', location);
+    // A new step is hands-on or not as its location suggests, until the cook chooses.
+    if (initialValues.title === '' && !form.getFieldMeta('passive')?.isDirty) {
+      form.setFieldValue('passive', hasTemperature(location) || location === 'fridge', { dontUpdateMeta: true });
+    }
+  }
+
   return (
     <FormSheet {...sheetProps} isTall={canEdit('title')} isDirty={isDirty} onSubmit={() => void form.handleSubmit()}>
       <RefusalNote message={refusalMessage} />
       {intro}
       {canEdit('title') ? (
         <form.AppField name="title" validators={FIELD_VALIDATORS.title}>
-          {(field) => <field.TextField label="What to do" placeholder="Roast the squash" returnKeyType="done" />}
+          {(field) => (
+            <field.TextField label="What to do" placeholder="Such as “Roast the squash”" returnKeyType="done" />
+          )}
         </form.AppField>
       ) : (
         <Text color="textSecondary">{values.instruction}</Text>
@@ -104,7 +114,7 @@ export function StepSheet({
             size="small"
             options={locations.map((value) => ({ value, label: LOCATION_LABELS[value], icon: LOCATION_ICONS[value] }))}
             value={values.location}
-            onChange={(location) => form.setFieldValue('location', location)}
+            onChange={changeLocation}
           />
         </FieldLayout>
       )}
@@ -113,6 +123,7 @@ export function StepSheet({
           {(field) => (
             <field.NumberField
               label="Time"
+              placeholder={isThaw ? 'Days' : 'Minutes'}
               unit={isThaw ? 'days' : 'min'}
               keypad={isThaw ? 'decimal' : 'integer'}
               hint={

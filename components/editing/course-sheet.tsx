@@ -73,7 +73,7 @@ export function CourseSheet({ controller, dinner, course, onAdded }: CourseSheet
       title={course ? 'Edit course' : 'Add a course'}
       label="Course name"
       initialName={initialValues.name}
-      placeholder="Soup"
+      placeholder="Such as “Soup”"
       submitLabel={course ? 'Save course' : 'Add course'}
       isDirty={serveAt !== initialValues.serveAt}
       onSubmit={saveCourse}

@@ -8,6 +8,8 @@ import { Divider } from '@/components/row-group';
 import { RADIUS } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
+import { DRAG_ACTIVATION_MS } from './drag-handle';
+
 const ACTIVE_ROW_SCALE = 1.02;
 
 export type ScrollRef = AnimatedRef<KeyboardAwareScrollViewRef>;
@@ -39,6 +41,7 @@ export function SortableRows<Item extends { id: string }>({
       key={refusalCount}
       data={items}
       customHandle
+      dragActivationDelay={DRAG_ACTIVATION_MS}
       overDrag="vertical"
       scrollableRef={scrollRef}
       enableActiveItemSnap={false}

@@ -56,14 +56,16 @@ export function findRemovalRefusal(dish: Dish, step: Step): Refusal | null {
   return isCheckedCooking ? refuseEdit('This step stays, since the thermometer check comes right after it.') : null;
 }
 
-/** Why `nextDish` cannot replace `dish` while cooking: steps that have started stay first, and in their order. */
+/** Why `nextDish` cannot replace `dish` while cooking: a step that has started keeps its position and location. */
 export function findStartedStepRefusal(
   dish: Dish,
   nextDish: Dish,
   startedStepIds: ReadonlySet<string>
 ): Refusal | null {
-  const startedSteps = dish.steps.filter((step) => startedStepIds.has(step.id));
-  const movedStep = startedSteps.find((step) => findIndexById(nextDish.steps, step.id) !== dish.steps.indexOf(step));
+  const movedStep = dish.steps.find((step, index) => {
+    const nextStep = nextDish.steps[index];
+    return startedStepIds.has(step.id) && (nextStep?.id !== step.id || nextStep.location !== step.location);
+  });
   return movedStep ? refuseEdit(`“${movedStep.title}” has already started, so it has to stay where it is.`) : null;
 }
 

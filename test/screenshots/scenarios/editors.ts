@@ -118,7 +118,7 @@ export const scenarios: Scenario[] = [
     await fillField(page, 'Temperature', '100');
   }),
   showDish('sheet-new-step', fullDinner, 'new', tapButtons('Add step')),
-  showDish('sheet-thaw', thanksgiving, 'whole-turkey', tapButtons(/^Thaw the turkey/)),
+  showDish('sheet-thaw', thanksgiving, 'whole-turkey', tapButtons(/to thaw/)),
   showDish('sheet-appliance', sundayRoast, 'roast-potatoes', tapButtons(/^Appliance/), freeSetup),
   showDish('sheet-meat', sundayRoast, 'new', tapButtons(/^Meat/)),
   showDish('sheet-picture', sundayRoast, 'new', tapButtons(/^Picture/)),
