@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '@/components/icon';
+import { SpringPressable } from '@/components/spring-pressable';
+import { HStack, VStack } from '@/components/stack';
+import { Text } from '@/components/text';
+import { getOvenBandColor, type Palette } from '@/constants/colors';
+import { RADIUS, RAISED_BORDER, SPACING } from '@/constants/layout';
+import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { useTheme } from '@/hooks/use-theme';
+import type { StepStatus } from '@/lib/cooking';
+import { type Dinner, getDialSetting, type PlanStep } from '@/lib/model';
+import { formatDuration, formatShortTime, formatTime } from '@/lib/time';
+import {
+  describeSharedSetting,
+  describeStepDetail,
+  findAssigneeName,
+  findDishLabel,
+  type LaneBlock,
+} from '@/lib/timeline';
+
+import { CLASH_BADGE, findKindBadge, STATUS_BADGES } from './step-badges';
+
+/** The space around a block, half of it on each side. */
+const BLOCK_GAP = 3;
+
+const DIAL_ICONS: Partial<Record<PlanStep['kind'], IconName>> = { turnUp: 'arrowUp', turnDown: 'arrowDown' };
+
+function getFill(step: PlanStep, isDone: boolean, colors: Palette): string {
+  if (isDone) return colors.canvas;
+  if (step.tempF !== null) return getOvenBandColor(step.tempF);
+  if (!step.passive) return colors.tile;
+  return step.location === 'stovetop' && step.kind !== 'wait' ? colors.card : colors.canvas;
+}
+
+/** What follows the start time on a block's detail line. */
+function getQualifier(dinner: Dinner, step: PlanStep): string {
+  const dialSetting = step.isThermometerCheck ? null : getDialSetting(step);
+  return (
+    findAssigneeName(dinner, step) ?? (dialSetting === null ? formatDuration(step.durationMin) : `${dialSetting}°F`)
+  );
+}
+
+type LaneBlockViewProps = {
+  dinner: Dinner;
+  block: LaneBlock;
+  status: StepStatus | undefined;
+  hasClash: boolean;
+  onPress: (stepId: string) => void;
+};
+
+export function LaneBlockView({ dinner, block, status, hasClash, onPress }: LaneBlockViewProps): ReactElement {
+  const { colors } = useTheme();
+  const hourCycle = useHourCycle();
+  const { step, isDial, titleLineCount } = block;
+  const isDone = status === 'done';
+  const isHeated = step.tempF !== null && !isDone;
+  const isIdle = step.tempF === null && step.passive && (step.kind === 'wait' || step.applianceId === null);
+  const color = isHeated ? 'onPrimary' : isDone ? 'textSecondary' : 'text';
+  const kindBadge = findKindBadge(step);
+  const badges = [hasClash && CLASH_BADGE, status && STATUS_BADGES[status], kindBadge].flatMap((badge) => badge || []);
+  const icon = badges.find(({ tone }) => tone !== 'heat')?.icon;
+  const dishLabel = findDishLabel(dinner, step);
+  const labelParts = [formatTime(step.plannedStart, hourCycle), step.title, describeStepDetail(dinner, step)];
+
+  return (
+    <SpringPressable
+      accessibilityLabel={[...labelParts, ...badges.map(({ label }) => label), describeSharedSetting(step)]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(step.id)}
+      style={[
+        styles.block,
+        {
+          left: block.x,
+          top: block.y + BLOCK_GAP / 2,
+          width: block.width - BLOCK_GAP,
+          height: block.height - BLOCK_GAP,
+        },
+        { backgroundColor: getFill(step, isDone, colors), borderColor: isDone ? colors.dashedLine : colors.outline },
+        isIdle && styles.idle,
+        isDial && styles.dial,
+        hasClash && [styles.clash, { borderColor: colors.danger }],
+      ]}
+    >
+      {isDial ? (
+        <VStack align="center">
+          <Icon name={DIAL_ICONS[step.kind] ?? 'power'} size={14} color={color} />
+          <Text variant="caption" weight="black" color={color} numberOfLines={1}>{`${step.dialTempF}°`}</Text>
+        </VStack>
+      ) : (
+        <>
+          <Text variant="caption" weight="bold" color={color} numberOfLines={titleLineCount} style={styles.title}>
+            {step.kind === 'wait' && dishLabel ? `${dishLabel}: ${step.title}` : step.title}
+          </Text>
+          <HStack gap="xs">
+            {icon && <Icon name={icon} size={12} color={color} />}
+            <Text variant="caption" color={isHeated ? color : 'textSecondary'} numberOfLines={1} style={styles.detail}>
+              {`${formatShortTime(step.plannedStart, hourCycle)} · ${getQualifier(dinner, step)}`}
+            </Text>
+          </HStack>
+        </>
+      )}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    ...RAISED_BORDER,
+    position: 'absolute',
+    overflow: 'hidden',
+    paddingHorizontal: 6,
+    paddingTop: 5,
+    borderRadius: RADIUS.card,
+  },
+  idle: { borderStyle: 'dashed', borderBottomWidth: 1 },
+  dial: { paddingHorizontal: 0, paddingTop: SPACING.xs, borderWidth: 0, borderBottomWidth: 0 },
+  clash: { borderWidth: 2.5, borderBottomWidth: 2.5, paddingHorizontal: 4.5, paddingTop: 3.5 },
+  title: { fontSize: 13 },
+  detail: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ChoiceChips, type ChoiceOption } from '@/components/chip';
+import type { DinnerScreenProps } from '@/components/dinner-route';
+import { useScreenPadding } from '@/components/screen';
+import { HStack } from '@/components/stack';
+import { SPACING } from '@/constants/layout';
+import { useSheet } from '@/hooks/use-sheet';
+import { useStepFilter } from '@/hooks/use-step-filter';
+import type { PlanStep, StepPhase } from '@/lib/model';
+import { formatShortDate } from '@/lib/time';
+
+import { LaneGrid } from './lane-grid';
+import { NoMatchView, PersonChips } from './step-filters';
+import { StepSheet } from './step-sheet';
+
+const PHASE_ICONS = { thaw: 'snowflake', dayBefore: 'moon', servingDay: 'serve' } as const;
+
+/** A chip for each phase in `steps`, labelled with the date on which it starts. */
+function listPhaseOptions(steps: PlanStep[], serveAt: number): ChoiceOption<StepPhase>[] {
+  return (['thaw', 'dayBefore', 'servingDay'] as const).flatMap((phase) => {
+    const firstStep = steps.find((step) => step.phase === phase);
+    if (!firstStep) return [];
+    const label = formatShortDate(phase === 'servingDay' ? serveAt : firstStep.plannedStart);
+    return { value: phase, label, icon: PHASE_ICONS[phase] };
+  });
+}
+
+type LaneViewProps = DinnerScreenProps & { header: ReactNode; viewSwitch: ReactNode };
+
+/** The wide layout's body: one day at a time in appliance lanes. It starts on the serving day. */
+export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): ReactElement {
+  const padding = useScreenPadding();
+  const filter = useStepFilter(dinner, plan);
+  const stepSheet = useSheet<string>();
+  const [chosenPhase, setChosenPhase] = useState<StepPhase>();
+  const options = listPhaseOptions(filter.steps, dinner.serveAt);
+  const phase = (options.find(({ value }) => value === chosenPhase) ?? options.at(-1))?.value;
+  const steps = filter.steps.filter((step) => step.phase === phase);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={[styles.content, padding]}>
+        {header}
+        <HStack isWrapping justify="space-between" style={styles.toolbar}>
+          <ChoiceChips
+            accessibilityLabel="Day"
+            size="small"
+            options={options}
+            value={phase}
+            onChange={setChosenPhase}
+          />
+          <PersonChips filter={filter} />
+          {viewSwitch}
+        </HStack>
+        {steps.length > 0 ? (
+          <LaneGrid dinner={dinner} plan={plan} steps={steps} onStepPress={stepSheet.open} />
+        ) : (
+          <NoMatchView filter={filter} />
+        )}
+      </ScrollView>
+      <StepSheet controller={stepSheet} dinner={dinner} plan={plan} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.sm }, toolbar: { rowGap: 0, columnGap: SPACING.xl } });

@@ -1,0 +1,11 @@
+export { layOutOvenChart, type BarLabel, type ChartLayout, type Span } from './chart-layout';
+export { describeLateStart, describeLateStartChoice } from './describe-late-start';
+export { describeOvenChart } from './describe-oven-chart';
+export * from './describe-step';
+export * from './filter-steps';
+export { layOutLanes, type LaneBlock, type LaneLayout } from './lane-layout';
+export { listLanes, type Lane } from './lanes';
+export { confirmPastSteps, listLateStartChoices, type LateStartChoice } from './late-start-choices';
+export { buildOvenCharts, type OvenChart, type OvenUsage } from './oven-chart';
+export { buildTimelineRows, listServings, type Serving, type TimelineRow } from './rows';
+export { findAxisY } from './time-axis';

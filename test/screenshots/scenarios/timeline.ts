@@ -1,0 +1,64 @@
+import { finishDinner, startCooking } from '@/lib/cooking';
+import { ignoreClash } from '@/lib/fixes';
+import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
+import { buildPlan, resolveAllClashes } from '@/lib/scheduling';
+import { OVENS } from '@/test/fixtures/cooking';
+import { AIR_FRYER, createMenu, createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
+import {
+  addHelperSam,
+  createHelperCopy,
+  createLargeDinner,
+  createSolvedThanksgiving,
+  createUnsolvableDinner,
+} from '@/test/fixtures/timeline';
+import { DEFAULT_NOW, getThanksgivingTime as at } from '@/test/times';
+
+import type { Scenario } from '../scenario';
+
+const thanksgiving = createTemplateDinner('thanksgiving');
+const sundayRoast = createTemplateDinner('sunday-roast');
+const solved = createSolvedThanksgiving();
+const cooking = startCooking(solved, OVENS, { now: at(9) });
+const ignored = buildPlan(sundayRoast, OVENS).clashes.reduce((dinner, { id }) => ignoreClash(dinner, id), sundayRoast);
+const largeKitchen = [{ ...DEFAULT_OVEN, ovenType: 'convection' as const }, SECOND_OVEN, AIR_FRYER];
+const christmas = resolveAllClashes(createTemplateDinner('christmas'), largeKitchen).dinner;
+const twoOvenChristmas = {
+  ...christmas,
+  dishes: christmas.dishes.map((dish, index) => (index % 2 === 1 ? { ...dish, applianceId: SECOND_OVEN.id } : dish)),
+};
+
+type ScenarioOptions = Scenario['setup'] & { press?: RegExp; role?: 'button' | 'radio' };
+
+function createScenario(name: string, dinner: Dinner, options: ScenarioOptions = {}): Scenario {
+  const { press, role = 'button', ...setup } = options;
+  return {
+    name: `timeline-${name}`,
+    url: `/dinner/${dinner.id}/timeline`,
+    setup: { dinners: [dinner], now: DEFAULT_NOW, isUnlocked: true, ...setup },
+    prepare: press && ((page) => page.getByRole(role, { name: press }).first().click()),
+  };
+}
+
+export const scenarios: Scenario[] = [
+  createScenario('clashes', thanksgiving),
+  createScenario('solved', solved),
+  createScenario('free', sundayRoast, { isUnlocked: false, hourCycle: 24 }),
+  createScenario('ignored', ignored),
+  createScenario('cooking', cooking, { now: at(14, 42) }),
+  createScenario('served', finishDinner(cooking, OVENS, { now: at(17) }), { now: at(17) }),
+  createScenario('people', addHelperSam(solved)),
+  createScenario('helper', createHelperCopy(solved)),
+  createScenario('two-ovens', twoOvenChristmas, { settings: { appliances: largeKitchen } }),
+  createScenario('large', createLargeDinner(10)),
+  createScenario('empty', createMenu([])),
+  createScenario('late-thaw', thanksgiving, { now: at(-7) }),
+  createScenario('late-start', sundayRoast, { now: at(15) }),
+  createScenario('chart-text', thanksgiving, { press: /as text/ }),
+  createScenario('day-before', solved, { press: /^Wed/, role: 'radio' }),
+  createScenario('sheet-fix', thanksgiving, { press: /Fix everything/ }),
+  createScenario('sheet-partial', createUnsolvableDinner(), { isUnlocked: false, press: /Fix everything/ }),
+  createScenario('sheet-clashes', createTemplateDinner('easter'), { press: /See all/ }),
+  createScenario('sheet-thaw', thanksgiving, { now: at(-7), press: /Forgot to thaw/ }),
+  createScenario('sheet-start', sundayRoast, { now: at(15), press: /Start cooking/ }),
+  createScenario('sheet-step', solved, { press: /Bake the pumpkin pie|Roast the turkey/ }),
+];
