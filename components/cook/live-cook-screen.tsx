@@ -6,7 +6,9 @@ import { AlarmStatusBanner } from '@/components/alarms/alarm-status-banner';
 import { Button } from '@/components/button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { Screen } from '@/components/screen';
+import { SyncStatus } from '@/components/sharing/sync-status';
 import { HStack, VStack } from '@/components/stack';
+import { LiveClashBanner } from '@/components/timeline/live-clash-banner';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCookActions } from '@/hooks/use-cook-actions';
 import { useFocusedStep } from '@/hooks/use-focused-step';
@@ -65,6 +67,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
     <VStack gap="lg" isFlexible={isWide}>
       {isHost && <EarlyServingBanner dinner={dinner} plan={plan} now={now} onPreview={shiftSheet.open} />}
       {next && <NextStepCard step={next} isBlocked={blockingChecks.has(next.id)} now={now} />}
+      <LiveClashBanner dinner={dinner} plan={plan} />
       <OpenStepList title="Also going" steps={otherRunning} {...listProps} />
       <OpenStepList title="Not marked done" steps={otherOverdue} {...listProps} />
     </VStack>
@@ -105,6 +108,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
       }
     >
       <AlarmStatusBanner />
+      <SyncStatus dinner={dinner} />
       <Panes gap={isWide ? 'xl' : 'lg'} align={isWide ? 'flex-start' : 'stretch'}>
         <VStack isFlexible={isWide}>
           {mainPane}
