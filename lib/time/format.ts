@@ -8,7 +8,20 @@ import { DAY_MIN, HOUR_MIN, SECOND_MS } from './units';
 export type HourCycle = 12 | 24;
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const MONTHS = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -40,12 +53,18 @@ export function formatWeekday(time: number): string {
 /** "Nov 25". */
 export function formatMonthDay(time: number): string {
   const date = new Date(time);
-  return `${MONTHS[date.getMonth()]} ${date.getDate()}`;
+  return `${MONTHS[date.getMonth()]?.slice(0, 3)} ${date.getDate()}`;
 }
 
 /** "Thursday, Nov 25". */
 export function formatDate(time: number): string {
   return `${formatWeekday(time)}, ${formatMonthDay(time)}`;
+}
+
+/** "Thursday, November 25". */
+export function formatLongDate(time: number): string {
+  const date = new Date(time);
+  return `${formatWeekday(time)}, ${MONTHS[date.getMonth()]} ${date.getDate()}`;
 }
 
 /** "Thu, Nov 25". */
