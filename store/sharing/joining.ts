@@ -14,7 +14,8 @@ import type { SaveResult } from '../storage/persistence';
 import { endJoinedShare, refreshJoinedShare, saveReplica } from './joined-share';
 import { joinedSharesAtom, type JoinedShare, type SyncFailureReason } from './state';
 
-export type OpenFailureReason = SyncFailureReason | 'notAnInvite' | 'ownDinner' | 'olderCopy' | 'removed' | 'noHelpers';
+export type OpenFailureReason =
+  SyncFailureReason | 'notAnInvite' | 'unreadableFile' | 'ownDinner' | 'olderCopy' | 'removed' | 'noHelpers';
 
 export type OpenedInvite = {
   status: 'opened';
