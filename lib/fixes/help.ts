@@ -74,18 +74,25 @@ function findExtraOven(dinner: Dinner, appliances: Appliance[], options: Resolve
     : [];
 }
 
+/** Dropping the only roast is no help to someone who plans a roast dinner. */
+function findDishesToDrop({ dinner, unplacedDishIds }: Resolution): Help[] {
+  const roastIds = dinner.dishes.filter((dish) => dish.category === 'roast').map(({ id }) => id);
+  const dropsEveryRoast = roastIds.length > 0 && roastIds.every((id) => unplacedDishIds.includes(id));
+  return unplacedDishIds.length > 0 && !dropsEveryRoast ? [{ kind: 'dropDishes', dishIds: unplacedDishIds }] : [];
+}
+
 /**
  * What would remove the clashes that `resolution` leaves, least drastic first. Each help but dropping dishes is
  * confirmed by solving the menu with it, so this costs several times as much as `resolveAllClashes`.
  */
 export function findHelp(resolution: Resolution, appliances: Appliance[], options: ResolveOptions = {}): Help[] {
-  const { dinner, unresolvedClashes, unplacedDishIds } = resolution;
+  const { dinner, unresolvedClashes } = resolution;
   if (unresolvedClashes.length === 0) return [];
   return [
     ...findLaterServing(dinner, appliances, options),
     ...findHelperHelp(resolution, appliances, options),
     ...findPaidRemedies(dinner, appliances, options),
     ...findExtraOven(dinner, appliances, options),
-    ...(unplacedDishIds.length > 0 ? [{ kind: 'dropDishes' as const, dishIds: unplacedDishIds }] : []),
+    ...findDishesToDrop(resolution),
   ];
 }

@@ -91,7 +91,8 @@ export function findSchedule(problem: Problem, dishes: Dish[], options: Schedule
     return { layouts: null, blockingDishIds: contradictoryDishIds, workUnitCount: setupWorkUnitCount };
   }
 
-  const courseSteps = dinner.courses.flatMap((course) => buildCourseSteps(course, dinner));
+  // A course is served even when `dishes` leaves out all of its dishes.
+  const courseSteps = dinner.courses.flatMap((course) => buildCourseSteps(course, problem.dinner));
   const resources = collectResources(dinner, appliances, layouts, courseSteps);
   const space: SearchSpace = {
     blocks: [...new Set(blocksByStepId.values())],

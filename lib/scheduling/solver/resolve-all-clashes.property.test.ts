@@ -32,6 +32,16 @@ test('a result reports the clashes of its plan, and never more than the input ha
   }
 });
 
+test('a partial result names the dishes that do not fit, also with a second course', () => {
+  const partialResults = fc
+    .sample(kitchenArbitrary, { seed: 11, numRuns: 300 })
+    .filter(({ dinner }) => dinner.courses.length > 1)
+    .map(({ dinner, appliances }) => resolveAllClashes(dinner, appliances))
+    .filter(({ unresolvedClashes }) => unresolvedClashes.length > 0);
+  expect(partialResults.length).toBeGreaterThan(5);
+  expect(partialResults.filter(({ unplacedDishIds }) => unplacedDishIds.length === 0)).toEqual([]);
+});
+
 test('the same input gives the same result', () => {
   for (const { input, appliances, dinner } of results.slice(0, 20))
     expect(resolveAllClashes(input, appliances).dinner).toEqual(dinner);

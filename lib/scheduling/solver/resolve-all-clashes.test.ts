@@ -123,6 +123,13 @@ describe('a menu that does not fit', () => {
     expect(unresolvedClashes.filter(({ stepIds }) => !stepIds.includes('stew.0'))).toEqual([]);
   });
 
+  test('blames the one dish that cannot change, not the several that it blocks', () => {
+    const menu = createMenu(['turkey-breast', 'sweet-potato-casserole', 'sausage-stuffing']);
+    const seared = addCustomDish(menu, 'seared', [{ durationMin: 11, tempF: 450 }]);
+    const dinner = addCustomDish(seared, 'meringue', [{ durationMin: 40, tempF: 200 }]);
+    expect(resolveAllClashes(dinner, OVENS).unplacedDishIds).toEqual(['meringue']);
+  });
+
   test('comes back as it is when no plan is better', () => {
     const dinner = addCustomDish(createMenu(['whole-turkey']), 'stew', stew);
     expect(resolveAllClashes(dinner, OVENS)).toMatchObject({ dinner, unplacedDishIds: ['stew'] });

@@ -17,6 +17,8 @@ const REMEDY_WORK_UNIT_COUNT = 120_000;
 const FALLBACK_WORK_UNIT_COUNT = 40_000;
 /** How many of the dishes that blocked a search are candidates for a change. */
 const MAX_BLOCKER_COUNT = 3;
+/** With more unplaced dishes than this, the menu is too large and no single dish is to blame. */
+const MAX_RETRIED_UNPLACED_COUNT = 2;
 /** A failed search removes one dish, or half of the dishes beyond this many, so that a huge menu shrinks quickly. */
 const LARGE_MENU_DISH_COUNT = 12;
 
@@ -33,6 +35,8 @@ type Context = {
   problem: Problem;
   baseDishes: Map<string, Dish>;
   remediesByDishId: Map<string, DishChanges[]>;
+  /** Whether dishes without a remedy are set aside before those with one. */
+  removesInflexibleFirst: boolean;
   remainingWorkUnitCount: number;
 };
 
@@ -70,15 +74,19 @@ function listUnplacedDishes(choices: Choices): Dish[] {
   return [...choices.values()].filter(({ exemptKinds }) => exemptKinds.length > 0).map(({ dish }) => dish);
 }
 
-/** The placed dishes among `dishIds`. Those that a remedy suits come first and a roast last. */
-function rankForRemoval({ baseDishes, remediesByDishId }: Context, choices: Choices, dishIds: string[]): Dish[] {
+function hasRemedy({ remediesByDishId }: Context, dish: Dish): boolean {
+  return (remediesByDishId.get(dish.id)?.length ?? 0) > 0;
+}
+
+/** The placed dishes among `dishIds`, in the order in which to set them aside. A roast is last. */
+function rankForRemoval(context: Context, choices: Choices, dishIds: string[]): Dish[] {
   function getRank(dish: Dish): number {
     if (dish.category === 'roast') return 2;
-    return remediesByDishId.get(dish.id)?.length ? 0 : 1;
+    return hasRemedy(context, dish) === context.removesInflexibleFirst ? 1 : 0;
   }
   return dishIds
     .filter((dishId) => choices.get(dishId)?.exemptKinds.length === 0)
-    .flatMap((dishId) => baseDishes.get(dishId) ?? [])
+    .flatMap((dishId) => context.baseDishes.get(dishId) ?? [])
     .sort((a, b) => getRank(a) - getRank(b));
 }
 
@@ -151,25 +159,45 @@ function reinsertDishes(context: Context, solvableChoices: Choices): Choices {
   return choices;
 }
 
+/**
+ * Dishes with a remedy give way first. If one of them then finds no place, the cause may be a dish that cannot change,
+ * and leaving that one out is the better partial plan.
+ */
+function rebuildMenu(context: Context, allChoices: Choices, blockingDishIds: string[]): Choices | null {
+  function removeAndReinsert(removesInflexibleFirst: boolean): Choices | null {
+    const passContext = { ...context, removesInflexibleFirst };
+    const solvableChoices = removeUntilSolvable(passContext, allChoices, blockingDishIds);
+    return solvableChoices && reinsertDishes(passContext, solvableChoices);
+  }
+  const choices = removeAndReinsert(false);
+  const unplaced = choices ? listUnplacedDishes(choices) : [];
+  if (unplaced.length > MAX_RETRIED_UNPLACED_COUNT || !unplaced.some((dish) => hasRemedy(context, dish)))
+    return choices;
+  const retried = removeAndReinsert(true);
+  return retried && listUnplacedDishes(retried).length <= unplaced.length ? retried : choices;
+}
+
 /** Chooses remedies and times for a whole menu. `null` if some dish cannot be ready in time whatever the others do. */
 export function solveMenu(problem: Problem, allowedRemedies?: readonly Remedy[]): MenuSolution | null {
   const { dinner, appliances } = problem;
-  const context: Context = { problem, baseDishes: new Map(), remediesByDishId: new Map(), remainingWorkUnitCount: 0 };
-  for (const dish of dinner.dishes)
-    context.baseDishes.set(dish.id, hasPinnedStep(dish, dinner) ? dish : clearWaits(dish));
-  const allChoices = new Map([...context.baseDishes].map(([dishId, dish]) => [dishId, { dish, exemptKinds: [] }]));
-  const waitsOnly = runSearch(context, allChoices, true);
-  if (waitsOnly.layouts) return { layouts: waitsOnly.layouts, unplacedDishIds: [] };
+  const dishes = dinner.dishes.map((dish) => (hasPinnedStep(dish, dinner) ? dish : clearWaits(dish)));
+  const context: Context = {
+    problem,
+    baseDishes: new Map(dishes.map((dish) => [dish.id, dish])),
+    remediesByDishId: new Map(),
+    removesInflexibleFirst: false,
+    remainingWorkUnitCount: 0,
+  };
+  const allChoices = new Map(dishes.map((dish) => [dish.id, { dish, exemptKinds: [] }]));
+  const { layouts: waitsOnlyLayouts, blockingDishIds } = runSearch(context, allChoices, true);
+  if (waitsOnlyLayouts) return { layouts: waitsOnlyLayouts, unplacedDishIds: [] };
 
-  for (const dish of context.baseDishes.values()) {
-    if (!hasPinnedStep(dish, dinner))
-      context.remediesByDishId.set(dish.id, listRemedies(dish, appliances, allowedRemedies));
+  for (const dish of dishes.filter((candidate) => !hasPinnedStep(candidate, dinner))) {
+    context.remediesByDishId.set(dish.id, listRemedies(dish, appliances, allowedRemedies));
   }
-  const { blockingDishIds } = waitsOnly;
-  const solvableChoices =
-    findFreshRemedy(context, allChoices, blockingDishIds) ?? removeUntilSolvable(context, allChoices, blockingDishIds);
-  if (!solvableChoices) return null;
-  const choices = reinsertDishes(context, solvableChoices);
+  const choices =
+    findFreshRemedy(context, allChoices, blockingDishIds) ?? rebuildMenu(context, allChoices, blockingDishIds);
+  if (!choices) return null;
   const { layouts } = runSearch(context, choices, true);
   return layouts && { layouts, unplacedDishIds: listUnplacedDishes(choices).map((dish) => dish.id) };
 }
