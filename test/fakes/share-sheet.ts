@@ -1,6 +1,11 @@
-import type { SharedFile, SharedText, ShareResult, ShareSheet } from '@/services/share-sheet/share-sheet';
+import type { SharedImage, SharedPdf, SharedText, ShareResult, ShareSheet } from '@/services/share-sheet/share-sheet';
 
-export type FakeShareSheet = ShareSheet & { texts: SharedText[]; files: SharedFile[]; isFailing: boolean };
+export type FakeShareSheet = ShareSheet & {
+  texts: SharedText[];
+  pdfs: SharedPdf[];
+  images: SharedImage[];
+  isFailing: boolean;
+};
 
 export function createFakeShareSheet(): FakeShareSheet {
   function recordShare<Content>(history: Content[], content: Content): ShareResult {
@@ -9,11 +14,14 @@ export function createFakeShareSheet(): FakeShareSheet {
     return { status: 'presented' };
   }
   const shareSheet: FakeShareSheet = {
+    hasNativeMargins: false,
     texts: [],
-    files: [],
+    pdfs: [],
+    images: [],
     isFailing: false,
     shareText: async (content) => recordShare(shareSheet.texts, content),
-    shareFile: async (content) => recordShare(shareSheet.files, content),
+    sharePdf: async (content) => recordShare(shareSheet.pdfs, content),
+    shareImage: async (content) => recordShare(shareSheet.images, content),
   };
   return shareSheet;
 }
