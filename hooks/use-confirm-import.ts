@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 
 import { addDish } from '@/lib/editing';
 import type { Dinner } from '@/lib/model';
 import { createImportedDish, type RecipeDraft } from '@/lib/recipe-import';
 
-import { useGoBack } from './use-go-back';
 import { useMenuEdits } from './use-menu-edits';
 import { useNewDishOptions } from './use-new-dish-options';
 import { useSavedDishes } from './use-saved-dishes';
@@ -13,11 +12,11 @@ import type { UnsavedEditsGuard } from './use-unsaved-edits-guard';
 
 type ConfirmImport = (draft: RecipeDraft, options: { keepsDish: boolean }) => void;
 
-/** The only write of an import: adds the dish to the route's `courseId`, or the main course, and leaves the screen. */
+/** The only write of an import: adds the dish to the route's `courseId`, or the main course, and shows the menu. */
 export function useConfirmImport(dinner: Dinner, guard: UnsavedEditsGuard): ConfirmImport {
   const { courseId } = useLocalSearchParams<{ courseId?: string }>();
   const newDishOptions = useNewDishOptions(dinner);
-  const goBack = useGoBack(`/dinner/${dinner.id}`);
+  const router = useRouter();
   const { tryMenuEdit } = useMenuEdits(dinner.id);
   const { saveCustomDish } = useSavedDishes();
   const { showToast } = useToast();
@@ -30,6 +29,6 @@ export function useConfirmImport(dinner: Dinner, guard: UnsavedEditsGuard): Conf
     if (addResult.status === 'refused') return showToast(addResult);
     const keepResult = keepsDish ? saveCustomDish(dish) : undefined;
     if (keepResult?.status === 'refused') showToast({ message: `Added to this dinner only. ${keepResult.message}` });
-    guard.leaveScreen(goBack);
+    guard.leaveScreen(() => router.dismissTo(`/dinner/${dinner.id}`));
   };
 }

@@ -12,9 +12,10 @@ import { formatDuration } from '@/lib/time';
 
 import { SourceQuote } from './source-quote';
 
-type DraftStepRowProps = { step: DraftStep; lastsOvernight: boolean; onPress: () => void };
+type DraftStepRowProps = { step: DraftStep; onPress: () => void };
 
-function describeStep({ durationMin, tempF, location, passive }: DraftStep, lastsOvernight: boolean): string {
+function describeStep({ durationMin, tempF, location, passive, phase, isOvernightWait }: DraftStep): string {
+  const lastsOvernight = isOvernightWait && phase === 'dayBefore';
   const durationText = durationMin && `${formatDuration(durationMin)}${lastsOvernight ? ', then overnight' : ''}`;
   const locationText = tempF ? `${LOCATION_LABELS[location]} at ${tempF}°F` : LOCATION_LABELS[location];
   return [durationText, locationText, !passive && 'Hands-on'].filter(Boolean).join(' · ');
@@ -32,8 +33,8 @@ function listGuesses(step: DraftStep): string[] {
   return [step.isTimeGuessed ? ['Time guessed'] : [], step.isTempGuessed ? ['Temperature guessed'] : []].flat();
 }
 
-export function DraftStepRow({ step, lastsOvernight, onPress }: DraftStepRowProps): ReactElement {
-  const subtitle = describeStep(step, lastsOvernight);
+export function DraftStepRow({ step, onPress }: DraftStepRowProps): ReactElement {
+  const subtitle = describeStep(step);
   const gaps = listGaps(step);
   const guesses = listGuesses(step);
   const labelParts = [step.title, subtitle, ...gaps, ...guesses];

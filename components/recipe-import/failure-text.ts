@@ -3,7 +3,7 @@ import { MAX_PAGE_MEGABYTES, MAX_TEXT_KILOBYTES } from '@/lib/recipe-import';
 import { SECOND_MS } from '@/lib/time';
 import { PAGE_TIMEOUT_MS } from '@/services/fetch-page';
 
-export const FAILURE_TITLE = 'Couldn’t read steps, paste the method instead';
+export const FAILURE_TITLE = "Couldn't read steps, paste the method instead";
 
 function describeHttpError(statusCode: number): string {
   if (statusCode === 404 || statusCode === 410) return `The site has no page at that link (error ${statusCode}).`;

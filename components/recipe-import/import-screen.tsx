@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import type { DinnerScreenProps } from '@/components/dinner-route';
-import { MissingScreen } from '@/components/navigation/missing-screen';
+import { EmptyView } from '@/components/empty-view';
+import { Screen } from '@/components/screen';
 import { DiscardEditsSheet } from '@/components/sheets';
 import { PaidRoute } from '@/components/unlock/paid-route';
 import { useRecipeSource } from '@/hooks/use-recipe-source';
@@ -32,7 +33,11 @@ function ImportFlow({ dinner }: { dinner: Dinner }): ReactElement {
 export function ImportScreen({ dinner }: DinnerScreenProps): ReactElement {
   if (!isMenuEditable(dinner)) {
     const message = dinner.membership ? 'Only the host can add dishes to this dinner.' : 'This dinner has been served.';
-    return <MissingScreen title="The menu can’t be changed" message={message} />;
+    return (
+      <Screen title="Import a recipe" backHref={`/dinner/${dinner.id}`}>
+        <EmptyView illustration="recipe" title="The menu can’t be changed" message={message} />
+      </Screen>
+    );
   }
   return (
     <PaidRoute feature="recipeImport">

@@ -55,16 +55,12 @@ export function ReviewSteps({ review }: { review: RecipeReview }): ReactElement 
   const { createId } = useServices();
   const { draft, stepSheet } = review;
   const checks = listThermometerChecks(draft);
-  const overnightStep = draft.steps.findLast(({ phase }) => phase === 'dayBefore');
   const phases = STEP_PHASES.filter((phase) => draft.steps.some((step) => step.phase === phase));
   const hasCoolOven = draft.meatKind !== null && draft.steps.some(({ tempF }) => isBelowMeatMinimum(tempF));
 
   function renderStep(step: DraftStep): ReactElement[] {
     const check = checks.find(({ afterStepId }) => afterStepId === step.id);
-    const lastsOvernight = step === overnightStep && step.passive;
-    const stepRow = (
-      <DraftStepRow key={step.id} step={step} lastsOvernight={lastsOvernight} onPress={() => stepSheet.open(step)} />
-    );
+    const stepRow = <DraftStepRow key={step.id} step={step} onPress={() => stepSheet.open(step)} />;
     if (!check) return [stepRow];
     const title = `Check for ${check.targetTempF}°F`;
     return [
@@ -82,7 +78,7 @@ export function ReviewSteps({ review }: { review: RecipeReview }): ReactElement 
   function renderPhase(phase: StepPhase): ReactElement {
     return (
       <VStack key={phase} gap="sm">
-        {overnightStep && <Overline role="heading">{PHASE_LABELS[phase]}</Overline>}
+        {phases.includes('dayBefore') && <Overline role="heading">{PHASE_LABELS[phase]}</Overline>}
         <RowGroup>{draft.steps.filter((step) => step.phase === phase).flatMap(renderStep)}</RowGroup>
       </VStack>
     );

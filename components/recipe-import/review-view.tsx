@@ -67,7 +67,7 @@ export function ReviewView({ dinner, initialDraft, guard, onStartOver }: ReviewV
     <Screen title="Review recipe" backHref={`/dinner/${dinner.id}`} footer={footer}>
       <ReviewSummary review={review} />
       <form.AppField name="name" validators={{ onDynamic: nameSchema }} listeners={{ onChange: handleNameChange }}>
-        {(field) => <field.TextField label="Name" placeholder="Grandma’s corn pudding" returnKeyType="done" />}
+        {(field) => <field.TextField label="Name" placeholder="What do you call it?" returnKeyType="done" />}
       </form.AppField>
       {draft.steps.some((step) => step.weightRule) && (
         <form.AppField

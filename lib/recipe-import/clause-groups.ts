@@ -1,4 +1,4 @@
-import { readClauses, type Activity, type Clause } from './clauses';
+import { createRemark, readClauses, type Activity, type Clause } from './clauses';
 import type { OvenTemperature } from './temperature';
 
 export type GroupActivity = Exclude<Activity, 'cook' | 'ovenSetup' | 'remark'>;
@@ -32,10 +32,16 @@ function isInAppliance(activity: Activity | undefined): activity is Appliance {
 }
 
 /** "Cook for 20 minutes" names no appliance, so it means the one that was set or used last. */
-function resolveCooking({ text, minPerLb }: Clause, lastAppliance: Appliance | null): GroupActivity {
+function resolveCooking({ text, minPerLb, temperature }: Clause, lastAppliance: Appliance | null): GroupActivity {
+  if (temperature) return lastAppliance ?? 'oven';
   const namesFood = !/\bcook,? (?:for|until|another|about|(?:un)?covered|\d)/i.test(text);
   const usesBurner = BURNER_WORD.test(text) || /\b(?:stirring|add|oil)\b/i.test(text);
   return lastAppliance && (minPerLb || !(namesFood || usesBurner)) ? lastAppliance : 'stovetop';
+}
+
+/** "Cool before chilling for 4 hours" spends its time in the refrigerator. */
+function resolveWait(text: string, durationMin: number): GroupActivity {
+  return durationMin > MAX_COOLING_MIN && /refrigerat|chill|fridge/i.test(text) ? 'fridge' : 'wait';
 }
 
 function resolveActivity(
@@ -47,15 +53,12 @@ function resolveActivity(
   const durationMin = clause.duration?.max ?? 0;
   if (activity === 'cook') return resolveCooking(clause, lastAppliance);
   if (activity === 'remark' || activity === 'ovenSetup') return previousActivity;
-  const isWait =
-    activity === 'wait' ||
-    (activity === 'work' && durationMin > 0 && (IDLE_COMMAND.test(text) || durationMin > MAX_WORK_MIN));
-  if (isWait) return durationMin > MAX_COOLING_MIN && /refrigerat|chill|fridge/i.test(text) ? 'fridge' : 'wait';
-  if (activity === 'work' && durationMin > 0 && previousActivity === 'stovetop' && PAN_WORK.test(text))
-    return 'stovetop';
-  const isExtension =
-    activity === 'work' && durationMin > 0 && /\b(?:more|another|further|additional|longer)\b/i.test(text);
-  return isExtension && isInAppliance(previousActivity) ? previousActivity : activity;
+  if (activity === 'wait') return resolveWait(text, durationMin);
+  if (activity !== 'work' || durationMin === 0) return activity;
+  if (IDLE_COMMAND.test(text) || durationMin > MAX_WORK_MIN) return resolveWait(text, durationMin);
+  if (previousActivity === 'stovetop' && PAN_WORK.test(text)) return 'stovetop';
+  const isExtension = /\b(?:more|another|further|additional|longer)\b/i.test(text);
+  return isExtension && isInAppliance(previousActivity) ? previousActivity : 'work';
 }
 
 /** Whether `clause`, from the same step of the recipe, belongs to `group`. */
@@ -75,14 +78,28 @@ function leadsInto(group: ClauseGroup, activity: GroupActivity, earlierGroup: Cl
   return isInAppliance(activity) && earlierGroup?.activity === activity && group.clauses.length === 1;
 }
 
+function isTimedCooking(clause: Clause): boolean {
+  return isTimed(clause) && ['oven', 'airFryer', 'microwave', 'stovetop', 'cook'].includes(clause.activity);
+}
+
+/** Optional clauses become remarks, except for the first that cooks if nothing else does ("If stuffed, roast 4 hours"). */
+function readMethod(stepTexts: string[]): Clause[][] {
+  const steps = stepTexts.map(readClauses);
+  const cookingClauses = steps.flat().filter(isTimedCooking);
+  const keptClause = cookingClauses.every(({ isOptional }) => isOptional) ? cookingClauses[0] : undefined;
+  return steps.map((clauses) =>
+    clauses.map((clause) => (clause.isOptional && clause !== keptClause ? createRemark(clause.text) : clause))
+  );
+}
+
 /** Regroups the steps of a recipe by where the food is. An oven setup only passes its temperature on. */
 export function groupClauses(stepTexts: string[]): ClauseGroup[] {
   const groups: ClauseGroup[] = [];
   let dialTemperature: OvenTemperature | null = null;
   let lastAppliance: Appliance | null = null;
-  for (const stepText of stepTexts) {
+  for (const clauses of readMethod(stepTexts)) {
     const firstGroupIndex = groups.length;
-    for (const clause of readClauses(stepText)) {
+    for (const clause of clauses) {
       if (clause.activity !== 'remark') dialTemperature = clause.temperature ?? dialTemperature;
       if (clause.activity === 'ovenSetup') {
         lastAppliance = /air.?fry/i.test(clause.text) ? 'airFryer' : 'oven';
@@ -99,7 +116,9 @@ export function groupClauses(stepTexts: string[]): ClauseGroup[] {
       const startsCooking = isSameStep && group?.activity === 'work' && activity === 'stovetop';
 
       if (group && (startsCooking || (isTimed(clause) && leadsInto(group, activity, groups.at(-2))))) {
-        Object.assign(group, { activity, temperature }).clauses.push(clause);
+        group.activity = activity;
+        group.temperature = temperature;
+        group.clauses.push(clause);
       } else if (group && (isAside || (isSameStep && joinsGroup(group, clause, activity)))) {
         group.clauses.push(clause);
       } else {

@@ -20,6 +20,8 @@ export type Clause = {
   duration: MinuteRange | null;
   minPerLb: number | null;
   temperature: OvenTemperature | null;
+  /** The clause applies on a condition, or is only a suggestion. */
+  isOptional: boolean;
 };
 
 /** Splitting compares the parts of a sentence with each other, so its cost is quadratic up to this length. */
@@ -141,20 +143,22 @@ function findActivity(text: string, isTimed: boolean): Pick<Clause, 'activity' |
   return { activity: isCommand || /^(?:in|using|with) /i.test(text) ? 'work' : 'remark', cue: null };
 }
 
-function createRemark(text: string): Clause {
-  return { text, activity: 'remark', cue: null, duration: null, minPerLb: null, temperature: null };
+/** Keeps only the words of `text`, so that it adds no time and sets no temperature. */
+export function createRemark(text: string): Clause {
+  return { text, activity: 'remark', cue: null, duration: null, minPerLb: null, temperature: null, isOptional: false };
 }
 
 function readClause(text: string, allowsTemperature: boolean): Clause {
   const isOptional = isConditional(text) || (OPTION.test(text) && !startsWithVerb(text));
-  const mentions = isOptional ? [] : findDurations(text);
+  const mentions = findDurations(isOptional ? text.replace(/^\W?\w+/, '') : text);
   const duration = sumDurations(mentions);
   const minPerLb = mentions.find((mention) => mention.role === 'perPound')?.max ?? null;
   const temperature = allowsTemperature ? findOvenTemperature(text) : null;
-  const { activity, cue } = findActivity(text, Boolean(duration ?? minPerLb));
-  const isOvenByTemperature =
-    temperature !== null && (duration ?? minPerLb) !== null && !['airFryer', 'ovenSetup'].includes(activity);
-  return { text, activity: isOvenByTemperature ? 'oven' : activity, cue, duration, minPerLb, temperature };
+  const isTimed = (duration ?? minPerLb) !== null;
+  const { activity, cue } = findActivity(text, isTimed);
+  // "An hour at 350" has no verb, but a setting and a time mean cooking.
+  const cooksAtSetting = temperature !== null && isTimed && !['oven', 'airFryer', 'ovenSetup'].includes(activity);
+  return { text, activity: cooksAtSetting ? 'cook' : activity, cue, duration, minPerLb, temperature, isOptional };
 }
 
 /** Splits one step of a recipe into clauses that each have one activity and at most one time. */

@@ -79,6 +79,21 @@ describe('the steps of a draft', () => {
     expect(createDraft([], text).steps[0]?.location).toBe(location);
   });
 
+  it('continues in the air fryer that was preheated', () => {
+    const { steps } = createDraft([], 'Preheat the air fryer.', 'Cook at 390°F for 10 minutes.');
+    expect(steps).toMatchObject([{ location: 'airFryer', tempF: 390 }]);
+  });
+
+  it('plans no time for an alternative method', () => {
+    const { steps } = createDraft([], 'Simmer 30 minutes.', 'If you prefer, bake at 350°F for 1 hour.');
+    expect(steps).toMatchObject([{ durationMin: 30, instruction: expect.stringContaining('If you prefer') }]);
+  });
+
+  it('plans the first case when all of the cooking is conditional', () => {
+    const { steps } = createDraft([], 'If stuffed, roast at 325°F for 4 hours. If not, roast 3 hours.');
+    expect(steps).toMatchObject([{ durationMin: 240, tempF: 325 }]);
+  });
+
   it('gives each step a short title', () => {
     const { steps } = createDraft([], 'In a large bowl, whisk the eggs with the milk.', 'Bake at 350 for 40 minutes.');
     expect(steps.map((step) => step.title)).toEqual(['Whisk the eggs', 'Bake the dish']);
@@ -229,6 +244,13 @@ describe('waits', () => {
     expect(dish.steps.filter(({ phase }) => phase === 'dayBefore').map((step) => step.durationMin)).toEqual([
       1440, 1440, 720,
     ]);
+  });
+
+  it('refrigerates a dish that the cook moves to the day before', () => {
+    const draft = createDraft([], 'Simmer the soup 30 minutes.');
+    const [step] = draft.steps;
+    const movedDraft = saveDraftStep(draft, step.id, { ...step, durationMin: 30, phase: 'dayBefore' });
+    expect(listSteps(movedDraft)).toEqual(['stovetop', 'fridge']);
   });
 
   it('leaves long cooking on the serving day', () => {

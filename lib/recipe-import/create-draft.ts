@@ -13,7 +13,7 @@ import {
 import { isHeatedStep } from '../scheduling';
 import { HOUR_MIN } from '../time';
 import { getDishTraits } from './dish-traits';
-import { setDraftWeight, type DraftStep, type RecipeDraft } from './draft';
+import { PUT_AWAY_MIN, setDraftWeight, type DraftStep, type RecipeDraft } from './draft';
 import { createDraftSteps } from './draft-steps';
 import { OVERNIGHT_MIN } from './duration';
 import { findMeat, type Meat } from './meat';
@@ -23,7 +23,6 @@ import { capitalizeText, truncateText } from './text';
 
 /** From the end of day-before work at 9 pm to the morning. */
 const NIGHT_MIN = 12 * HOUR_MIN;
-const PUT_AWAY_MIN = 5;
 const MAX_UNREFRIGERATED_MIN = 2 * HOUR_MIN;
 const WEIGHT = new RegExp(`(${NUMBER_SOURCE})[ -]{0,2}(pound|lb|kg|kilogram)`, 'i');
 
@@ -63,7 +62,7 @@ function planOvernightWait(steps: DraftStep[]): DraftStep[] {
     if (index !== waitIndex) return index < waitIndex ? { ...step, phase: 'dayBefore' } : step;
     const durationMin = Math.max(PUT_AWAY_MIN, (step.durationMin ?? 0) - NIGHT_MIN);
     const title = /overnight/i.test(step.title) || durationMin > PUT_AWAY_MIN ? step.title : `${step.title} overnight`;
-    return { ...step, title, durationMin, phase: 'dayBefore' };
+    return { ...step, title, durationMin, phase: 'dayBefore', isOvernightWait: true };
   });
 }
 
@@ -78,6 +77,7 @@ function splitLongStep(step: DraftStep, createId: CreateId): DraftStep[] {
     id: createId(),
     title: `${step.title} (${index + 1} of ${partCount})`,
     durationMin: Math.min(maxMin, totalMin - index * maxMin),
+    isOvernightWait: step.isOvernightWait && index === partCount - 1,
     isTimeGuessed: totalMin !== step.durationMin,
   }));
 }

@@ -22,6 +22,8 @@ export type DraftStep = Pick<Step, 'id' | 'title' | 'instruction' | 'tempF' | 'p
   isTempGuessed: boolean;
   pausePoint: boolean;
   isRest: boolean;
+  /** The wait continues through the night after `durationMin`. */
+  isOvernightWait?: boolean;
 };
 
 export type DraftIngredient = IngredientValues & { id: string; sourceText?: string };
@@ -36,6 +38,8 @@ export type RecipeDraft = {
   steps: DraftStep[];
   ingredients: DraftIngredient[];
 };
+
+export const PUT_AWAY_MIN = 5;
 
 /** A dish can gain one thermometer check on each of its two days. */
 const MAX_DRAFT_STEP_COUNT = MAX_STEP_COUNT - 2;
@@ -70,6 +74,15 @@ function upsertItem<Item extends { id: string }>(items: Item[], item: Item): Ite
   return isNew ? [...items, item] : items.map((other) => (other.id === item.id ? item : other));
 }
 
+/** Food is put away for the night, unless the recipe's own last step leaves it out, as with bread that dries. */
+function endInRefrigerator(dayBeforeSteps: DraftStep[]): DraftStep[] {
+  const lastStep = dayBeforeSteps.at(-1);
+  if (!lastStep || lastStep.location === 'fridge' || lastStep.isOvernightWait) return dayBeforeSteps;
+  const putAwayStep = { ...createBlankStep(`${lastStep.id}.put-away`), title: 'Cover and refrigerate overnight' };
+  const otherSteps = dayBeforeSteps.filter(({ id }) => id !== putAwayStep.id);
+  return [...otherSteps, { ...putAwayStep, durationMin: PUT_AWAY_MIN, phase: 'dayBefore', location: 'fridge' }];
+}
+
 /** Changes or adds the step `stepId`. The cook has now seen its values, so they no longer count as guessed. */
 export function saveDraftStep(draft: RecipeDraft, stepId: string, values: StepValues): RecipeDraft {
   const previousStep = draft.steps.find(({ id }) => id === stepId);
@@ -82,7 +95,7 @@ export function saveDraftStep(draft: RecipeDraft, stepId: string, values: StepVa
     isTempGuessed: false,
   };
   const steps = upsertItem(draft.steps, step);
-  const dayBeforeSteps = steps.filter(({ phase }) => phase === 'dayBefore');
+  const dayBeforeSteps = endInRefrigerator(steps.filter(({ phase }) => phase === 'dayBefore'));
   return { ...draft, steps: [...dayBeforeSteps, ...steps.filter(({ phase }) => phase !== 'dayBefore')] };
 }
 

@@ -32,11 +32,14 @@ const DURATION = new RegExp(
 const TERM_PARTS = new RegExp(`(${NUMBER_SOURCE})(?:\\+|-?ish)?[ -]{0,2}${FILLER}([smhd])`, 'g');
 
 const STORAGE = buildWordPattern(`
-  stor(?:e|es|ed|ing|age(?!_(?:lid|bag|container))) leftovers? (?:will|can|should|it|they)_(?:keep|last|stay) keeps lasts be_kept air-?tight
-  good_for stays?_fresh shelf_life (?:use|consume|eat|eaten|enjoy|enjoyed|best|serve)_within keep,?_(?:well|for|refrigerated)
+  stor(?:e|es|ed|ing|age(?!_(?:lid|bag|container))) leftovers? air-?tight good_for stays?_fresh shelf_life
+  (?:will|can|should|it|they)_(?:keep|last|stay) keeps lasts be_kept keep,?_(?:well|for|refrigerated)
+  (?:use|consume|eat|eaten|enjoy|enjoyed|best|serve)_within
   (?:make|made|prepared?|do)[-_]ahead (?:can|may)_be_(?:made|prepared|assembled|frozen|refrigerated)
 `);
 const ACTIVE_WAIT = buildWordPattern('marinate marinade brine soak rise proof ferment thaw defrost cure steep');
+
+// Each pattern below is tested on the text just before or after a time, or on the gap since the previous time.
 const PER_POUND = /^\)?,? ?(?:(?:per|a|for (?:each|every)|each) |\/ ?)(\d{1,3})? ?(lb|pound|kg|kilo|g\b|gram)/;
 const PER_SIDE = /^,? ?(?:(?:or so|more|longer) )?(?:(?:per|a|(?:on |for )?(?:each|either)) |\/ ?)side|^ on both sides/;
 const PER_SIDE_BEFORE = /\b(?:each side|per side)(?: of the \w+)?,? (?:for |is )?(?:about |around |approximately )?$/;
@@ -53,7 +56,7 @@ const REFERENCE_BEFORE = new RegExp(
 const REFERENCE_AFTER =
   /^ (?:mark|in(?=[,.]|$)|into the (?:bak|cook|roast)|left|remain|(?:are|is) up|before .{0,30}\b(?:end|done|ready|finish))/;
 const CONDITION =
-  /^[(*]?(?:if|alternatively|or|otherwise|note|tip|another option|to re-?(?:heat|crisp|warm)|for (?:an? )?(?:\w+er|mini|small|large))\b/i;
+  /^[(*]?(?:if|alternatively|or|otherwise|note|tip|another option|to re-?(?:heat|crisp|warm)|for (?:an? )?(?:\w+ier|thicker|thinner|softer|firmer|mini|small(?:er)?|larger?))\b/i;
 const ALTERNATIVE_GAP =
   /(?:\b(?:or|ideally|preferably|better|best|up to|(?:no|not) (?:more|longer) than|max(?:imum)?|as long as)\b|\()/;
 const SEQUENCE_GAP = /\b(?:then|another|more|additional|further|before|again|followed)\b|[;)]/;
@@ -101,34 +104,34 @@ export function isStorageAdvice(sentence: string): boolean {
   return STORAGE.test(sentence);
 }
 
+/** Whether a time says how long food keeps, or how early it may be made. */
 function isStorageTime(before: string, after: string, maxMin: number): boolean {
   const isLimit = /\b(?:up ?to|as long as|within) $/.test(before);
-  if (maxMin >= DAY_MIN && (ADVANCE_AFTER.test(after) || isLimit))
-    return !ACTIVE_WAIT.test(before) || maxMin > DAY_MIN * 2;
-  if (
-    isLimit &&
-    /^ (?:ahead|in advance|before serving)/.test(after) &&
-    !/\b(?:chill|refrigerate|marinate)\b/.test(before)
-  )
-    return true;
-  if (/^ (?:ahead|in advance)/.test(after) && /\bcan\b/.test(before)) return true;
-  return STORAGE.test(before) && (maxMin >= DAY_MIN || isLimit) && !/\bat least $/.test(before);
+  const isDays = maxMin >= DAY_MIN;
+  if (isDays && (isLimit || ADVANCE_AFTER.test(after))) return !ACTIVE_WAIT.test(before) || maxMin > 2 * DAY_MIN;
+  const isPermission = isLimit || /\bcan\b/.test(before);
+  if (isPermission && /^ (?:ahead|in advance)/.test(after)) return true;
+  return STORAGE.test(before) && (isDays || isLimit) && !before.endsWith('at least ');
+}
+
+/** Whether a later time in a sentence replaces the previous one ("or 3 hours on high") rather than following it. */
+function isAlternativeTime(gap: string, after: string): boolean {
+  const isInParentheses = gap.lastIndexOf('(') > gap.lastIndexOf(')');
+  if (isInParentheses && !/\b(?:until|then|followed)\b/.test(gap)) return true;
+  if (SEQUENCE_GAP.test(gap) || NEW_ACTION_GAP.test(gap) || /^ (?:more|longer)/.test(after)) return false;
+  return ALTERNATIVE_GAP.test(gap) || /^\W*(?:and |about |to )?$/.test(gap) || /^ for (?:medium|well|rare)/.test(after);
 }
 
 /** `gap` is the text since the previous time in the sentence, or `null` for its first time. */
 function getRole(before: string, after: string, gap: string | null, maxMin: number): DurationRole {
   if (PER_POUND.test(after)) return 'perPound';
-  if (INTERVAL_BEFORE.test(before) || INTERVAL_AFTER.test(after) || isStorageTime(before, after, maxMin))
-    return 'ignored';
+  if (INTERVAL_BEFORE.test(before) || INTERVAL_AFTER.test(after)) return 'ignored';
+  if (isStorageTime(before, after, maxMin)) return 'ignored';
   if (DIFFERENCE_AFTER.test(after) || (gap === null && LIMIT_BEFORE.test(before))) return 'ignored';
   if (/^,? (?:in )?(?:total|all\b|altogether)/.test(after) || /\btotal\b[a-z ]{0,24}$/.test(before)) return 'total';
   if (REFERENCE_BEFORE.test(before) || REFERENCE_AFTER.test(after)) return 'reference';
   if (gap === null) return isConditional(before) ? 'reference' : 'sequential';
-  const isAlternative =
-    ALTERNATIVE_GAP.test(gap) || /^\W*(?:and |about |to )?$/.test(gap) || /^ for (?:medium|well|rare)/.test(after);
-  const isSequence = SEQUENCE_GAP.test(gap) || NEW_ACTION_GAP.test(gap) || /^ (?:more|longer)/.test(after);
-  const isInAside = gap.lastIndexOf('(') > gap.lastIndexOf(')') && !/\b(?:until|then|followed)\b/.test(gap);
-  return isInAside || (isAlternative && !isSequence) ? 'ignored' : 'sequential';
+  return isAlternativeTime(gap, after) ? 'ignored' : 'sequential';
 }
 
 /** Converts a rate to minutes per pound and doubles a time per side. */

@@ -2,6 +2,7 @@ import {
   convertUnit,
   parseIngredient,
   unitsOfMeasure,
+  type Ingredient,
   type ParseIngredientOptions,
   type UnitOfMeasure,
 } from 'parse-ingredient';
@@ -25,10 +26,11 @@ export type ParsedIngredient = {
 
 type Amount = { qty: number; unitId: string; description: string };
 
-const GROUP_HEADING = /^for [^:,]*$|^#|:$/i;
+const GROUP_HEADING = /^(?:for|to make) [^:,]*$|^#|:$/i;
 const UNABBREVIATED_UNITS = new Set(['cup', 'pint', 'quart', 'gallon']);
 
 const PARSE_OPTIONS: ParseIngredientOptions = {
+  includeMeta: true,
   leadingQuantityPrefixes: ['about', 'approximately', 'approx.', 'approx', 'around', 'roughly', 'scant', '~'],
   additionalUOMs: {
     ...Object.fromEntries(['jar', 'tin', 'slice', 'stalk', 'handful', 'packet', 'envelope', 'bottle'].map(defineUnit)),
@@ -87,8 +89,7 @@ function removeNotes(description: string): string {
   return name.replace(TRAILING_NOTE, '').replace(/^[,.\s]+|[*,.:\s]+$/g, '');
 }
 
-function readAmount(line: string): Amount {
-  const [parsed] = parseIngredient([line], PARSE_OPTIONS);
+function toAmount(parsed: Ingredient | undefined, line: string): Amount {
   const qty = parsed?.quantity2 ?? parsed?.quantity ?? 0;
   const unitId = parsed?.unitOfMeasureID ?? '';
   const description = parsed?.description ?? '';
@@ -103,16 +104,26 @@ function readAmount(line: string): Amount {
 function addSecondTerm(amount: Amount): Amount {
   const secondTerm = /^(?:plus|\+) (\d.*)/i.exec(amount.description)?.[1];
   if (!secondTerm) return amount;
-  const { qty, unitId, description } = readAmount(secondTerm);
+  const { qty, unitId, description } = toAmount(parseIngredient([secondTerm], PARSE_OPTIONS)[0], secondTerm);
   return { ...amount, qty: amount.qty + (convertUnit(qty, unitId, amount.unitId) ?? 0), description };
+}
+
+/** Like `parseIngredientLine` for each of `lines`, and faster, since parse-ingredient prepares its options per call. */
+export function parseIngredientLines(lines: string[]): ParsedIngredient[] {
+  const texts = lines.map((line) => removeBullet(normalizeSpacing(line)));
+  const amountLines = texts.map((text) => normalizeAmount(text.slice(0, MAX_INGREDIENT_LINE_LENGTH)));
+  const parsedByIndex = new Map(
+    parseIngredient(amountLines, PARSE_OPTIONS).map((item) => [item.meta?.sourceIndex, item])
+  );
+  return texts.map((text, index) => {
+    const { qty, unitId, description } = addSecondTerm(toAmount(parsedByIndex.get(index), amountLines[index] ?? ''));
+    const isHeading = qty === 0 && GROUP_HEADING.test(text);
+    return { text, name: removeNotes(description) || text, qty, unit: formatUnit(unitId), isHeading };
+  });
 }
 
 /** Reads a line such as "2 ½ cups flour, sifted". A line without an amount becomes the name, with `qty` 0. */
 export function parseIngredientLine(line: string): ParsedIngredient {
-  const text = removeBullet(normalizeSpacing(line));
-  const { qty, unitId, description } = addSecondTerm(
-    readAmount(normalizeAmount(text.slice(0, MAX_INGREDIENT_LINE_LENGTH)))
-  );
-  const isHeading = qty === 0 && GROUP_HEADING.test(text);
-  return { text, name: removeNotes(description) || text, qty, unit: formatUnit(unitId), isHeading };
+  const [ingredient] = parseIngredientLines([line]) as [ParsedIngredient];
+  return ingredient;
 }

@@ -58,6 +58,7 @@ describe('parseInstruction durationMin', () => {
     'The dough can be made 6 hours ahead.',
     'Refrigerate leftovers within 2 hours.',
     'Roast 13 minutes per pound.',
+    'Roast 20 minutes per 500g, plus 20 minutes.',
     'Boil the pasta 2 minutes less than the box says.',
     'Spread in a 9x13 pan and cut into 12 squares.',
   ])('finds no time in %j', (text) => {

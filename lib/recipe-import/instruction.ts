@@ -12,6 +12,9 @@ export type ParsedInstruction = {
 
 function readDurationMin(sentences: string[]): number | null {
   const mentions = sentences.map(findDurations);
+  // In "20 minutes per pound plus 20 minutes", the second time is part of the rate.
+  const hasRate = mentions.flat().some((mention) => mention.role === 'perPound');
+  if (hasRate && sentences.some((sentence) => /\bplus\b/i.test(sentence))) return null;
   const range =
     addRanges(mentions.flatMap((sentenceMentions) => sumDurations(sentenceMentions) ?? [])) ??
     mentions.flat().find((mention) => mention.role === 'reference');

@@ -94,8 +94,8 @@ export function isInstructionLike(line: string): boolean {
 
 /** Whether `line` names a group of steps, such as "For the filling" or "Crust:". */
 export function isSubheading(line: string): boolean {
-  if (countWords(line) > MAX_SUBHEADING_WORD_COUNT || /\d/.test(line)) return false;
-  return line.endsWith(':') || /^for the [^,.:]+$/i.test(line);
+  const isLabel = line.endsWith(':') || /^(?:for the|to make) [^,.:]+$/i.test(line);
+  return isLabel && countWords(line) <= MAX_SUBHEADING_WORD_COUNT && !/\d/.test(line);
 }
 
 /** Whether `line` is a fact about the recipe or a control of its page, such as "Prep time: 10 min". */

@@ -1,5 +1,5 @@
 import { readHtmlLines } from './html-lines';
-import { parseIngredientLine } from './ingredient';
+import { parseIngredientLines } from './ingredient';
 import { parseInstruction } from './instruction';
 import { readJsonLd } from './json-ld';
 import { MAX_PAGE_BYTES, MAX_SOURCE_ITEM_COUNT, MAX_TEXT_LENGTH } from './limits';
@@ -39,7 +39,7 @@ function parseSource(source: RecipeSource): ParseResult {
   const recipe = {
     title: source.title,
     servings: parseServings(source.yieldText),
-    ingredients: source.ingredients.map(parseIngredientLine).filter(({ name, isHeading }) => name && !isHeading),
+    ingredients: parseIngredientLines(source.ingredients).filter(({ name, isHeading }) => name && !isHeading),
     steps: stepTexts.map((text) => ({ text, ...parseInstruction(text) })),
   };
   return { status: 'parsed', recipe };

@@ -92,8 +92,21 @@ describe('parseRecipeText', () => {
     expect(parseRecipeText('Peel the apples\nBake 30 minutes')).toMatchObject({ title: null, steps: [{}, {}] });
   });
 
-  it.each(['Roast potatoes', '3 bean salad', '30-minute rolls'])('takes %j for the title', (title) => {
-    expect(parseRecipeText([title, 'Ingredients', ...INGREDIENTS, ...STEPS].join('\n'))?.title).toBe(title);
+  it.each(['Roast potatoes', '3 bean salad', '30-minute rolls', 'Easy overnight rolls'])(
+    'takes %j for the title',
+    (title) => {
+      expect(parseRecipeText([title, 'Ingredients', ...INGREDIENTS, ...STEPS].join('\n'))?.title).toBe(title);
+    }
+  );
+
+  it('keeps an ingredient that starts like an instruction in its list', () => {
+    const text = '2 eggs\nsprinkle of nutmeg\n1 cup milk\nBake 30 minutes.';
+    expect(parseRecipeText(text)).toMatchObject({ ingredients: [{}, {}, {}], steps: [{ durationMin: 30 }] });
+  });
+
+  it('reads a decomposed accent as the composed one', () => {
+    const text = 'Sauté the leeks for 5 minutes.';
+    expect(parseRecipeText(text.normalize('NFD'))).toEqual(parseRecipeText(text));
   });
 
   it('finds the title below a greeting', () => {

@@ -5,6 +5,7 @@ import {
   getSectionKind,
   hasStepNumber,
   isInstructionLike,
+  isMeasuredLine,
   isMetadata,
   isSubheading,
   removeListMarker,
@@ -24,7 +25,7 @@ type Line = {
   opens: SectionKind | null;
 };
 
-const MAX_TITLE_WORD_COUNT = 10;
+const MAX_TITLE_WORD_COUNT = 12;
 const MAX_UNMEASURED_WORD_COUNT = 5;
 const INLINE_HEADING = /^([^:]{3,30}): (.+)$/;
 const INLINE_STEP_NUMBER = /(?<=[.!]) (?=(?:step )?\d{1,2}[.):] [a-z])/i;
@@ -61,7 +62,7 @@ function isTitle(line: Line, nextLine: Line | undefined): boolean {
   const { text, opens, isNumbered, isListed } = line;
   if (!nextLine || isNumbered || countWords(text) > MAX_TITLE_WORD_COUNT || isMetadata(text)) return false;
   if (opens) return /^how to \w+ (?!it|them|this)/i.test(text);
-  if (findDurations(text).some(({ index }) => index > 0)) return false;
+  if (findDurations(text.replace(/overnight/i, '')).some(({ index }) => index > 0)) return false;
   if (nextLine.opens === 'ingredients' || isMetadata(nextLine.text)) return true;
   if (isListed || isIngredientLine(line) || /[.,:]$|\d{3}|^(?:hi|hey|hello|dear)\b/i.test(text)) return false;
   return !isInstructionLike(text) || VERB_LIKE_TITLE.test(text) || isIngredientLine(nextLine);
@@ -104,11 +105,18 @@ function joinStepLines(lines: Line[]): string[] {
   return steps.map((step) => step.trim());
 }
 
-/** The section of a line in a text that has no method heading, given the `section` of the line before it. */
-function inferSection(line: Line, section: SectionKind | null, previousLine: Line | undefined): SectionKind | null {
-  if (isInstructionLike(line.text) || (line.isNumbered && line.text === '')) return 'steps';
-  const startsNewList = previousLine !== undefined && isSubheading(previousLine.text) && isIngredientLine(line);
-  return startsNewList ? 'ingredients' : section;
+/** The section of `line` in a text that has no method heading, given the `section` of the line before it. */
+function inferSection(line: Line, section: SectionKind, neighbors: { previous?: Line; next?: Line }): SectionKind {
+  const { previous, next } = neighbors;
+  if (section === 'steps') {
+    const followsSubheading = previous !== undefined && isSubheading(previous.text);
+    return followsSubheading && isIngredientLine(line) ? 'ingredients' : 'steps';
+  }
+  if (startsWithAmount(line.text)) return isInstructionLike(line.text) ? 'steps' : section;
+  // A wordy ingredient can read like an instruction, but it is not a sentence and more ingredients follow it.
+  if (!endsSentence(line.text) && next && isMeasuredLine(next.text)) return section;
+  const isSentence = endsSentence(line.text) && countWords(line.text) > MAX_UNMEASURED_WORD_COUNT;
+  return isSentence || isInstructionLike(line.text) || line.text === '' ? 'steps' : section;
 }
 
 /** The section of a line above the first heading, which is an introduction unless it has the shape of a list item. */
@@ -127,7 +135,8 @@ function sortLines(lines: Line[]): Record<SectionKind, Line[]> {
   for (const [index, line] of lines.entries()) {
     if (line.opens) section = line.opens;
     else if (section === null) section = inferFirstSection(line, headings);
-    else if (section !== 'other' && !headings.has('steps')) section = inferSection(line, section, lines[index - 1]);
+    else if (section !== 'other' && !headings.has('steps'))
+      section = inferSection(line, section, { previous: lines[index - 1], next: lines[index + 1] });
     if (!line.opens) sections[section ?? 'other'].push(line);
   }
   return sections;

@@ -3,7 +3,11 @@ const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET = /^(?:[-*+>–—·•‣⁃∙▪▫■□▢☐☑✓✔✅●○◦◆◇►▶→➤\uf0b7\uf0a7]+ ?|o )?(?:\[[ x]?\] ?)?/i;
 
 export function normalizeSpacing(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
 }
 
 /** The non-blank lines of `text`, with normalized spacing. */
