@@ -1,0 +1,109 @@
+import { getCookState, getCookStateChangeTimes, isCheckDue, type CookState } from '../cooking';
+import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
+import { HOUR_MS } from '../time';
+import {
+  describeNextStep,
+  formatInstant,
+  formatShortInstant,
+  truncateText,
+  type CardContext,
+  type NextDescription,
+} from './card-text';
+import { getDinnerUrl } from './links';
+import type { Card, Frame } from './snapshot';
+import { createStepCard } from './step-card';
+
+/** A break counts down during this period before the next step. */
+export const BREAK_COUNTDOWN_MS = HOUR_MS;
+const MAX_STEP_CARD_COUNT = 5;
+
+function describeUpcoming(dinner: Dinner, state: CookState, context: CardContext): NextDescription | null {
+  return state.next && describeNextStep(dinner, state.next, state.blockingChecks.has(state.next.id), context);
+}
+
+function createBreakCard(dinner: Dinner, state: CookState, context: CardContext): Card {
+  const common = { kind: 'cooking', label: truncateText(dinner.name), url: getDinnerUrl(dinner, 'cook') } as const;
+  const upcoming = describeUpcoming(dinner, state, context);
+  if (!state.next || !upcoming) {
+    const title = 'Your jobs are done';
+    const detail = `Dinner at ${formatInstant(dinner.serveAt, context)}`;
+    return { ...common, symbol: 'fork.knife', title, detail, summary: title, speech: `${title}. ${detail}.` };
+  }
+
+  const { next, sentence } = upcoming;
+  const nextFields = { next, summary: `${next.time}: ${next.title}`, speech: `Nothing to do right now. ${sentence}` };
+  if (state.blockingChecks.has(state.next.id)) {
+    const detail = 'A thermometer check comes first';
+    return { ...common, symbol: 'thermometer.medium', title: 'Hold on a moment', detail, ...nextFields };
+  }
+  const countdown = { startAt: next.startAt - BREAK_COUNTDOWN_MS, endAt: next.startAt };
+  return {
+    ...common,
+    symbol: 'cup.and.saucer.fill',
+    title: 'Take a break',
+    detail: `Until ${next.time}`,
+    ...(context.time >= countdown.startAt ? { countdown } : { shortValue: formatShortInstant(next.startAt, context) }),
+    ...nextFields,
+  };
+}
+
+/** The current step, then this cook's other running steps, the most recently started first. */
+function listOwnOpenSteps(dinner: Dinner, { current, running }: CookState): PlanStep[] {
+  const otherSteps = running.filter((step) => isOwnStep(dinner, step)).sort((a, b) => b.plannedStart - a.plannedStart);
+  return current ? [current, ...otherSteps] : otherSteps;
+}
+
+function passChecks(plan: Plan, checks: PlanStep[], doneAt: number): Plan {
+  return { ...plan, steps: plan.steps.map((step) => (checks.includes(step) ? { ...step, doneAt } : step)) };
+}
+
+/**
+ * Due checks come first. The cards after them assume that those checks have passed, which lets the watch continue
+ * past a check without the phone.
+ */
+export function createCookingCards(dinner: Dinner, plan: Plan, state: CookState, context: CardContext): Frame['cards'] {
+  const { time } = context;
+  const dueChecks = plan.steps.filter(
+    (step) => isCheckDue(step, time) && isOwnStep(dinner, step) && !state.blockingChecks.has(step.id)
+  );
+  const passedState = dueChecks.length > 0 ? getCookState(dinner, passChecks(plan, dueChecks, time), time) : state;
+  const upcoming = describeUpcoming(dinner, passedState, context);
+  const upcomingBeforeChecks = dueChecks.length > 0 ? describeUpcoming(dinner, state, context) : upcoming;
+  const steps = [...dueChecks, ...listOwnOpenSteps(dinner, passedState)];
+
+  const [firstCard, ...otherCards] = steps
+    .slice(0, MAX_STEP_CARD_COUNT)
+    .map((step) =>
+      createStepCard(dinner, plan, step, dueChecks.includes(step) ? upcomingBeforeChecks : upcoming, context)
+    );
+  const lastCard =
+    steps.length > MAX_STEP_CARD_COUNT ? createOverflowCard(dinner) : createBreakCard(dinner, passedState, context);
+  return firstCard ? [firstCard, ...otherCards, lastCard] : [lastCard];
+}
+
+function createOverflowCard(dinner: Dinner): Card {
+  const title = 'More steps are going';
+  const detail = 'See them all in Cook Mode';
+  return {
+    kind: 'cooking',
+    symbol: 'bell.fill',
+    label: truncateText(dinner.name),
+    title,
+    detail,
+    summary: title,
+    speech: `${title}. ${detail}.`,
+    url: getDinnerUrl(dinner, 'cook'),
+  };
+}
+
+/** Every instant at which `createCookingCards` can change, midnight apart. */
+export function getCookingChangeTimes(dinner: Dinner, plan: Plan): number[] {
+  const starts = plan.steps
+    .filter((step) => step.doneAt === null && isOwnStep(dinner, step))
+    .map((step) => step.plannedStart);
+  const breakCountdownStarts = starts
+    .map((start) => start - BREAK_COUNTDOWN_MS)
+    .filter((countdownStart, index) => countdownStart > (starts[index - 1] ?? -Infinity));
+  const bandTimes = plan.ovenBands.flatMap(({ start, end }) => [start, end]);
+  return [...getCookStateChangeTimes(plan), ...breakCountdownStarts, ...bandTimes];
+}
