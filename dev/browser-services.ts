@@ -15,6 +15,7 @@ import { dateTimePickerStandIn } from './stand-ins/date-time-picker';
 import { createNetworkStandIn } from './stand-ins/network';
 import { createPlanShareStandIn } from './stand-ins/plan-share';
 import { browserShareSheet } from './stand-ins/share-sheet';
+import { createSurfacesStandIn } from './stand-ins/surfaces';
 import { browserTextFiles } from './stand-ins/text-files';
 
 /** Keeps the services whose libraries work in a browser, and replaces the others with stand-ins. */
@@ -33,6 +34,7 @@ export function createDevServices(clock: Clock, setup: AppSetup): Services {
     shareSheet: browserShareSheet,
     soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
+    surfaces: createSurfacesStandIn(),
     textFiles: browserTextFiles,
   };
 }

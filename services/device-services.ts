@@ -13,6 +13,7 @@ import { deviceNetwork } from './network';
 import { devicePlanShare } from './plan-share/device-plan-share';
 import type { Services } from './services';
 import { deviceShareSheet } from './share-sheet/device-share-sheet';
+import { deviceSurfaces } from './surfaces/device-surfaces';
 import { deviceTextFiles } from './text-files/device-text-files';
 
 export function createDeviceServices(): Services {
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     shareSheet: deviceShareSheet,
     soundPlayer: createDeviceSoundPlayer(),
     storage: AsyncStorage,
+    surfaces: deviceSurfaces,
     textFiles: deviceTextFiles,
   };
 }

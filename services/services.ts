@@ -12,6 +12,7 @@ import type { Locale } from './locale';
 import type { Network } from './network';
 import type { PlanShare } from './plan-share/plan-share';
 import type { ShareSheet } from './share-sheet/share-sheet';
+import type { Surfaces } from './surfaces/surfaces';
 import type { TextFiles } from './text-files/text-files';
 
 /** Everything that the app needs from the device. An entry point creates one of these and passes it to `Root`. */
@@ -29,5 +30,6 @@ export type Services = {
   shareSheet: ShareSheet;
   soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
+  surfaces: Surfaces;
   textFiles: TextFiles;
 };

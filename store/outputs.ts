@@ -5,6 +5,7 @@ import type { AppStore } from './app-store';
 import { startEntitlementUpdates } from './entitlement';
 import { startLocaleUpdates } from './locale';
 import { startSharing } from './sharing/subscriber';
+import { startSurfacePublisher } from './surfaces/publisher';
 
 /** Keeps something outside the store in step with it, until the returned function is called. */
 type StartSubscriber = (store: AppStore) => () => void;
@@ -16,6 +17,7 @@ const SUBSCRIBERS: StartSubscriber[] = [
   startAlarmReconciler,
   startAlarmRinger,
   startAlarmResponses,
+  startSurfacePublisher,
 ];
 
 export function startOutputs(store: AppStore): () => void {

@@ -5,6 +5,7 @@ import { createBillingStandIn } from '@/dev/stand-ins/billing';
 import { createAdjustableClock, createFrozenClock } from '@/dev/stand-ins/clock';
 import { createNetworkStandIn } from '@/dev/stand-ins/network';
 import { createPlanShareStandIn } from '@/dev/stand-ins/plan-share';
+import { createSurfacesStandIn } from '@/dev/stand-ins/surfaces';
 
 import { DEFAULT_NOW } from '../times';
 import { createFakeAlarmScheduler } from './alarm-scheduler';
@@ -34,6 +35,7 @@ export function createFakeServices(setup: AppSetup = {}) {
     shareSheet: createFakeShareSheet(),
     soundPlayer: createFakeSoundPlayer(),
     storage: createFakeStorage(),
+    surfaces: createSurfacesStandIn(),
     textFiles: createFakeTextFiles(),
   };
 }
