@@ -34,7 +34,6 @@ export function DinnerOptions({ controller, dinner }: DinnerOptionsProps): React
   const hostActions: MenuAction[] = [
     {
       label: 'Duplicate',
-      subtitle: 'The same menu on a new date',
       icon: 'copy',
       trailing: <LockBadge feature={getDuplicateFeature(dinner)} />,
       onPress: () => duplicateDinner(dinner),

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SeasonIllustration } from '@/components/illustrations';
 import { SpringPressable } from '@/components/spring-pressable';
@@ -9,8 +9,10 @@ import { SPACING } from '@/constants/layout';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useTheme } from '@/hooks/use-theme';
 
-/** The longest `title` that fits one line of the largest variant beside the illustration. */
+// At these limits "Thanksgiving" fits one line of the large variant beside the illustration.
 const MAX_LARGE_TITLE_LENGTH = 12;
+const MIN_LARGE_TITLE_WIDTH = 390;
+const MAX_ILLUSTRATED_FONT_SCALE = 1.15;
 
 type HeroBandProps = { label: string; title: string; subtitle: string; onPress: () => void };
 
@@ -18,7 +20,8 @@ type HeroBandProps = { label: string; title: string; subtitle: string; onPress: 
 export function HeroBand({ label, title, subtitle, onPress }: HeroBandProps): ReactElement {
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
-  const isLargeTitle = !isCompact && title.length <= MAX_LARGE_TITLE_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeTitle = width / fontScale >= MIN_LARGE_TITLE_WIDTH && title.length <= MAX_LARGE_TITLE_LENGTH;
 
   return (
     <HStack style={{ backgroundColor: colors.hero }}>
@@ -30,7 +33,7 @@ export function HeroBand({ label, title, subtitle, onPress }: HeroBandProps): Re
             {subtitle}
           </Text>
         </VStack>
-        <SeasonIllustration width={isCompact ? 68 : 104} />
+        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <SeasonIllustration width={isCompact ? 76 : 104} />}
       </SpringPressable>
     </HStack>
   );

@@ -67,6 +67,7 @@ export function NextDinnerCard({ dinner, now, onOpenOptions }: DinnerItemProps):
       <HStack gap="xs" style={styles.footer}>
         <HStack isFlexible isWrapping style={styles.badges}>
           {dinner.membership && <HelperBadge dinner={dinner} />}
+          {!dinner.membership && state.kind === 'emptyMenu' && <Badge icon="edit" label="Draft" />}
           {showsClashes && (
             <ClashBadge
               clashes={getUpcomingClashes(plan.clashes, now)}

@@ -2,7 +2,6 @@ import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod/mini';
 
-import { Card } from '@/components/card';
 import { ChoiceChips } from '@/components/chip';
 import { FormSheet } from '@/components/editing/form-sheet';
 import { FieldLayout, FORM_DEFAULTS, useAppForm } from '@/components/form';
@@ -96,17 +95,15 @@ export function ApplianceSheet({ controller, appliance }: ApplianceSheetProps): 
                 label="Offset"
                 unit="°F"
                 keypad="signed"
-                hint="Set the dial to 350°F and read an oven thermometer. If it says 375, enter +25. If it says 340, enter -10."
+                hint="How far your oven runs hot or cool. Preheat to 350°F with a thermometer inside: if it reads 375, enter +25; if 340, enter -10."
               />
             )}
           </form.AppField>
-          {parsedOffset.success && (
-            <Card>
-              <Note icon="thermometer" color="text">
-                {describeDialExample({ ...appliance, ovenType, offsetF: parsedOffset.data })}
-              </Note>
-            </Card>
-          )}
+          <Note icon="thermometer" color="accent">
+            {parsedOffset.success
+              ? describeDialExample({ ...appliance, ovenType, offsetF: parsedOffset.data })
+              : 'Enter an offset to see the dial setting.'}
+          </Note>
           <FieldLayout
             label="Rack slots"
             hint="Most ovens have 4. A casserole takes 1, a sheet pan or roast 2, a whole turkey 3."

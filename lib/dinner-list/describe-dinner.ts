@@ -29,7 +29,7 @@ export function formatYearSuffix(time: number, now: number): string {
 }
 
 /** "Sunday at 11:14 AM". */
-export function formatStepStart({ plannedStart }: PlanStep, { now, hourCycle }: DescribeOptions): string {
+function formatStepStart({ plannedStart }: PlanStep, { now, hourCycle }: DescribeOptions): string {
   return `${formatRelativeDay(plannedStart, now)} at ${formatTime(plannedStart, hourCycle)}`;
 }
 
@@ -56,7 +56,7 @@ export function describeDinnerState(dinner: Dinner, state: DinnerState, options:
         label: dinner.status === 'cooking' ? 'Cooking' : 'It’s time',
         headline: 'Right now',
         title: state.step.title,
-        detail: `${formatStepStart(state.step, options)}.`,
+        detail: `Since ${formatTime(state.step.plannedStart, options.hourCycle)}.`,
       };
     case 'blocked':
       return {

@@ -18,7 +18,7 @@ function describeOffset(offsetF: number): string {
   return offsetF === 0 ? 'runs true' : `runs ${Math.abs(offsetF)}°F ${offsetF > 0 ? 'hot' : 'cool'}`;
 }
 
-/** "Gas · runs 25°F hot · 4 rack slots". */
+/** "Gas · runs 25°F hot · 4 slots". */
 export function describeAppliance(appliance: Appliance): string {
   if (appliance.kind !== 'oven') return 'One dish at a time';
   const slotCount = getCapacity(appliance);
@@ -28,7 +28,7 @@ export function describeAppliance(appliance: Appliance): string {
 
 /** An example of the effect of the oven's type and offset. */
 export function describeDialExample(oven: Appliance): string {
-  return `For a ${EXAMPLE_TEMP_F}°F recipe, we’ll say to set the dial to ${getDialTempF(EXAMPLE_TEMP_F, oven)}°F.`;
+  return `For a ${EXAMPLE_TEMP_F}°F recipe, you’ll set the dial to ${getDialTempF(EXAMPLE_TEMP_F, oven)}°F.`;
 }
 
 /** Says which dishes of `dinners` move when `deleted` leaves `appliances`, and where to; `null` if none does. */
