@@ -14,7 +14,7 @@ type ExportPreviewProps = { planExport: PlanExport };
 function describeFormat({ format, pages }: PlanExport): string {
   if (format === 'text') return 'Plain text to paste into a message or a note.';
   if (format === 'pdf')
-    return `${pages.length > 1 ? `${pages.length} Letter pages` : 'One Letter page'} to print for the fridge door.`;
+    return `${pages.length > 1 ? `${pages.length} Letter pages` : 'One Letter page'} for the fridge.`;
   return pages.length > 1
     ? `This plan fills ${pages.length} images. Share each one, or choose PDF to send it all at once.`
     : 'One picture for the family chat.';

@@ -37,7 +37,7 @@ function PageRow({ row, fontSize }: { row: ExportRow; fontSize: number }): React
       <PageText {...regularSize} weight={isEmphasized(row) ? 'bold' : 'medium'} style={styles.title}>
         {row.title}
         {row.detail ? <PageText {...smallSize} color="textSecondary">{` ${row.detail}`}</PageText> : null}
-        {row.helperName ? <PageText {...smallSize} weight="bold">{` · ${row.helperName}`}</PageText> : null}
+        {row.helperName ? <PageText {...smallSize} weight="bold">{` ·\u00A0${row.helperName}`}</PageText> : null}
         {row.target ? <PageText {...smallSize} weight="bold">{`\n${row.target}`}</PageText> : null}
       </PageText>
       {row.dialSetting ? (

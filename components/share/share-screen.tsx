@@ -51,7 +51,7 @@ function ClashBanner({ dinnerId, clashCount }: { dinnerId: string; clashCount: n
     <Banner
       tone="warning"
       title={`${clashCount} ${plur('clash', clashCount)} still to fix`}
-      message="A fix changes the times, so do that before you share."
+      message="Fixing a clash changes the times."
       actions={[
         {
           label: 'Open the timeline',

@@ -15,7 +15,7 @@ export function TextPreview({ text }: { text: string }): ReactElement {
   return (
     <Card style={styles.card}>
       {lines.slice(0, MAX_LINE_COUNT).map((line, index) => (
-        <Text key={index} variant="bodySmall">
+        <Text key={index} variant="bodySmall" weight={index === 0 || lines[index - 1] === '' ? 'bold' : 'medium'}>
           {line}
         </Text>
       ))}
@@ -28,4 +28,4 @@ export function TextPreview({ text }: { text: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

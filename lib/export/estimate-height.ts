@@ -9,7 +9,7 @@ const WRAPPED_FILL_RATIO = 0.85;
 const BORDER_WIDTH = 1;
 
 function getGlyphWidthEm(glyph: string): number {
-  if (" fijlrt.,:'’·°".includes(glyph)) return GLYPH_WIDTHS_EM.narrow;
+  if (" \u00A0fijlrt.,:'’·°".includes(glyph)) return GLYPH_WIDTHS_EM.narrow;
   if ('mwMW@%'.includes(glyph)) return GLYPH_WIDTHS_EM.wide;
   if (glyph >= 'A' && glyph <= 'Z') return GLYPH_WIDTHS_EM.capital;
   return glyph <= 'ÿ' ? GLYPH_WIDTHS_EM.regular : GLYPH_WIDTHS_EM.other;

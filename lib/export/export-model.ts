@@ -3,11 +3,13 @@ import plur from 'plur';
 import { getDialSetting, getDishName, type Dinner, type Plan, type PlanStep } from '../model';
 import { formatDuration, formatLongDate, formatTime, type HourCycle } from '../time';
 import { buildTimelineRows, findAssigneeName, type Serving } from '../timeline';
+import { createDishLabelFinder, type DishLabelFinder } from './dish-label';
 
+const NO_BREAK_SPACE = '\u00A0';
 const MAX_MENU_NAME_COUNT = 12;
 const SAFETY_NOTE =
-  'Times are a guide: keep cooking until the thermometer reaches its target. ' +
-  'Refrigerate leftovers within 2 hours of leaving the heat.';
+  'Times are a guide: cook until the thermometer reads the target. ' +
+  'Refrigerate leftovers within 2 hours of cooking.';
 
 /** Each text field is ready to display, and empty where it does not apply. */
 export type ExportRow = {
@@ -41,7 +43,7 @@ export type ExportModel = {
   note: string;
 };
 
-type RowContext = { dinner: Dinner; hourCycle: HourCycle; namesAppliances: boolean };
+type RowContext = { dinner: Dinner; hourCycle: HourCycle; namesAppliances: boolean; findDishLabel: DishLabelFinder };
 
 /** Joins the parts that are present with a middle dot. */
 export function joinParts(parts: (string | false | null)[]): string {
@@ -53,12 +55,6 @@ export function isEmphasized({ kind, target }: ExportRow): boolean {
   return kind === 'serving' || target !== '';
 }
 
-/** The name of the step's dish, unless the title already contains its short name. */
-function findMissingDishName({ dishes }: Dinner, step: PlanStep): string | null {
-  const shortName = dishes.find(({ id }) => id === step.dishId)?.shortName ?? '';
-  return step.title.toLowerCase().includes(shortName.toLowerCase()) ? null : step.dishName;
-}
-
 function usesAppliance({ dishId, applianceId, location }: PlanStep): boolean {
   return dishId !== null && applianceId !== null && location !== 'stovetop';
 }
@@ -67,7 +63,7 @@ function describeTarget({ targetTempF, probeLocation }: PlanStep): string {
   return targetTempF === null ? '' : `Done at ${targetTempF}°F ${probeLocation ?? 'inside'}`;
 }
 
-function createStepRow(step: PlanStep, { dinner, hourCycle, namesAppliances }: RowContext): ExportRow {
+function createStepRow(step: PlanStep, { dinner, hourCycle, namesAppliances, findDishLabel }: RowContext): ExportRow {
   const dialTempF = getDialSetting(step);
   return {
     id: step.id,
@@ -75,9 +71,9 @@ function createStepRow(step: PlanStep, { dinner, hourCycle, namesAppliances }: R
     time: formatTime(step.plannedStart, hourCycle),
     title: step.title,
     detail: joinParts([
-      findMissingDishName(dinner, step),
+      findDishLabel(step),
       usesAppliance(step) && (namesAppliances || step.location !== 'oven') && step.applianceName,
-      step.durationMin > 0 && formatDuration(step.durationMin),
+      step.durationMin > 0 && formatDuration(step.durationMin).replaceAll(' ', NO_BREAK_SPACE),
       step.dependsOnStepId !== null && 'once the roast is done',
     ]),
     dialSetting: dialTempF === null ? '' : `Dial ${dialTempF}°F`,
@@ -94,11 +90,12 @@ function createServingRow({ id, title, plannedStart }: Serving, hourCycle: HourC
 
 function buildDays(dinner: Dinner, { steps }: Plan, hourCycle: HourCycle): ExportDay[] {
   const namesAppliances = new Set(steps.filter(usesAppliance).map((step) => step.applianceId)).size > 1;
+  const context = { dinner, hourCycle, namesAppliances, findDishLabel: createDishLabelFinder(dinner.dishes) };
   const days: ExportDay[] = [];
   for (const row of buildTimelineRows(dinner, steps)) {
     if (row.type === 'day') days.push({ date: formatLongDate(row.dayStart), caption: row.caption, rows: [] });
     else if (row.type === 'serving') days.at(-1)?.rows.push(createServingRow(row.serving, hourCycle));
-    else days.at(-1)?.rows.push(createStepRow(row.step, { dinner, hourCycle, namesAppliances }));
+    else days.at(-1)?.rows.push(createStepRow(row.step, context));
   }
   return days;
 }

@@ -15,7 +15,7 @@ export const PAGE = {
   servingWidth: 156,
   illustrationWidth: 80,
   /** Applies to the menu and the footer. */
-  noteFontSize: 10.5,
+  noteFontSize: 10,
   noteLineHeight: 14,
   notePadding: 6,
 } as const;

@@ -29,7 +29,7 @@ header p { font-size: ${PAGE.subtitleFontSize}px; line-height: ${PAGE.subtitleLi
   padding: ${PAGE.notePadding}px 0; color: ${textSecondary};
   font-size: ${PAGE.noteFontSize}px; line-height: ${PAGE.noteLineHeight}px;
 }
-.menu { text-align: center; }
+.menu { text-align: center; text-wrap: balance; }
 .columns { display: flex; justify-content: space-between; }
 h2 {
   display: flex; align-items: flex-end; justify-content: space-between; height: ${ROW_EM.headingHeight}em;

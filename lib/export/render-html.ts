@@ -28,7 +28,7 @@ function renderRow(row: ExportRow): string {
     `<time>${time}</time> `,
     `<p>${escapeHtml(title)}`,
     detail && ` <small>${escapeHtml(detail)}</small>`,
-    helperName && ` ${renderStrong(`· ${helperName}`)}`,
+    helperName && ` ${renderStrong(`·\u00A0${helperName}`)}`,
     target && `<br>${renderStrong(target)}`,
     '</p>',
     dialSetting && ` <span class="dial">${renderStrong(dialSetting)}</span>`,
