@@ -40,7 +40,7 @@ export function DraftStepRow({ step, onPress }: DraftStepRowProps): ReactElement
   const labelParts = [step.title, subtitle, ...gaps, ...guesses];
   return (
     <ListRow
-      icon={LOCATION_ICONS[step.location]}
+      icon={step.passive && step.location === 'counter' ? 'timer' : LOCATION_ICONS[step.location]}
       title={step.title}
       subtitle={subtitle}
       accessibilityLabel={labelParts.join(', ')}

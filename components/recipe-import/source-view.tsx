@@ -10,6 +10,7 @@ import { Note } from '@/components/note';
 import { Screen } from '@/components/screen';
 import { VStack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import type { RecipeSourceForm } from '@/hooks/use-recipe-source';
 
 import { describeFailure, FAILURE_TITLE } from './failure-text';
@@ -22,9 +23,10 @@ const KIND_OPTIONS = [
 const TEXT_PLACEHOLDER = 'Corn pudding\n4 cups corn\n3 eggs\nStir together. Bake at 350°F for 45 minutes.';
 
 function Introduction(): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <VStack gap="sm" align="center">
-      <Illustration name="recipe" width={200} />
+      {!isCompact && <Illustration name="recipe" width={200} />}
       <Text variant="heading" align="center" role="heading">
         Bring a family favorite
       </Text>

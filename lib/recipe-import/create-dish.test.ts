@@ -264,6 +264,13 @@ describe('the dish', () => {
     expect(dishSchema.safeParse(buildDish(createDraft(['1 duck'], 'Roast at 350°F for 2 hours.'))).success).toBe(true);
   });
 
+  it('keeps the food in a title that is too long', () => {
+    const title = 'Aunt Wilhelmina’s extraordinarily crisp apple-cider-brined heritage turkey with sage';
+    const recipe = { ...parseRecipeText('Roast at 325°F for 3 hours.')!, title };
+    const dish = buildDish(createRecipeDraft(recipe, { guests: 8, createId }));
+    expect([dish.name, dish.shortName]).toEqual(['Extraordinarily crisp apple-cider-brined heritage turkey', 'turkey']);
+  });
+
   it('takes the yield as its base guest count', () => {
     expect(buildDish(createDraft(['Serves 4', '2 eggs'], 'Boil the eggs 10 minutes.')).baseGuests).toBe(4);
   });

@@ -3,7 +3,6 @@ import { convertUnit } from 'parse-ingredient';
 import {
   clampToRange,
   GUEST_RANGE,
-  MAX_NAME_LENGTH,
   MAX_TITLE_LENGTH,
   STEP_DURATION_RANGE_MIN,
   THAW_RANGE_DAYS,
@@ -12,7 +11,7 @@ import {
 } from '../model';
 import { isHeatedStep } from '../scheduling';
 import { HOUR_MIN } from '../time';
-import { getDishTraits } from './dish-traits';
+import { getDishTraits, shortenTitle } from './dish-traits';
 import { PUT_AWAY_MIN, setDraftWeight, type DraftStep, type RecipeDraft } from './draft';
 import { createDraftSteps } from './draft-steps';
 import { OVERNIGHT_MIN } from './duration';
@@ -95,7 +94,7 @@ function markPausePoints(steps: DraftStep[], isMeat: boolean): DraftStep[] {
 export function createRecipeDraft(recipe: ParsedRecipe, options: { guests: number; createId: CreateId }): RecipeDraft {
   const { guests, createId } = options;
   const meat = findRecipeMeat(recipe);
-  const name = capitalizeText(truncateText(recipe.title?.split(' | ')[0] ?? meat?.name ?? '', MAX_NAME_LENGTH));
+  const name = capitalizeText(shortenTitle(recipe.title ?? meat?.name ?? ''));
   const stepTexts = recipe.steps.map(({ text }) => text);
   const weightLb = findWeightLb(recipe);
   const recipeSteps = createDraftSteps(stepTexts, getDishTraits(name).shortName, createId).map((step) =>

@@ -1,4 +1,4 @@
-import type { DishCategory, DishIcon } from '../model';
+import { MAX_NAME_LENGTH, type DishCategory, type DishIcon } from '../model';
 import { buildWordPattern } from './text';
 
 export type DishTraits = { shortName: string; icon: DishIcon; category: DishCategory };
@@ -38,9 +38,21 @@ const TRAIT_PATTERNS = TRAIT_RULES.map(([words, icon, category]) => ({
   category,
 }));
 
+function getHead(name: string): string {
+  return name.split(/ (?:with|in|for|recipe)\b| [-–|(]|[,:]/i)[0] ?? '';
+}
+
+/** Fits `title` into a dish name. A long one keeps the end of its head, which is where the food is named. */
+export function shortenTitle(title: string): string {
+  const [name = ''] = title.split(' | ');
+  if (name.length <= MAX_NAME_LENGTH) return name;
+  const head = getHead(name);
+  return head.length <= MAX_NAME_LENGTH ? head : head.slice(-MAX_NAME_LENGTH).replace(/^\S* /, '');
+}
+
 /** Derives the traits from the head of `name`: "Aunt May's Sweet Rolls with Honey" is about rolls. */
 export function getDishTraits(name: string): DishTraits {
-  const [head = ''] = name.toLowerCase().split(/ (?:with|in|for|recipe)\b| [-–|(]|[,:]/);
+  const head = getHead(name).toLowerCase();
   const { icon = 'plate', category = 'side' } = TRAIT_PATTERNS.find(({ pattern }) => pattern.test(head)) ?? {};
   const words = head.match(/\p{L}[\p{L}'’-]+/gu) ?? [];
   return { shortName: words.findLast((word) => word !== 'bake') ?? 'dish', icon, category };
