@@ -1,3 +1,5 @@
+import { useSetAtom } from 'jotai';
+
 import { findIncompleteDishRefusal, removeDish, upsertDish } from '@/lib/editing';
 import { findDinnerChangeFeature } from '@/lib/entitlement';
 import { getDishName, type Dinner } from '@/lib/model';
@@ -7,7 +9,7 @@ import { useFeatureGate } from './use-feature-gate';
 import { useGoBack } from './use-go-back';
 import { useMenuEdits } from './use-menu-edits';
 import { useSavedDishes } from './use-saved-dishes';
-import { useToast } from './use-toast';
+import { toastAtom } from './use-toast';
 import { useUnsavedEditsGuard, type UnsavedEditsGuard } from './use-unsaved-edits-guard';
 
 type DishExitOptions = {
@@ -26,7 +28,7 @@ export function useDishExit(
 ): DishExit {
   const guard = useUnsavedEditsGuard(hasUnsavedEdits);
   const goBack = useGoBack(`/dinner/${dinner.id}`);
-  const { showToast } = useToast();
+  const setToast = useSetAtom(toastAtom);
   const { runIfUnlocked } = useFeatureGate();
   const { saveCustomDish } = useSavedDishes();
   const { editMenu, tryMenuEdit } = useMenuEdits(dinner.id);
@@ -35,15 +37,15 @@ export function useDishExit(
 
   function storeDish(): void {
     const result = tryMenuEdit((current) => upsertDish(current, dish), `Saved ${name}`);
-    if (result.status === 'refused') return showToast(result);
+    if (result.status === 'refused') return setToast(result);
     const keepResult = keepsDish ? saveCustomDish(dish) : undefined;
-    if (keepResult?.status === 'refused') showToast({ message: `Saved to this dinner only. ${keepResult.message}` });
+    if (keepResult?.status === 'refused') setToast({ message: `Saved to this dinner only. ${keepResult.message}` });
     guard.leaveScreen(goBack);
   }
 
   function saveDish(): void {
     const result = findIncompleteDishRefusal(dish) ?? draft.findRefusal(dish) ?? upsertDish(dinner, dish);
-    if (result.status === 'refused') showToast(result);
+    if (result.status === 'refused') setToast(result);
     else runIfUnlocked(findDinnerChangeFeature(dinner, result.value), storeDish);
   }
 
@@ -52,5 +54,11 @@ export function useDishExit(
     guard.leaveScreen(goBack);
   }
 
-  return { guard, saveDish, deleteDish };
+  function discardEdits(): void {
+    // A toast's Undo belongs to the draft that is being discarded.
+    setToast(null);
+    guard.discardEdits();
+  }
+
+  return { guard: { ...guard, discardEdits }, saveDish, deleteDish };
 }

@@ -42,7 +42,7 @@ export function useGuestScaling(dinner: Dinner): GuestScaling {
   }
 
   const roastChoices = dinner.dishes.flatMap((dish) => {
-    const previousSize = previousSizes[dish.id];
+    const previousSize = previousSizes[dish.id] && (dish.isWeightEdited ? getRoastSize(dish) : previousSizes[dish.id]);
     const suggestedSize = previousSize && getSuggestedRoastSize(dish, dinner.guests);
     return suggestedSize && !isSameRoastSize(previousSize, suggestedSize)
       ? [{ dish, previousSize, suggestedSize }]

@@ -86,7 +86,7 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
   const footer = isEditable && (
     <>
       {firstStep && <StartTime label="This dish starts" time={firstStep.start} serveAt={dinner.serveAt} />}
-      <Button label="Save dish" icon="check" isFlexible={!firstStep} onPress={() => void form.handleSubmit()} />
+      <Button label="Save dish" icon="check" isFlexible onPress={() => void form.handleSubmit()} />
     </>
   );
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '@/components/list-row';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import type { PaidFeature } from '@/lib/entitlement';
 
 /** The accessibility label of a row, which also says whether it is locked. */
@@ -13,6 +14,10 @@ export function getRowLabel({ title, subtitle }: Pick<ListRowProps, 'title' | 's
 /** A row that is marked while `feature` is locked. Its `onPress` is responsible for the gate. */
 export function PaidRow({ feature, ...rowProps }: ListRowProps & { feature: PaidFeature | null }): ReactElement {
   const isLocked = useFeatureGate().isLocked(feature);
-  const lockedProps = isLocked && { trailing: <LockBadge feature={feature} />, showsChevron: false };
+  const isCompact = useIsCompactLayout();
+  const lockedProps = isLocked && {
+    trailing: <LockBadge feature={feature} isCompact={isCompact} />,
+    showsChevron: false,
+  };
   return <ListRow accessibilityLabel={getRowLabel(rowProps, isLocked)} {...rowProps} {...lockedProps} />;
 }

@@ -22,4 +22,5 @@ export function StartTime({ label, time, serveAt }: StartTimeProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ container: { flexGrow: 1 } });
+// Takes the spare width of the footer, so that a flexible button grows only when it wraps onto its own line.
+const styles = StyleSheet.create({ container: { flexGrow: 100 } });

@@ -10,7 +10,8 @@ import { EmptyView } from '@/components/empty-view';
 import { SearchField } from '@/components/form';
 import { Note } from '@/components/note';
 import { RowGroupItem } from '@/components/row-group';
-import { ConfirmSheet, Sheet } from '@/components/sheets';
+import { DeleteSavedDishSheet } from '@/components/settings/delete-saved-dish-sheet';
+import { Sheet } from '@/components/sheets';
 import { Overline } from '@/components/text';
 import { SPACING } from '@/constants/layout';
 import { useAddDishes } from '@/hooks/use-add-dishes';
@@ -50,7 +51,7 @@ export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps):
   const listRef = useRef<FlashListRef<CatalogRow>>(null);
   const deleteSheet = useSheet<Dish>();
   const newDishOptions = useNewDishOptions(dinner);
-  const { savedDishes, deleteSavedDish } = useSavedDishes();
+  const { savedDishes } = useSavedDishes();
   const { addedDishIds, refusalMessage, getAddFeature, toggleDish } = useAddDishes(dinner, controller);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CatalogFilter>('all');
@@ -126,7 +127,7 @@ export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps):
               onChange={(nextFilter) => showRows('', nextFilter)}
             />
           </ScrollView>
-          {isFull && <Note icon="lock">{`A free menu has up to ${FREE_DISH_COUNT} dishes. Unlock for more.`}</Note>}
+          {isFull && <Note icon="lock">{`A free menu has up to ${FREE_DISH_COUNT} dishes.`}</Note>}
           <RefusalNote message={refusalMessage} />
         </>
       }
@@ -159,14 +160,7 @@ export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps):
         ListFooterComponent={isSearching || filter !== 'all' ? ownRecipeRows : null}
         ListFooterComponentStyle={styles.listFooter}
       />
-      <ConfirmSheet
-        controller={deleteSheet}
-        title={`Delete ${deleteSheet.value?.name}?`}
-        message="It leaves your saved dishes. Dinners that already have it keep it."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => deleteSheet.value && deleteSavedDish(deleteSheet.value.id)}
-      />
+      <DeleteSavedDishSheet controller={deleteSheet} />
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ActionMenuSheet, ConfirmSheet, type MenuAction } from '@/components/sheets';
+import { DeleteDinnerSheet } from '@/components/dinners/delete-dinner-sheet';
+import { ActionMenuSheet, type MenuAction } from '@/components/sheets';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { useDinnerActions } from '@/hooks/use-dinner-actions';
 import { getDuplicateFeature, useDuplicateDinner } from '@/hooks/use-duplicate-dinner';
@@ -33,15 +34,17 @@ export function DinnerActions({ controller, dinner, onRename }: DinnerActionsPro
     deleteDinner(dinner.id);
   }
 
-  const renameActions: MenuAction[] = isHost ? [{ label: 'Rename', icon: 'edit', onPress: onRename }] : [];
-  const actions: MenuAction[] = [
-    ...renameActions,
+  const hostActions: MenuAction[] = [
+    { label: 'Rename', icon: 'edit', onPress: onRename },
     {
       label: 'Duplicate',
       icon: 'copy',
       trailing: <LockBadge feature={getDuplicateFeature(dinner)} />,
       onPress: () => duplicateDinner(dinner),
     },
+  ];
+  const actions: MenuAction[] = [
+    ...(isHost ? hostActions : []),
     {
       label: 'Shopping list',
       icon: 'basket',
@@ -58,20 +61,18 @@ export function DinnerActions({ controller, dinner, onRename }: DinnerActionsPro
       icon: 'users',
       ...gateAction('cookTogether', () => router.push(`/dinner/${dinner.id}/together`)),
     },
-    { label: 'Delete dinner', icon: 'trash', isDestructive: true, onPress: () => deleteSheet.open() },
+    {
+      label: isHost ? 'Delete dinner' : 'Leave dinner',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => deleteSheet.open(),
+    },
   ];
 
   return (
     <>
       <ActionMenuSheet controller={controller} title={dinner.name} actions={actions} />
-      <ConfirmSheet
-        controller={deleteSheet}
-        title={`Delete ${dinner.name}?`}
-        message="Its menu and timeline go, and its alarms are turned off. This can’t be undone."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={handleDelete}
-      />
+      <DeleteDinnerSheet controller={deleteSheet} dinner={dinner} onConfirm={handleDelete} />
     </>
   );
 }

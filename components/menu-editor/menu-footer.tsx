@@ -12,7 +12,12 @@ export function MenuFooter({ dinner, plan }: DinnerScreenProps): ReactElement {
   return (
     <>
       <StartTime label={label} time={firstStep?.plannedStart ?? dinner.serveAt} serveAt={dinner.serveAt} />
-      <Button label="See timeline" icon="timeline" onPress={() => router.push(`/dinner/${dinner.id}/timeline`)} />
+      <Button
+        label="See timeline"
+        icon="timeline"
+        isFlexible
+        onPress={() => router.push(`/dinner/${dinner.id}/timeline`)}
+      />
     </>
   );
 }

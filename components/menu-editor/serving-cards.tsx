@@ -88,11 +88,14 @@ function GuestsCard({ dinner, onGuestCountChange }: GuestsCardProps): ReactEleme
 export function ServingCards({ dinner, plan, onGuestCountChange }: DinnerScreenProps & GuestsCardProps): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
-    <HStack gap={isCompact ? 'sm' : 'md'} align="stretch" isWrapping>
+    <HStack gap="md" align="stretch" style={isCompact && styles.stacked}>
       <ServingTimeCard dinner={dinner} plan={plan} />
       <GuestsCard dinner={dinner} onGuestCountChange={onGuestCountChange} />
     </HStack>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column' },
+  card: { flexGrow: 1, flexShrink: 1, width: '100%', paddingVertical: SPACING.md },
+});

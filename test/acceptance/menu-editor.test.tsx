@@ -16,6 +16,7 @@ import {
   pressControl,
   typeText,
 } from '../editor-actions';
+import { renderApp } from '../render-app';
 import { getThanksgivingTime } from '../times';
 
 const UNLOCKED = { isUnlocked: true };
@@ -23,6 +24,22 @@ const sundayRoast = createTestDinner('sunday-roast');
 const thanksgiving = createTestDinner('thanksgiving');
 
 const listDishKeys = (app) => getStoredDinner(app).dishes.map((dish) => dish.catalogKey);
+
+test('a dinner that is created and edited offline is still there after a restart', async () => {
+  const app = await renderApp({ isOnline: false });
+  await pressButtons('New dinner');
+  await typeText('Dinner name', 'Friendsgiving');
+  await pressButtons('Choose dishes', 'Add dish');
+  await pressControl('checkbox', /^Whole turkey/);
+  await pressButtons(/^Done/, /^Whole turkey/);
+  await typeText('Weight', '16');
+  await pressControl('switch', /^Frozen/);
+  await pressButtons('Save dish');
+
+  await app.restart('/');
+  await pressButtons(/Friendsgiving.*(guests|dish)/);
+  expect(screen.getByRole('button', { name: /^Whole turkey, 16 lb · frozen/ })).toBeOnTheScreen();
+});
 
 describe('dishes', () => {
   test('search finds a dish despite a typing error', async () => {
@@ -148,7 +165,7 @@ describe('dinner options', () => {
 
   test('Delete returns to Dinners without the dinner', async () => {
     const app = await openMenuEditor(sundayRoast);
-    await pressButtons('Dinner options', 'Delete dinner', /^Delete( dinner)?$/);
+    await pressButtons('Dinner options', 'Delete dinner', 'Delete');
     expect([app.getPathname(), app.store.get(dinnersAtom)]).toEqual(['/', []]);
   });
 });
