@@ -22,11 +22,11 @@ const config: ExpoConfig = {
       NSAlarmKitUsageDescription: 'Ovenbell rings an alarm when each cooking step is due, even if your phone is muted.',
     },
     privacyManifests: {
-      // CA92.1: the local modules read and write only the app's own defaults.
+      // CA92.1: the local modules use the app's own defaults. 1C8F.1: expo-widgets uses the app group's.
       NSPrivacyAccessedAPITypes: [
         {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-          NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
         },
       ],
     },
@@ -57,6 +57,8 @@ const config: ExpoConfig = {
         dark: { image: SPLASH_IMAGE, backgroundColor: '#211A15' },
       },
     ],
+    // Mods run in reverse order, and this one edits the scene manifest that expo-build-properties writes.
+    './plugins/with-cloud-sharing',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     [
@@ -68,12 +70,43 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/with-storage-limit', { databaseSizeMb: 200 }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: 'NextStepWidget',
+            displayName: 'Next step',
+            description: 'When to start your next dinner, and each step while you cook.',
+            ios: {
+              supportedFamilies: [
+                'systemSmall',
+                'systemMedium',
+                'accessoryInline',
+                'accessoryCircular',
+                'accessoryRectangular',
+              ],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    '@bacons/apple-targets',
   ],
   experiments: {
     typedRoutes: true,
     reactCompiler: true,
-    // App intents work only when they are compiled into the app target.
-    inlineModules: { watchedDirectories: ['modules/ovenbell-alarms/app-target'] },
+    // App intents and the scene delegate work only when they are compiled into the app target.
+    inlineModules: {
+      watchedDirectories: [
+        'modules/ovenbell-alarms/app-target',
+        'modules/ovenbell-cloud/app-target',
+        'modules/ovenbell-surfaces/app-target',
+      ],
+    },
   },
 };
 

@@ -8,6 +8,7 @@ const plist = require('@expo/plist').default;
 const { AndroidConfig, IOSConfig } = require('expo/config-plugins');
 
 const COMPONENT_TAGS = ['activity', 'service', 'receiver', 'provider'];
+const WIDGET_DIRECTORY = 'ios/ExpoWidgetsTarget';
 
 const projectDirectory = process.argv[2];
 
@@ -28,11 +29,31 @@ function sortUnique(values) {
   return [...new Set(values)].sort();
 }
 
-/** Maps each Xcode target's name to its bundle id and the entitlements that it is signed with. */
+/** The products that `target` copies into its own bundle. */
+function listEmbeddedProducts(objects, target) {
+  const files = target.buildPhases.flatMap(({ value }) => objects.PBXCopyFilesBuildPhase?.[value]?.files ?? []);
+  return sortUnique(files.map(({ comment }) => comment));
+}
+
+/** The source directories of the target, and the files that it takes from another target's directory. */
+function listSynchronizedSources(objects, targetId, target) {
+  const ownGroupIds = (target.fileSystemSynchronizedGroups ?? []).map(({ value }) => value);
+  const sources = Object.entries(objects.PBXFileSystemSynchronizedRootGroup ?? {}).flatMap(([groupId, group]) => {
+    if (ownGroupIds.includes(groupId)) return [group.path];
+    return (group.exceptions ?? [])
+      .map(({ value }) => objects.PBXFileSystemSynchronizedBuildFileExceptionSet[value])
+      .filter((exceptionSet) => exceptionSet.target === targetId)
+      .flatMap(({ membershipExceptions }) => membershipExceptions.map((file) => `${group.path}/${file}`));
+  });
+  return sortUnique(sources);
+}
+
+/** Maps each Xcode target's name to its bundle id, the entitlements that it is signed with, and its contents. */
 function describeTargets() {
   const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+  const { objects } = project.hash.project;
   const { unquote, getBuildConfigurationForListIdAndName } = IOSConfig.XcodeUtils;
-  const entries = IOSConfig.Target.getNativeTargets(project).map(([, target]) => {
+  const entries = IOSConfig.Target.getNativeTargets(project).map(([targetId, target]) => {
     const [, { buildSettings }] = getBuildConfigurationForListIdAndName(project, {
       configurationListId: target.buildConfigurationList,
       buildConfiguration: 'Release',
@@ -41,10 +62,22 @@ function describeTargets() {
     const description = {
       bundleId: unquote(buildSettings.PRODUCT_BUNDLE_IDENTIFIER),
       entitlements: entitlementsPath ? plist.parse(readProjectFile('ios', unquote(entitlementsPath))) : {},
+      embeds: listEmbeddedProducts(objects, target),
+      sources: listSynchronizedSources(objects, targetId, target),
     };
     return [unquote(target.name), description];
   });
   return Object.fromEntries(entries);
+}
+
+/** Maps each generated widget's name to its families. */
+function describeWidgets() {
+  const widgetSource = /struct (\w+): Widget \{.*\.supportedFamilies\(\[(.*?)\]\)/s;
+  const matches = fs
+    .readdirSync(path.join(projectDirectory, WIDGET_DIRECTORY))
+    .map((fileName) => widgetSource.exec(readProjectFile(WIDGET_DIRECTORY, fileName)))
+    .filter(Boolean);
+  return Object.fromEntries(matches.map(([, name, families]) => [name, families.split(', ')]));
 }
 
 function describeIosProject() {
@@ -57,7 +90,10 @@ function describeIosProject() {
     supportedFeatures: sortUnique(Object.keys(info).filter((key) => /Support/.test(key) && info[key] === true)),
     urlSchemes: sortUnique(info.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes)),
     sceneDelegates: scenes.map((scene) => scene.UISceneDelegateClassName),
+    widgetAppGroup: info.ExpoWidgetsAppGroupIdentifier,
+    widgets: describeWidgets(),
     targets: describeTargets(),
+    appDelegateSubscribers: sortUnique(localModules.flatMap(({ appDelegateSubscribers }) => appDelegateSubscribers)),
     localModules: sortUnique(localModules.flatMap(({ modules }) => modules.map((entry) => entry.class))),
   };
 }
@@ -88,6 +124,19 @@ function listComponents(manifests) {
   return sortUnique(descriptions);
 }
 
+/** Maps each receiver that has an intent filter to the actions that it receives. */
+function describeReceivers(manifests) {
+  const applications = manifests.flatMap((manifest) => manifest.application ?? []);
+  const entries = applications
+    .flatMap((application) => application.receiver ?? [])
+    .filter((receiver) => receiver['intent-filter'])
+    .map((receiver) => {
+      const actions = receiver['intent-filter'].flatMap((filter) => filter.action);
+      return [receiver.$['android:name'], sortUnique(actions.map(({ $ }) => $['android:name']))];
+    });
+  return Object.fromEntries(entries.sort(([a], [b]) => a.localeCompare(b)));
+}
+
 async function describeAndroidProject() {
   const expoModules = runAutolinking('resolve', 'android').modules;
   const localProjects = expoModules.filter(isLocalModule).flatMap(({ projects }) => projects);
@@ -104,6 +153,7 @@ async function describeAndroidProject() {
   return {
     permissions: mergePermissions([...ownManifests, ...libraryManifests]),
     components: listComponents(ownManifests),
+    receiverActions: describeReceivers(ownManifests),
     databaseSizeMb: Number(properties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB')?.value),
     localModules: sortUnique(localProjects.flatMap(({ modules }) => modules.map(({ classifier }) => classifier))),
   };

@@ -1,7 +1,7 @@
-import { describeAction } from '../alarms/step-entries';
+import { describeAction } from '../alarms';
 import type { Dinner, PlanStep } from '../model';
 import { countCalendarDays, formatMonthDay, formatShortTime, formatTime, formatWeekday, type HourCycle } from '../time';
-import { findDishLabel } from '../timeline';
+import { getShortTitle } from '../timeline';
 import type { NextStep } from './snapshot';
 
 /** The instant that a card describes, and how to format its clock times. */
@@ -52,10 +52,8 @@ export function formatSpokenInstant(instant: number, context: CardContext): stri
   return `${dayName === 'today' ? '' : `${dayName} `}at ${formatTime(instant, context.hourCycle)}`;
 }
 
-/** The title of `step`, with its dish where the title may not name it. */
 export function getStepTitle(dinner: Dinner, step: PlanStep): string {
-  const dishLabel = findDishLabel(dinner, step);
-  return truncateText(dishLabel === null ? step.title : `${step.title}: ${dishLabel}`);
+  return truncateText(getShortTitle(dinner, step));
 }
 
 /** The `next` field of a card, and the sentence that ends the card's `speech`. */

@@ -26,7 +26,7 @@ export const EMPTY_CARD: Card = {
 
 /** Ends a snapshot that does not reach the last dinner. */
 export const EXPIRED_CARD: Card = {
-  kind: 'empty',
+  kind: 'expired',
   symbol: 'bell.fill',
   label: 'Ovenbell',
   title: 'See what’s next',

@@ -35,7 +35,7 @@ export type DoneAction = { dinnerId: string; stepId: string; check?: CheckPrompt
 /** Everything that a surface displays about one step, or about the absence of one. */
 export type Card = {
   /** The Live Activity, the ongoing notification and the watch's Done exist only for `cooking`. */
-  kind: 'cooking' | 'planned' | 'served' | 'empty';
+  kind: 'cooking' | 'planned' | 'served' | 'empty' | 'expired';
   symbol: CardSymbol;
   label: string;
   title: string;
