@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/row-group';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
 
-const SUBTITLE = 'Each helper’s steps ring on their own phone.';
+const SUBTITLE = 'Alarms on each helper’s phone';
 
 export function CookTogetherRow({ dinnerId }: { dinnerId: string }): ReactElement {
   const router = useRouter();
