@@ -10,6 +10,7 @@ import { EmptyView } from '@/components/empty-view';
 import { IconButton } from '@/components/icon-button';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
+import { SyncStatus } from '@/components/sharing/sync-status';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
 import { useGuestScaling } from '@/hooks/use-guest-scaling';
 import { useMenuEdits } from '@/hooks/use-menu-edits';
@@ -58,6 +59,7 @@ export function MenuEditorScreen({ dinner, plan }: DinnerScreenProps): ReactElem
       actions={<IconButton icon="more" accessibilityLabel="Dinner options" onPress={() => actionsSheet.open()} />}
       footer={hasDishes && <MenuFooter dinner={dinner} plan={plan} />}
     >
+      <SyncStatus dinner={dinner} />
       <StatusBanner dinner={dinner} />
       <ServingCards dinner={dinner} plan={plan} onGuestCountChange={scaling.setGuestCount} />
       {scaling.roastChoices.map((choice) => (
