@@ -7,6 +7,7 @@ import { formatCopyLink } from '@/lib/sharing';
 export default function JoinRoute(): ReactElement {
   const { invite, copy, check } = useLocalSearchParams();
   // A parameter that the link repeats arrives as an array.
-  const text = copy ? formatCopyLink(String(copy), String(check ?? '')) : invite?.toString();
-  return <JoinScreen key={text} initialText={text} />;
+  const inviteUrl = invite?.toString();
+  const copyLink = copy ? formatCopyLink(String(copy), String(check ?? '')) : undefined;
+  return <JoinScreen key={copyLink ?? inviteUrl} inviteUrl={inviteUrl} copyLink={copyLink} />;
 }

@@ -62,6 +62,9 @@ export function InviteForm({ state, text, onChangeText, onSubmit, onOpenFile }: 
         autoCorrect={false}
         spellCheck={false}
       />
+      {text !== '' && !isOpening && (
+        <Button label="Clear" icon="close" variant="plain" size="small" onPress={() => onChangeText('')} />
+      )}
     </Screen>
   );
 }

@@ -12,13 +12,16 @@ import { HelperPicker } from './helper-picker';
 import { InviteForm } from './invite-form';
 import { JoinedView } from './joined-view';
 
-/** `initialText` is the invite or copy that opened the app. */
-export function JoinScreen({ initialText }: { initialText?: string }): ReactElement {
+/** The live invite or the copy that opened the app, if any. */
+type JoinScreenProps = { inviteUrl?: string; copyLink?: string };
+
+export function JoinScreen({ inviteUrl, copyLink }: JoinScreenProps): ReactElement {
   const store = useStore();
   const router = useRouter();
   const { showToast } = useToast();
-  const { state, openText, openFile, reset } = useInviteOpener(initialText);
-  const [text, setText] = useState(initialText ?? '');
+  const { state, openText, openFile, reset } = useInviteOpener(copyLink ?? inviteUrl);
+  // Only a live invite can succeed on a second try.
+  const [text, setText] = useState(inviteUrl ?? '');
   const [joinedHelper, setJoinedHelper] = useState<Helper>();
 
   if (state.status !== 'opened') {

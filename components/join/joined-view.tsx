@@ -24,7 +24,7 @@ export function JoinedView({ dinnerId, helper }: { dinnerId: string; helper: Hel
   const message =
     firstStart === undefined
       ? 'You have no steps coming up yet. Set up your alarms now, so you’re ready when you do.'
-      : `Your first step is on ${formatDate(firstStart)} at ${formatTime(firstStart, hourCycle)}. Let’s make sure you’ll hear it.`;
+      : `Your first step is at ${formatTime(firstStart, hourCycle)} on ${formatDate(firstStart)}. Let’s make sure you’ll hear it.`;
 
   return (
     <Screen title="Join a dinner" backHref="/">

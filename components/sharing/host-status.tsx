@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { useHostedShare, type HostedShareView } from '@/hooks/use-hosted-share';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { useLiveInvite } from '@/hooks/use-live-invite';
 import { useNow } from '@/hooks/use-now';
 import type { Dinner } from '@/lib/model';
 
@@ -16,13 +17,20 @@ import { describeLastSync } from './sync-time';
 
 function LiveStatus({ dinner, share }: { dinner: Dinner; share: HostedShareView }): ReactElement {
   const router = useRouter();
+  const { stopSharing } = useLiveInvite(dinner);
   const { syncedAt = null, failureReason } = share.syncStatus ?? {};
   const lastSync = describeLastSync(syncedAt, useNow('minute'), useHourCycle());
   const openTogether = (): void => router.push(`/dinner/${dinner.id}/together`);
   const togetherAction = { label: 'Cook together', onPress: openTogether };
 
   if (failureReason === 'ended') {
-    return <Banner tone="warning" {...getFailureCopy('ended', 'host')} actions={[togetherAction]} />;
+    return (
+      <Banner
+        tone="warning"
+        {...getFailureCopy('ended', 'host')}
+        actions={[togetherAction, { label: 'Dismiss', onPress: stopSharing }]}
+      />
+    );
   }
   if (failureReason) {
     return (

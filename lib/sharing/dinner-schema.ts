@@ -68,7 +68,7 @@ const sharedIngredientSchema = z.object({
   id: idSchema,
   dishId: idSchema,
   name: titleSchema,
-  qty: limitNumber({ min: 0, max: 1_000_000 }),
+  qty: limitNumber({ min: 0, max: Number.MAX_SAFE_INTEGER }),
   unit: titleSchema,
 });
 

@@ -5,10 +5,10 @@ import { listDishVariants } from '@/test/fixtures/catalog';
 import { createMenuArbitrary } from '@/test/fixtures/menus';
 import { createDinnerWithHelpers, createSharedPlan, getPlanPayload } from '@/test/fixtures/sharing';
 
-import { CATALOG } from '../catalog';
+import { CATALOG, configureDish } from '../catalog';
 import { startCooking } from '../cooking';
 import { assignDish } from '../editing';
-import { DEFAULT_OVEN, MAX_DISH_COUNT, MAX_NAME_LENGTH, type Step } from '../model';
+import { DEFAULT_OVEN, MAX_DISH_COUNT, MAX_NAME_LENGTH, WEIGHT_RANGE_LB, type Step } from '../model';
 import { buildPlan, resolveAllClashes } from '../scheduling';
 import { HOUR_MS } from '../time';
 import { encodeMessage, MESSAGE_VERSION } from './codec';
@@ -43,13 +43,15 @@ describe('a plan', () => {
     expect(decodePlan(getPlanPayload(plan))).toEqual({ status: 'decoded', message: plan });
   });
 
-  it('is accepted with every catalog dish under every option', () => {
+  it('is accepted with every catalog dish under every option and at both weight limits', () => {
     const dinner = createDinnerWithHelpers();
     const refusedKeys = CATALOG.filter(({ key }) =>
-      listDishVariants(key).some((variant) => {
-        const dishes = [{ ...assignDish(variant, 'maya'), courseId: dinner.courses[0].id }];
-        return encodePlan(createSharedPlan({ ...dinner, dishes })).status === 'failed';
-      })
+      listDishVariants(key)
+        .flatMap((dish) => Object.values(WEIGHT_RANGE_LB).map((weightLb) => configureDish(dish, { weightLb })))
+        .some((variant) => {
+          const dishes = [{ ...assignDish(variant, 'maya'), courseId: dinner.courses[0].id }];
+          return encodePlan(createSharedPlan({ ...dinner, dishes })).status === 'failed';
+        })
     ).map(({ key }) => key);
     expect(refusedKeys).toEqual([]);
   });

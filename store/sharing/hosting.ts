@@ -36,13 +36,13 @@ export async function createInvite(store: AppStore, dinner: Dinner): Promise<Syn
   return result;
 }
 
-/** Every step rings for the host again at once, also while offline. */
+/** Every step rings for the host again at once, also while offline. It also clears the last sync result. */
 export function stopSharing(store: AppStore, dinnerId: string): void {
+  setEntry(store, syncStatusesAtom, dinnerId, undefined);
   const { live } = getHostedShare(store, dinnerId);
   if (!live) return;
   queueClosing(store, { inviteId: live.inviteId, finalProgress: null });
   updateHostedShare(store, dinnerId, { live: null });
-  setEntry(store, syncStatusesAtom, dinnerId, undefined);
   const dinner = store.get(getDinnerAtom(dinnerId));
   if (dinner) applyLiveShare(store, dinner);
 }

@@ -118,6 +118,7 @@ export const scenarios: Scenario[] = [
     url: `/dinner/${dinner.id}/timeline`,
     setup: createHostSetup([createParticipant('sam', true)]),
   },
+  { name: 'sync-host-ended', url: `/dinner/${dinner.id}/timeline`, setup: createHostSetup(twoJoined, 'ended') },
   { name: 'sync-host-copy', url: `/dinner/${dinner.id}/timeline`, setup: createHostSetup(null) },
   { name: 'sync-helper-live', url: helperUrl, setup: createHelperSetup({ inviteId }) },
   {
