@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { SeasonIllustration } from '@/components/illustrations';
 import { HStack, VStack } from '@/components/stack';
 import { Overline, Text } from '@/components/text';
+import { TEXT_VARIANTS } from '@/constants/fonts';
 import { SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
@@ -25,7 +26,11 @@ export function DinnerSummary({ invite }: { invite: OpenedInvite }): ReactElemen
       <HStack style={[styles.block, { backgroundColor: colors.hero }]}>
         <VStack isFlexible gap="xs">
           <Overline color="heroAccent">{`Serving at ${formatTime(serveAt, hourCycle)}`}</Overline>
-          <Text variant="heading" role="heading">
+          <Text
+            variant={isCompact ? 'subheading' : 'heading'}
+            role="heading"
+            maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxScale}
+          >
             {name}
           </Text>
           <Text variant="bodySmall" weight="bold">

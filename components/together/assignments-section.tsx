@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section-heading';
 import { Sheet } from '@/components/sheets';
 import { RadioRow } from '@/components/toggle-rows';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useMenuEdits } from '@/hooks/use-menu-edits';
 import { useSheet } from '@/hooks/use-sheet';
 import { assignDish, getDishAssignment } from '@/lib/editing';
@@ -21,6 +22,7 @@ function isAssignedTo(dish: Dish, helperId: string | undefined): boolean {
 /** Hands over whole dishes. Single steps are handed over in the Dish Editor. */
 export function AssignmentsSection({ dinner }: { dinner: Dinner }): ReactElement {
   const { editMenu } = useMenuEdits(dinner.id);
+  const isCompact = useIsCompactLayout();
   const sheet = useSheet<string>();
   const people = [HOST, ...dinner.helpers];
   const selectedDish = dinner.dishes.find(({ id }) => id === sheet.value);
@@ -45,7 +47,8 @@ export function AssignmentsSection({ dinner }: { dinner: Dinner }): ReactElement
               dishIcon={dish.icon}
               title={getDishName(dish)}
               accessibilityLabel={`${getDishName(dish)}, ${personName}`}
-              trailing={<Badge label={personName} tone={person === HOST ? 'neutral' : 'info'} />}
+              subtitle={isCompact ? personName : undefined}
+              trailing={!isCompact && <Badge label={personName} tone={person === HOST ? 'neutral' : 'info'} />}
               onPress={() => sheet.open(dish.id)}
             />
           );

@@ -1,11 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { toShareResult, type SharedText } from '../share-sheet/share-sheet';
+import { toFileName, toShareResult, type SharedText } from '../share-sheet/share-sheet';
 import type { PickedText, TextFiles } from './text-files';
 
 async function writeAndShareFile({ title, text }: SharedText): Promise<void> {
-  const file = new File(Paths.cache, `${title.replace(/[^\p{L}\p{N}]+/gu, '-')}.txt`);
+  const file = new File(Paths.cache, toFileName(title, 'txt'));
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text', dialogTitle: title });
