@@ -7,7 +7,6 @@ import { Card } from '@/components/card';
 import { SeasonIllustration } from '@/components/illustrations';
 import { HStack, VStack } from '@/components/stack';
 import { Overline, Text } from '@/components/text';
-import { TEXT_VARIANTS } from '@/constants/fonts';
 import { SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
@@ -26,11 +25,7 @@ export function DinnerSummary({ invite }: { invite: OpenedInvite }): ReactElemen
       <HStack style={[styles.block, { backgroundColor: colors.hero }]}>
         <VStack isFlexible gap="xs">
           <Overline color="heroAccent">{`Serving at ${formatTime(serveAt, hourCycle)}`}</Overline>
-          <Text
-            variant={isCompact ? 'subheading' : 'heading'}
-            role="heading"
-            maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxScale}
-          >
+          <Text variant={isCompact ? 'bodyLarge' : 'heading'} weight="black" role="heading">
             {name}
           </Text>
           <Text variant="bodySmall" weight="bold">
