@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
@@ -8,6 +8,9 @@ import { FadeInView } from './fade-in-view';
 import { Illustration, type IllustrationName } from './illustrations';
 import { VStack } from './stack';
 import { Text } from './text';
+
+/** Below this window height the illustration shrinks, so that the actions stay in view. */
+const SHORT_WINDOW_HEIGHT = 740;
 
 type EmptyViewProps = {
   illustration: IllustrationName;
@@ -20,9 +23,10 @@ type EmptyViewProps = {
 
 /** An empty, finished or failed state that says what to do next. It centers itself in the available height. */
 export function EmptyView({ illustration, title, message, actions = [], children }: EmptyViewProps): ReactElement {
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <FadeInView style={styles.container}>
-      <Illustration name={illustration} />
+      <Illustration name={illustration} width={isWindowShort ? 140 : 240} />
       <VStack gap="sm">
         <Text variant="heading" role="heading" align="center">
           {title}

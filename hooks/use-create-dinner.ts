@@ -1,5 +1,4 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useNavigation, useRouter } from 'expo-router';
 
 import { createDinnerFromTemplate } from '@/lib/catalog';
 import { getMainOvenId } from '@/lib/dinner-list';
@@ -20,22 +19,15 @@ type DinnerCreation = {
 /** Each function stores a new dinner and opens its Menu Editor, from which Back leads to Dinners. */
 export function useCreateDinner(): DinnerCreation {
   const router = useRouter();
+  const navigation = useNavigation();
   const { createId } = useServices();
   const { appliances } = useSettings();
   const { addDinner } = useDinnerActions();
   const { runIfUnlocked } = useFeatureGate();
-  // A second tap during the screen transition must not store a second dinner.
-  const isLeavingRef = useRef(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      isLeavingRef.current = false;
-    }, [])
-  );
 
   function openNewDinner(dinner: Dinner): void {
-    if (isLeavingRef.current || addDinner(dinner).status === 'refused') return;
-    isLeavingRef.current = true;
+    // A second tap during the screen transition must not store a second dinner.
+    if (!navigation.isFocused() || addDinner(dinner).status === 'refused') return;
     if (router.canDismiss()) router.dismissTo('/');
     else router.navigate('/');
     router.push(`/dinner/${dinner.id}`);

@@ -19,6 +19,9 @@ import { LaterDinnerRow, PastDinnerRow } from './dinner-row';
 import { HeroBand } from './hero-band';
 import { NextDinnerCard } from './next-dinner-card';
 
+/** Points rendered beyond the viewport. It is small because a mounted row can build a plan. */
+const DRAW_DISTANCE = 200;
+
 const SECTIONS = {
   later: { title: 'Later', Row: LaterDinnerRow },
   past: { title: 'Past dinners', Row: PastDinnerRow },
@@ -84,6 +87,7 @@ export function DinnerList({ dinners, onCreate }: DinnerListProps): ReactElement
         getItemType={(entry) => entry.type}
         renderItem={renderEntry}
         ListHeaderComponent={header}
+        drawDistance={DRAW_DISTANCE}
       />
       {optionsSheet.value && <DinnerOptions controller={optionsSheet} dinner={optionsSheet.value} />}
     </>

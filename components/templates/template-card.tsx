@@ -34,7 +34,6 @@ export function TemplateCard({ template }: { template: Template }): ReactElement
         <Button
           label="Preview"
           accessibilityLabel={`Preview ${template.name}`}
-          icon="eye"
           variant="outline"
           size="small"
           isFlexible
@@ -48,6 +47,6 @@ export function TemplateCard({ template }: { template: Template }): ReactElement
 
 const styles = StyleSheet.create({
   // The basis puts two cards on a row of a tablet and one on a row of a phone.
-  card: { flexGrow: 1, flexBasis: 280, justifyContent: 'space-between' },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 280, justifyContent: 'space-between' },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -8,6 +8,7 @@ import { Note } from '@/components/note';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section-heading';
+import { VStack } from '@/components/stack';
 import { OvenCharts } from '@/components/timeline/oven-charts';
 import { StepList } from '@/components/timeline/step-list';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
@@ -29,7 +30,7 @@ function TemplatePreview({ template }: { template: Template }): ReactElement {
   const { dinner, plan } = buildTemplatePreview(template.id, { serveAt, appliances, isUnlocked });
 
   const header = (
-    <>
+    <VStack gap="gutter">
       <Card isFlush>
         <TemplateSummary template={template} />
       </Card>
@@ -43,10 +44,10 @@ function TemplatePreview({ template }: { template: Template }): ReactElement {
         </RowGroup>
       </Section>
       <Section title="Timeline">
-        <Note icon="sparkles">This is the plan once you’ve tapped Fix everything on your own timeline.</Note>
+        <Note icon="sparkles">Shown with its clashes sorted out. Fix everything does the same for your dinner.</Note>
         <OvenCharts dinner={dinner} plan={plan} />
       </Section>
-    </>
+    </VStack>
   );
 
   return (
