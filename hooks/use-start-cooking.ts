@@ -1,6 +1,6 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useStore } from 'jotai';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { startCooking } from '@/lib/cooking';
 import { findLateStart } from '@/lib/fixes';
@@ -31,6 +31,7 @@ export function useStartCooking(dinner: Dinner, plan: Plan): StartCookingFlow {
   const { clock } = useServices();
   const { changeDinner } = useDinnerActions();
   const { start } = useLocalSearchParams<{ start?: string }>();
+  const hasHandledStart = useRef(false);
   const lateStartSheet = useSheet();
   const fixSheet = useSheet();
   const readinessSheet = useSheet();
@@ -56,12 +57,15 @@ export function useStartCooking(dinner: Dinner, plan: Plan): StartCookingFlow {
     if (result.status === 'saved') openCookMode();
   }
 
-  const handleStartParam = useEffectEvent(() => {
+  // Unlike a plain effect, this waits for the navigator, which is not ready yet when the link launches the app.
+  useFocusEffect(() => {
+    if (start !== '1' || hasHandledStart.current) return;
+    hasHandledStart.current = true;
     router.setParams({ start: undefined });
     beginFlow();
   });
   useEffect(() => {
-    if (start === '1') handleStartParam();
+    if (start === undefined) hasHandledStart.current = false;
   }, [start]);
 
   return { lateStartSheet, fixSheet, readinessSheet, beginFlow, offerFix, confirmStart };

@@ -10,13 +10,13 @@ export type StepFilterState = StepFilter & {
   updateFilter(changes: Partial<StepFilter>): void;
 };
 
-/** A helper starts on their own steps. A chosen lane or person that no longer exists matches everything. */
+/** A helper starts on their own steps. A chosen person or lane that is no longer on offer matches everything. */
 export function useStepFilter(dinner: Dinner, plan: Plan): StepFilterState {
   const [choice, setChoice] = useState({ laneId: MATCH_ALL, personId: dinner.membership?.helperId ?? MATCH_ALL });
-  const lanes = listLanes(plan.steps);
   const people = listPeople(dinner);
-  const laneId = lanes.find(({ id }) => id === choice.laneId)?.id ?? MATCH_ALL;
   const personId = people.find(({ id }) => id === choice.personId)?.id ?? MATCH_ALL;
+  const lanes = listLanes(filterSteps(plan.steps, { laneId: MATCH_ALL, personId }));
+  const laneId = lanes.find(({ id }) => id === choice.laneId)?.id ?? MATCH_ALL;
   return {
     laneId,
     personId,

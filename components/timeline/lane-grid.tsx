@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Badge } from '@/components/badge';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { Icon, LOCATION_ICONS } from '@/components/icon';
 import { useScreenPadding } from '@/components/screen';
 import { HStack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { type ColorName } from '@/constants/colors';
+import type { ColorName } from '@/constants/colors';
 import { CHROME_MAX_SCALE, TEXT_VARIANTS } from '@/constants/fonts';
 import { SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
@@ -20,7 +21,7 @@ import { findAxisY, type LaneLayout, layOutLanes, listServings } from '@/lib/tim
 
 import { LaneBlockView } from './lane-block';
 
-const GUTTER_WIDTH = 68;
+const GUTTER_WIDTH = 64;
 const HEADER_HEIGHT = 44;
 const FOOTER_HEIGHT = 40;
 
@@ -30,7 +31,11 @@ function Rule({ y, color, thickness = 1 }: { y: number; color: ColorName; thickn
 }
 
 /** The first time on a later day is preceded by its weekday. */
-function TimeGutter({ ticks, textScale }: { ticks: LaneLayout['ticks']; textScale: number }): ReactElement {
+function TimeGutter({
+  ticks,
+  nowY,
+  textScale,
+}: Pick<LaneLayout, 'ticks'> & { nowY: number | null; textScale: number }): ReactElement {
   const hourCycle = useHourCycle();
   const top = HEADER_HEIGHT - (TEXT_VARIANTS.caption.lineHeight * textScale) / 2;
   return (
@@ -52,6 +57,11 @@ function TimeGutter({ ticks, textScale }: { ticks: LaneLayout['ticks']; textScal
           </Text>
         );
       })}
+      {nowY !== null && (
+        <View style={[styles.nowBadge, { top: HEADER_HEIGHT + nowY }]}>
+          <Badge label="Now" tone="info" />
+        </View>
+      )}
     </View>
   );
 }
@@ -89,14 +99,14 @@ export function LaneGrid({ dinner, plan, steps, onStepPress }: LaneGridProps): R
 
   const textScale = Math.max(1, Math.min(fontScale, TEXT_VARIANTS.caption.maxScale));
   const availableWidth = windowWidth - paddingLeft - paddingRight - GUTTER_WIDTH * textScale;
-  const layout = layOutLanes(steps, plan.ovenBands, { availableWidth, textScale });
+  const layout = layOutLanes(dinner, steps, plan.ovenBands, { availableWidth, textScale });
   const clashStepIds = new Set(clashes.flatMap(({ stepIds }) => stepIds));
   const nowY = isDinnerLive(dinner) ? findAxisY(layout.axis, now) : null;
   const servings = listServings(dinner, steps);
 
   return (
     <HStack align="stretch" style={[styles.grid, { marginRight: -paddingRight }]}>
-      <TimeGutter ticks={layout.ticks} textScale={textScale} />
+      <TimeGutter ticks={layout.ticks} nowY={nowY} textScale={textScale} />
       <ScrollView horizontal bounces={false} contentContainerStyle={{ paddingRight }}>
         <View style={{ width: Math.max(layout.width, availableWidth) }}>
           <LaneHeadings lanes={layout.lanes} />
@@ -107,17 +117,17 @@ export function LaneGrid({ dinner, plan, steps, onStepPress }: LaneGridProps): R
             {servings.map(({ id, plannedStart }) => (
               <Rule key={id} y={findAxisY(layout.axis, plannedStart) ?? 0} color="accent" thickness={3} />
             ))}
-            {nowY !== null && <Rule y={nowY} color="info" thickness={3} />}
             {layout.blocks.map((block) => (
               <LaneBlockView
                 key={block.step.id}
                 dinner={dinner}
                 block={block}
-                status={block.isDial ? undefined : statuses.get(block.step.id)}
+                status={block.kind === 'dial' ? undefined : statuses.get(block.step.id)}
                 hasClash={clashStepIds.has(block.step.id)}
                 onPress={onStepPress}
               />
             ))}
+            {nowY !== null && <Rule y={nowY} color="info" thickness={2} />}
             {findAxisY(layout.axis, servings.at(-1)?.plannedStart ?? 0) === layout.height && (
               <HStack style={[styles.servedLabel, { top: layout.height + SPACING.sm }]}>
                 <Icon name="serve" size={20} color="accent" />
@@ -135,7 +145,8 @@ export function LaneGrid({ dinner, plan, steps, onStepPress }: LaneGridProps): R
 
 const styles = StyleSheet.create({
   grid: { gap: 0 },
-  rule: { position: 'absolute', left: 0, right: 0 },
+  rule: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  nowBadge: { position: 'absolute', right: 0, marginTop: -13 },
   tick: { position: 'absolute', left: 0 },
   headings: { height: HEADER_HEIGHT },
   heading: { position: 'absolute', top: 0, bottom: SPACING.xs },

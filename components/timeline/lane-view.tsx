@@ -12,7 +12,7 @@ import type { PlanStep, StepPhase } from '@/lib/model';
 import { formatShortDate } from '@/lib/time';
 
 import { LaneGrid } from './lane-grid';
-import { NoMatchView, PersonChips } from './step-filters';
+import { NoStepsView, PersonChips } from './step-filters';
 import { StepSheet } from './step-sheet';
 
 const PHASE_ICONS = { thaw: 'snowflake', dayBefore: 'moon', servingDay: 'serve' } as const;
@@ -57,7 +57,7 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
         {steps.length > 0 ? (
           <LaneGrid dinner={dinner} plan={plan} steps={steps} onStepPress={stepSheet.open} />
         ) : (
-          <NoMatchView filter={filter} />
+          <NoStepsView filter={filter} />
         )}
       </ScrollView>
       <StepSheet controller={stepSheet} dinner={dinner} plan={plan} />

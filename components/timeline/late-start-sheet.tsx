@@ -23,6 +23,7 @@ const CHOICE_LABELS: Record<LateStartChoice['kind'], { title: string; icon: Icon
   coldWater: { title: 'Thaw in cold water', icon: 'water' },
   fromFrozen: { title: 'Roast from frozen', icon: 'snowflake' },
   sameDay: { title: 'Do it all on the day', icon: 'sun' },
+  soonest: { title: 'Serve as soon as possible', icon: 'timer' },
   pushBack: { title: 'Push dinner back', icon: 'pushBack' },
 };
 

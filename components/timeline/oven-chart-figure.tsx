@@ -95,7 +95,7 @@ export function OvenChartFigure({ layout, width }: { layout: ChartLayout; width:
           x={x}
           y={0.75}
           width={clashWidth}
-          height={plotHeight - 1}
+          height={ROWS_TOP + layout.clashRowCount * ROW_PITCH - 2.5}
           rx={4}
           fill={colors.dangerSurface}
           stroke={colors.danger}

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { HStack, VStack } from '@/components/stack';
 import { Strong, Text } from '@/components/text';
 import { CHROME_MAX_SCALE } from '@/constants/fonts';
-import { MAX_CONTENT_WIDTH, RAISED_BORDER, SPACING } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RAISED_BORDER, SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { formatWeekday } from '@/lib/time';
 import { buildOvenCharts, describeOvenChart, layOutOvenChart, type OvenChart, type OvenUsage } from '@/lib/timeline';
@@ -68,9 +68,9 @@ function OvenCard({ oven, charts }: OvenUsage): ReactElement | null {
 
   return (
     <Card style={styles.card}>
-      <HStack gap="xs" style={styles.header}>
+      <HStack gap="xs" align="flex-start" style={styles.header}>
         <HStack isFlexible isWrapping justify="space-between" style={styles.titleRow}>
-          <HStack style={styles.shrinking}>
+          <HStack style={styles.title}>
             <Icon name="flame" size={20} />
             <Text weight="bold" role="heading" style={styles.shrinking}>
               {oven.name}
@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   header: { marginRight: -SPACING.md },
   titleRow: { rowGap: 0 },
+  title: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
   shrinking: { flexShrink: 1 },
 });

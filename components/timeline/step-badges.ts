@@ -1,14 +1,15 @@
 import type { IconName } from '@/components/icon';
 import type { Tone } from '@/components/tones';
-import type { StepStatus } from '@/lib/cooking';
+import type { TimelineStatus } from '@/hooks/use-step-statuses';
 import type { PlanStep } from '@/lib/model';
 import { formatDialSetting } from '@/lib/timeline';
 
 export type StepBadge = { label: string; icon: IconName; tone?: Tone };
 
-export const STATUS_BADGES: Partial<Record<StepStatus, StepBadge>> = {
+export const STATUS_BADGES: Partial<Record<TimelineStatus, StepBadge>> = {
   active: { label: 'Now', icon: 'play', tone: 'info' },
   waiting: { label: 'Waiting', icon: 'pause', tone: 'info' },
+  overdue: { label: 'Time’s up', icon: 'clock', tone: 'warning' },
   done: { label: 'Done', icon: 'check', tone: 'success' },
 };
 

@@ -39,12 +39,12 @@ export function PersonChips({ filter: { people, personId, updateFilter } }: Filt
   );
 }
 
-export function NoMatchView({ filter }: FilterProps): ReactElement {
+export function NoStepsView({ filter }: FilterProps): ReactElement {
   return (
     <EmptyView
-      illustration="search"
-      title="No steps here"
-      message="Nothing in the plan matches this choice."
+      illustration="together"
+      title="No steps yet"
+      message="Nothing in this plan has been given to this cook."
       actions={[
         {
           label: 'Show all steps',

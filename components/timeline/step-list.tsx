@@ -17,7 +17,7 @@ import { isDinnerLive, useStepStatuses } from '@/hooks/use-step-statuses';
 import { formatDate } from '@/lib/time';
 import { buildTimelineRows, type TimelineRow } from '@/lib/timeline';
 
-import { LaneChips, NoMatchView, PersonChips } from './step-filters';
+import { LaneChips, NoStepsView, PersonChips } from './step-filters';
 import { ServingRow, StepRow } from './step-row';
 import { StepSheet } from './step-sheet';
 
@@ -72,7 +72,7 @@ export function StepList({ dinner, plan, header, isReadOnly }: StepListProps): R
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        ListEmptyComponent={<NoMatchView filter={filter} />}
+        ListEmptyComponent={<NoStepsView filter={filter} />}
         ListHeaderComponent={
           <VStack gap="md">
             {header}

@@ -12,8 +12,8 @@ import { TEXT_VARIANTS } from '@/constants/fonts';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+import type { TimelineStatus } from '@/hooks/use-step-statuses';
 import { useTheme } from '@/hooks/use-theme';
-import type { StepStatus } from '@/lib/cooking';
 import type { Dinner, PlanStep } from '@/lib/model';
 import { formatDayPeriod, formatShortTime, formatTime } from '@/lib/time';
 import { describeSharedSetting, describeStepDetail, type Serving } from '@/lib/timeline';
@@ -42,7 +42,7 @@ function TimeColumn({ time, color }: { time: number; color: ColorName }): ReactE
 type StepRowProps = {
   dinner: Dinner;
   step: PlanStep;
-  status: StepStatus | undefined;
+  status: TimelineStatus | undefined;
   hasClash: boolean;
   showsTip: boolean;
   onPress: (stepId: string) => void;
@@ -73,35 +73,33 @@ export function StepRow({ dinner, step, status, hasClash, showsTip, onPress }: S
       onPress={() => onPress(step.id)}
       style={styles.row}
     >
-      <TimeColumn time={step.plannedStart} color={color} />
-      <VStack isFlexible gap="xs">
-        <HStack>
-          <VStack isFlexible>
-            <Text weight={step.kind === 'wait' ? 'medium' : 'bold'} color={color} isStruck={isDone}>
-              {step.title}
-            </Text>
-            <Text variant="bodySmall" color="textSecondary">
-              {detail}
-            </Text>
-          </VStack>
-          {!isCompact && badges.length > 0 && (
-            <VStack gap="xs" align="flex-end">
+      <HStack align="flex-start">
+        <TimeColumn time={step.plannedStart} color={color} />
+        <VStack isFlexible>
+          <Text weight={step.kind === 'wait' ? 'medium' : 'bold'} color={color} isStruck={isDone}>
+            {step.title}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {detail}
+          </Text>
+          {isCompact && badges.length > 0 && (
+            <HStack isWrapping gap="xs" style={styles.inlineBadges}>
               {badgeElements}
-            </VStack>
+            </HStack>
           )}
-        </HStack>
-        {isCompact && badges.length > 0 && (
-          <HStack isWrapping gap="xs">
+        </VStack>
+        {!isCompact && badges.length > 0 && (
+          <VStack gap="xs" align="flex-end" style={styles.trailingBadges}>
             {badgeElements}
-          </HStack>
+          </VStack>
         )}
-        {sharedSetting && (
-          <Note icon="flame" color="accent">
-            {sharedSetting}
-          </Note>
-        )}
-        {tip && <Note>{tip}</Note>}
-      </VStack>
+      </HStack>
+      {sharedSetting && (
+        <Note icon="flame" color="accent">
+          {sharedSetting}
+        </Note>
+      )}
+      {tip && <Note>{tip}</Note>}
     </SpringPressable>
   );
 }
@@ -120,14 +118,10 @@ export function ServingRow({ serving }: { serving: Serving }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
-  },
+  row: { gap: 6, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  inlineBadges: { marginTop: SPACING.xs },
+  trailingBadges: { alignSelf: 'center' },
   period: { marginTop: 2 },
-  servingRow: { alignItems: 'center' },
+  servingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   servingTitle: { flex: 1 },
 });

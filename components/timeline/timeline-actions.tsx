@@ -67,6 +67,6 @@ export function MainActions({ dinner, isInHeader, onCook }: MainActionsProps): R
 }
 
 const styles = StyleSheet.create({
-  lock: { position: 'absolute', top: 0, right: -2, pointerEvents: 'none' },
+  lock: { position: 'absolute', top: 3, right: -3, pointerEvents: 'none' },
   button: { paddingHorizontal: SPACING.lg },
 });

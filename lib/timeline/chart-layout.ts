@@ -4,10 +4,10 @@ import type { Interval, OvenChart, OvenChartRow } from './oven-chart';
 
 const MAX_ROW_COUNT = 10;
 const TICK_INTERVALS_MIN = [15, 30, 60, 120, 180, 360, 720];
-const MIN_TICK_SPACING = 56;
+const MIN_TICK_SPACING = 60;
 /** The mean advance of bold 12-point Figtree. */
-const CHARACTER_WIDTH = 6.6;
-const LABEL_PADDING = 6;
+const CHARACTER_WIDTH = 6.3;
+const LABEL_PADDING = 5;
 
 export type Span = { x: number; width: number };
 
@@ -20,6 +20,8 @@ export type ChartLayout = {
   bands: (Span & { tempF: number; rampWidth: number; label: BarLabel | null })[];
   rows: { dishId: string; loads: (Span & { tempF: number })[]; rest: Span | null; labels: BarLabel[] }[];
   clashes: Span[];
+  /** The number of rows that the clash windows cover, from the top. */
+  clashRowCount: number;
   hiddenRowCount: number;
 };
 
@@ -93,18 +95,23 @@ export function layOutOvenChart(chart: OvenChart, width: number): ChartLayout {
     };
   }
 
-  const rows = selectRows(chart.rows).map(layOutRow);
+  const rows = selectRows(chart.rows);
   return {
     ticks: tickTimes.map((time) => ({ time, x: getX(time) })),
     bands: chart.bands
       .filter((band) => band.end > axisStart)
-      .map((band) => {
+      .map((band, index) => {
         const span = getSpan(band);
         const text = `${band.dialTempF}°`;
-        const label = placeLabelInside(text, getSpan({ ...band, start: band.readyAt })) ?? placeLabelInside(text, span);
+        const readySpan = getSpan({ ...band, start: band.readyAt });
+        const label =
+          (index === 0 ? placeLabelInside(`Dial ${text}`, readySpan) : null) ??
+          placeLabelInside(text, readySpan) ??
+          placeLabelInside(text, span);
         return { ...span, tempF: band.tempF, rampWidth: getX(band.readyAt) - span.x, label };
       }),
-    rows,
+    rows: rows.map(layOutRow),
+    clashRowCount: rows.map((row) => row.hasClash).lastIndexOf(true) + 1,
     clashes: chart.clashes.map(({ windowStart: start, windowEnd: end }) => getSpan({ start, end })),
     hiddenRowCount: chart.rows.length - rows.length,
   };

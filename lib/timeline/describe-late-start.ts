@@ -1,12 +1,16 @@
-import type { LateStart } from '../fixes';
-import { capitalizeText, formatDishes } from '../fixes/wording';
+import { capitalizeText, formatDishes, type LateStart } from '../fixes';
 import type { Dinner } from '../model';
 import { countCalendarDays, formatRelativeDay, formatTime, type HourCycle } from '../time';
 import type { LateStartChoice } from './late-start-choices';
 
+const START_VERBS: Partial<Record<LateStartChoice['kind'], string>> = {
+  coldWater: 'Start thawing',
+  fromFrozen: 'Start on it',
+};
+
 const METHOD_NOTES: Partial<Record<LateStartChoice['kind'], string>> = {
-  coldWater: 'Ovenbell reminds you to change the water every 30 minutes.',
-  fromFrozen: 'It takes half as long again.',
+  coldWater: 'The water needs changing every 30 minutes.',
+  fromFrozen: 'It roasts 50% longer.',
 };
 
 /** "today at 4:00 PM" or "on Thursday at 4:00 PM". */
@@ -23,10 +27,8 @@ export function describeLateStart(
   hourCycle: HourCycle
 ): { title: string; message: string } {
   if (dinner.serveAt <= now) {
-    return {
-      title: 'The serving time has passed',
-      message: `Dinner was set for ${formatMoment(dinner.serveAt, now, hourCycle).replace(/^on /, '')}.`,
-    };
+    const message = `Dinner was due ${formatMoment(dinner.serveAt, now, hourCycle)}.`;
+    return { title: 'The serving time has passed', message };
   }
   const moment = formatMoment(firstStep.plannedStart, now, hourCycle);
   const frozenDishes = dinner.dishes.filter(({ id }) => missedThawDishIds.includes(id));
@@ -44,7 +46,7 @@ export function describeLateStartChoice(choice: LateStartChoice, now: number, ho
   const { kind, dinner, startAt, fitsServingTime, movesDayBeforeWork } = choice;
   const serving = `${fitsServingTime ? 'still serve' : 'serve'} ${formatMoment(dinner.serveAt, now, hourCycle)}`;
   return [
-    `Start ${formatMoment(startAt, now, hourCycle)} and ${serving}.`,
+    `${START_VERBS[kind] ?? 'Start'} ${formatMoment(startAt, now, hourCycle)} and ${serving}.`,
     METHOD_NOTES[kind],
     movesDayBeforeWork && 'The day-before jobs move to the day.',
   ]

@@ -1,5 +1,20 @@
-import { CUSTOM_CATALOG_KEY, type Dinner, type PlanStep } from '../model';
+import { CUSTOM_CATALOG_KEY, type Dinner, type Hold, type PlanStep } from '../model';
 import { formatDuration } from '../time';
+
+const WAIT_TITLES: Record<Hold['kind'], (food: string) => string> = {
+  covered: (food) => `Cover the ${food}`,
+  heated: (food) => `Keep the ${food} warm`,
+  refrigerated: (food) => `Chill the ${food}`,
+  ambient: (food) => `Set the ${food} aside`,
+};
+
+/** A title that stands without a detail line, so a wait names its food. A wait past its limit keeps its safety advice. */
+export function getShortTitle({ dishes }: Dinner, step: PlanStep): string {
+  const { hold } = step;
+  const food = hold && dishes.find(({ id }) => id === step.dishId)?.shortName;
+  if (!hold || !food) return step.title;
+  return step.durationMin > hold.maxWaitMin ? `${step.title}: ${food}` : WAIT_TITLES[hold.kind](food);
+}
 
 export function getLocationName({ applianceName, location }: PlanStep): string {
   return applianceName ?? (location === 'fridge' ? 'Fridge' : 'Counter');
@@ -10,7 +25,7 @@ export function findAssigneeName({ helpers }: Dinner, step: PlanStep): string | 
 }
 
 /** The dish's name where the title may not contain it: on waits, and on steps that the cook wrote or imported. */
-export function findDishLabel({ dishes }: Dinner, step: PlanStep): string | null {
+function findDishLabel({ dishes }: Dinner, step: PlanStep): string | null {
   const isCustom = dishes.find(({ id }) => id === step.dishId)?.catalogKey === CUSTOM_CATALOG_KEY;
   return step.kind === 'wait' || (step.kind === 'recipe' && isCustom) ? step.dishName : null;
 }

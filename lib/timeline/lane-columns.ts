@@ -1,36 +1,35 @@
-import type { PlanStep } from '../model';
+import type { Interval } from './oven-chart';
 
-export type ColumnPlacement = { step: PlanStep; column: number; span: number };
+export type ColumnItem = Interval & { dishId: string | null };
 
-function overlaps(first: PlanStep, second: PlanStep): boolean {
-  return first.plannedStart < second.plannedEnd && second.plannedStart < first.plannedEnd;
+function overlaps(first: Interval, second: Interval): boolean {
+  return first.start < second.end && second.start < first.end;
 }
 
-function findFreeColumn(columns: PlanStep[][], step: PlanStep): number {
-  const lastSteps = columns.map((steps) => steps.at(-1));
-  const sameDishColumn = lastSteps.findIndex(
-    (last) => last?.dishId === step.dishId && last.plannedEnd === step.plannedStart
-  );
-  if (sameDishColumn >= 0) return sameDishColumn;
-  const freeColumn = lastSteps.findIndex((last) => !last || last.plannedEnd <= step.plannedStart);
-  return freeColumn >= 0 ? freeColumn : columns.length;
+function findFreeColumn(columns: ColumnItem[][], item: ColumnItem): number {
+  const lastItems = columns.map((items) => items.at(-1));
+  const freeColumn = lastItems.findIndex((last) => !last || last.end <= item.start);
+  const sameDishColumn = lastItems.findIndex((last) => last?.dishId === item.dishId && last.end === item.start);
+  return [sameDishColumn, freeColumn].find((column) => column >= 0) ?? columns.length;
 }
 
 /**
- * Packs `sortedSteps` into the fewest columns in which none overlap, and widens each step over the free columns to its
- * right. A step follows the previous step of its dish in the same column where that column is still free.
+ * Packs `sortedItems` into the fewest columns in which none overlap, and widens each item over the free columns to its
+ * right. An item follows the previous one of its dish in the same column where that column is still free.
  */
-export function packColumns(sortedSteps: PlanStep[]): { placements: ColumnPlacement[]; columnCount: number } {
-  const columns: PlanStep[][] = [];
-  const placed = sortedSteps.map((step) => {
-    const column = findFreeColumn(columns, step);
-    (columns[column] ??= []).push(step);
-    return { step, column };
+export function packColumns<Item extends ColumnItem>(
+  sortedItems: Item[]
+): { placements: (Item & { column: number; span: number })[]; columnCount: number } {
+  const columns: Item[][] = [];
+  const placed = sortedItems.map((item) => {
+    const column = findFreeColumn(columns, item);
+    (columns[column] ??= []).push(item);
+    return { ...item, column };
   });
-  const placements = placed.map(({ step, column }) => {
+  const placements = placed.map((item) => {
     let span = 1;
-    while (columns[column + span]?.every((other) => !overlaps(step, other))) span += 1;
-    return { step, column, span };
+    while (columns[item.column + span]?.every((other) => !overlaps(item, other))) span += 1;
+    return { ...item, span };
   });
   return { placements, columnCount: Math.max(1, columns.length) };
 }

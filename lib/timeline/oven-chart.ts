@@ -1,10 +1,12 @@
-import { capitalizeText } from '../fixes/wording';
+import { capitalizeText } from '../fixes';
 import type { Clash, Dinner, OvenBand, Plan, PlanStep, StepPhase } from '../model';
 import { MINUTE_MS } from '../time';
 import { type Lane, listLanes } from './lanes';
 
 /** The part of a long first load that stays in view before the next event. */
 const LEAD_IN_MS = 20 * MINUTE_MS;
+/** A shorter period is not worth leaving out. */
+const MIN_SKIPPED_MS = 60 * MINUTE_MS;
 
 export type Interval = { start: number; end: number };
 
@@ -77,7 +79,8 @@ function getChartStart(rows: OvenChartRow[], ovenStart: number, clashes: Clash[]
   const [firstLoad, secondLoad] = rows.map((row) => row.loads[0]);
   if (!firstLoad || !secondLoad) return ovenStart;
   const firstEvent = Math.min(firstLoad.end, secondLoad.start, ...clashes.map((clash) => clash.windowStart));
-  return Math.max(ovenStart, firstEvent - LEAD_IN_MS);
+  const start = firstEvent - LEAD_IN_MS;
+  return start - ovenStart >= MIN_SKIPPED_MS ? start : ovenStart;
 }
 
 function buildOvenChart(dinner: Dinner, plan: Plan, ovenId: string, phase: StepPhase): OvenChart | null {

@@ -1,9 +1,9 @@
 import { getElapsedMin } from '../time';
 import type { Interval } from './oven-chart';
 
-const POINTS_PER_MIN = 5;
+const POINTS_PER_MIN = 3.5;
 /** The height of any longer period in which nothing starts or ends. */
-const MAX_GAP_HEIGHT = 75;
+const MAX_GAP_HEIGHT = 52;
 
 export type AxisPoint = { time: number; y: number };
 

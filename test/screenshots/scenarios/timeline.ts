@@ -2,7 +2,7 @@ import { finishDinner, startCooking } from '@/lib/cooking';
 import { ignoreClash } from '@/lib/fixes';
 import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
 import { buildPlan, resolveAllClashes } from '@/lib/scheduling';
-import { OVENS } from '@/test/fixtures/cooking';
+import { markDone, OVENS } from '@/test/fixtures/cooking';
 import { AIR_FRYER, createMenu, createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
 import {
   addHelperSam,
@@ -19,6 +19,7 @@ const thanksgiving = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
 const solved = createSolvedThanksgiving();
 const cooking = startCooking(solved, OVENS, { now: at(9) });
+const checked = markDone(markDone(cooking, 'Check the turkey', at(15, 3)), 'Check the dressing', at(15, 43));
 const ignored = buildPlan(sundayRoast, OVENS).clashes.reduce((dinner, { id }) => ignoreClash(dinner, id), sundayRoast);
 const largeKitchen = [{ ...DEFAULT_OVEN, ovenType: 'convection' as const }, SECOND_OVEN, AIR_FRYER];
 const christmas = resolveAllClashes(createTemplateDinner('christmas'), largeKitchen).dinner;
@@ -45,7 +46,7 @@ export const scenarios: Scenario[] = [
   createScenario('free', sundayRoast, { isUnlocked: false, hourCycle: 24 }),
   createScenario('ignored', ignored),
   createScenario('cooking', cooking, { now: at(14, 42) }),
-  createScenario('served', finishDinner(cooking, OVENS, { now: at(17) }), { now: at(17) }),
+  createScenario('served', finishDinner(checked, OVENS, { now: at(17) }), { now: at(17) }),
   createScenario('people', addHelperSam(solved)),
   createScenario('helper', createHelperCopy(solved)),
   createScenario('two-ovens', twoOvenChristmas, { settings: { appliances: largeKitchen } }),
@@ -55,6 +56,7 @@ export const scenarios: Scenario[] = [
   createScenario('late-start', sundayRoast, { now: at(15) }),
   createScenario('chart-text', thanksgiving, { press: /as text/ }),
   createScenario('day-before', solved, { press: /^Wed/, role: 'radio' }),
+  createScenario('list', thanksgiving, { press: /^(List|Oven)$/, role: 'radio' }),
   createScenario('sheet-fix', thanksgiving, { press: /Fix everything/ }),
   createScenario('sheet-partial', createUnsolvableDinner(), { isUnlocked: false, press: /Fix everything/ }),
   createScenario('sheet-clashes', createTemplateDinner('easter'), { press: /See all/ }),

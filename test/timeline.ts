@@ -1,0 +1,42 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { AlarmReadinessSheet } from '@/components/alarms/alarm-readiness-sheet';
+import type { Dinner } from '@/lib/model';
+import { getDinnerAtom } from '@/store/dinners';
+
+import { renderApp, type RenderedApp, settleApp } from './render-app';
+import type { TestSetup } from './start-app';
+
+const PHONE_SIZE = { width: 390, height: 844 };
+export const TABLET_SIZE = { width: 1180, height: 820 };
+
+type TimelineSetup = TestSetup & { url?: string; windowSize?: typeof PHONE_SIZE };
+
+/** Opens the Timeline of `dinner`, unlocked and on a phone unless `setup` says otherwise. */
+export function renderTimeline(
+  dinner: Dinner,
+  { windowSize = PHONE_SIZE, ...setup }: TimelineSetup = {}
+): Promise<RenderedApp> {
+  Dimensions.set({ window: { ...windowSize, scale: 2, fontScale: 1 } });
+  return renderApp({ url: `/dinner/${dinner.id}/timeline`, dinners: [dinner], isUnlocked: true, ...setup });
+}
+
+export function getStoredDinner(app: RenderedApp, { id }: Dinner): Dinner | undefined {
+  return app.store.get(getDinnerAtom(id));
+}
+
+/** The accessible names of the rendered steps, each of which starts with its time. */
+export function listStepLabels(): string[] {
+  return screen.queryAllByLabelText(/^\d+:\d\d [AP]M, /).map((row) => row.props.accessibilityLabel);
+}
+
+export function pressRadio(name: string | RegExp): Promise<void> {
+  return settleApp(() => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+/** Presses the readiness sheet's button, which shares its name with the one on the screen behind it. */
+export function confirmAlarmReadiness(): Promise<void> {
+  const sheet = within(screen.UNSAFE_getByType(AlarmReadinessSheet));
+  return settleApp(() => fireEvent.press(sheet.getByRole('button', { name: 'Start cooking' })));
+}
