@@ -10,8 +10,10 @@ import { SPACING } from '@/constants/layout';
 import { useCookState } from '@/hooks/use-cook-state';
 import { useDinners } from '@/hooks/use-dinners';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { useNow } from '@/hooks/use-now';
 import { usePlan } from '@/hooks/use-plan';
 import { useTheme } from '@/hooks/use-theme';
+import { isPastDinner } from '@/lib/dinner-list';
 import type { Dinner, Plan } from '@/lib/model';
 import { formatTime } from '@/lib/time';
 
@@ -52,7 +54,8 @@ function PlannedDinnerBar({ dinner }: { dinner: Dinner }): ReactElement | null {
 
 /** Sits above the tabs and leads back to Cook Mode, once for each dinner that is being cooked. */
 export function CookingBar(): ReactElement {
-  const cookingDinners = useDinners().filter((dinner) => dinner.status === 'cooking');
+  const now = useNow('minute');
+  const cookingDinners = useDinners().filter((dinner) => dinner.status === 'cooking' && !isPastDinner(dinner, now));
   return (
     <>
       {cookingDinners.map((dinner) => (
