@@ -36,8 +36,14 @@ export function CookingActivity(props: CookingActivityProps, environment: LiveAc
   const fullWidth = frame({ maxWidth: Infinity, alignment: 'leading' });
   const interval = card.countdown && { lower: new Date(card.countdown.startAt), upper: new Date(card.countdown.endAt) };
 
-  function renderText(text: string, size: number, color: string, weight: 'bold' | 'black' = 'bold'): ReactElement {
-    const modifiers = [font({ size, weight }), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.8)];
+  function renderText(
+    text: string,
+    size: number,
+    color: string,
+    weight: 'bold' | 'black' = 'bold',
+    lineCount = 1
+  ): ReactElement {
+    const modifiers = [font({ size, weight }), foregroundStyle(color), lineLimit(lineCount), minimumScaleFactor(0.8)];
     return <Text modifiers={modifiers}>{text}</Text>;
   }
 
@@ -127,7 +133,7 @@ export function CookingActivity(props: CookingActivityProps, environment: LiveAc
               {renderSymbol(11)}
               {renderOverline(card.label)}
             </HStack>
-            {renderText(card.title, 20, colors.text, 'black')}
+            {renderText(card.title, 20, colors.text, 'black', 2)}
             {detailRow}
           </VStack>
           <Spacer minLength={0} />

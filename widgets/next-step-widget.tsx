@@ -81,7 +81,6 @@ export function NextStepWidget(props: NextStepWidgetProps, environment: WidgetEn
 
   const accessoryModifiers = [link, containerBackground('clear', 'widget')];
   const nextLine = card.next && `${card.next.time}: ${card.next.title}`;
-  const detailLine = card.dial ? `${card.detail} · ${card.dial}` : card.detail;
 
   if (family === 'accessoryInline') {
     return <Label title={card.summary} systemImage={card.symbol} modifiers={accessoryModifiers} />;
@@ -99,6 +98,7 @@ export function NextStepWidget(props: NextStepWidgetProps, environment: WidgetEn
   }
   if (family === 'accessoryRectangular') {
     const isCooking = card.kind === 'cooking';
+    const detailLine = card.dial ? `${card.detail} · ${card.dial}` : card.detail;
     return (
       <VStack alignment="leading" modifiers={accessoryModifiers}>
         <VStack alignment="leading" spacing={1} modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' })]}>
@@ -112,12 +112,6 @@ export function NextStepWidget(props: NextStepWidgetProps, environment: WidgetEn
   }
 
   const fillSpace = frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'topLeading' });
-  const isSmall = family === 'systemSmall';
-  const hasNextPanel = !isSmall && card.next !== undefined;
-  const hasNextLine = isSmall && card.kind === 'cooking';
-  const figure = renderFigure(hasNextLine ? 24 : 28, card.value, 'leading');
-  const panelColor = isFullColor ? colors.tile : 'clear';
-
   // Content margins are disabled, because iOS 16 has neither those nor container backgrounds.
   const homeModifiers = [
     padding({ all: 14 }),
@@ -126,6 +120,34 @@ export function NextStepWidget(props: NextStepWidgetProps, environment: WidgetEn
     containerBackground(colors.canvas, 'widget'),
     link,
   ];
+
+  if (family === 'systemSmall' && card.kind === 'cooking') {
+    return (
+      <VStack alignment="leading" spacing={2} modifiers={homeModifiers}>
+        <HStack spacing={6}>
+          {renderSymbol(17)}
+          {renderFigure(22, card.value, 'leading')}
+        </HStack>
+        {renderText(card.title, 16, 'black', 'text', 2)}
+        {renderText(card.detail, 12, 'bold', 'textSecondary')}
+        {card.dial && renderText(card.dial, 12, 'black', 'accent')}
+        <Spacer minLength={0} />
+        {nextLine && renderText(nextLine, 11, 'bold', 'text', card.dial ? 1 : 2)}
+      </VStack>
+    );
+  }
+
+  const figure = renderFigure(28, card.value, 'leading');
+  const tile = background(isFullColor ? colors.tile : 'clear', shapes.roundedRectangle({ cornerRadius: 12 }));
+  const sidePanel = card.next ? (
+    <VStack alignment="leading" spacing={2} modifiers={[padding({ all: 12 }), fillSpace, tile]}>
+      {renderText('Next', 12, 'bold', 'textSecondary')}
+      {renderText(card.next.time, 17, 'black', 'text')}
+      {renderText(card.next.title, 14, 'bold', 'text', 4)}
+    </VStack>
+  ) : (
+    <VStack modifiers={[frame({ maxWidth: Infinity, maxHeight: Infinity }), tile]}>{renderSymbol(52)}</VStack>
+  );
   return (
     <HStack alignment="top" spacing={12} modifiers={homeModifiers}>
       <VStack alignment="leading" spacing={2} modifiers={[fillSpace]}>
@@ -136,24 +158,10 @@ export function NextStepWidget(props: NextStepWidgetProps, environment: WidgetEn
         {renderText(card.title, figure ? 17 : 20, 'black', 'text', 2)}
         <Spacer minLength={0} />
         {figure}
-        {renderText(detailLine, 12, 'bold', 'textSecondary', figure && hasNextLine && !card.dial ? 1 : 2)}
-        {hasNextLine && nextLine && renderText(nextLine, 12, 'bold', 'text')}
+        {renderText(card.detail, 12, 'bold', 'textSecondary', figure ? 1 : 2)}
+        {card.dial && renderText(card.dial, 12, 'black', 'accent')}
       </VStack>
-      {hasNextPanel && card.next && (
-        <VStack
-          alignment="leading"
-          spacing={2}
-          modifiers={[
-            padding({ all: 12 }),
-            fillSpace,
-            background(panelColor, shapes.roundedRectangle({ cornerRadius: 12 })),
-          ]}
-        >
-          {renderText('Next', 12, 'bold', 'textSecondary')}
-          {renderText(card.next.time, 17, 'black', 'text')}
-          {renderText(card.next.title, 14, 'bold', 'text', 4)}
-        </VStack>
-      )}
+      {family === 'systemMedium' && sidePanel}
     </HStack>
   );
 }

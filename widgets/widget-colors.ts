@@ -2,12 +2,12 @@ import { getPalette, type ColorScheme, type Palette } from '@/constants/colors';
 
 export type WidgetColors = Pick<
   Palette,
-  'canvas' | 'card' | 'text' | 'textSecondary' | 'accent' | 'tile' | 'progress' | 'heat' | 'onPrimary'
+  'canvas' | 'text' | 'textSecondary' | 'accent' | 'tile' | 'progress' | 'heat' | 'onPrimary'
 >;
 
 function getWidgetColors(scheme: ColorScheme): WidgetColors {
-  const { canvas, card, text, textSecondary, accent, tile, progress, heat, onPrimary } = getPalette(scheme, 'harvest');
-  return { canvas, card, text, textSecondary, accent, tile, progress, heat, onPrimary };
+  const { canvas, text, textSecondary, accent, tile, progress, heat, onPrimary } = getPalette(scheme, 'harvest');
+  return { canvas, text, textSecondary, accent, tile, progress, heat, onPrimary };
 }
 
 /** A layout cannot read outer constants, so it receives these as props. Like the app icon, they ignore the season. */

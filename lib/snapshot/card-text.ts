@@ -28,9 +28,9 @@ function formatOtherDay(instant: number, { time }: CardContext): string | null {
   return Math.abs(dayCount) <= MAX_WEEKDAY_LEAD_DAYS ? formatWeekday(instant).slice(0, 3) : formatMonthDay(instant);
 }
 
-/** "3:05 PM", "Thu 3:05 PM" or "Nov 25 3:05 PM". */
+/** "3:05 PM", "Thu, 3:05 PM" or "Nov 25, 3:05 PM". */
 export function formatInstant(instant: number, context: CardContext): string {
-  return `${formatOtherDay(instant, context) ?? ''} ${formatTime(instant, context.hourCycle)}`.trimStart();
+  return [formatOtherDay(instant, context), formatTime(instant, context.hourCycle)].filter(Boolean).join(', ');
 }
 
 /** "3:05", "Thu" or "Nov 25". */

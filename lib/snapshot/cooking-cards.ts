@@ -15,7 +15,7 @@ import { createStepCard } from './step-card';
 
 /** A break counts down during this period before the next step. */
 export const BREAK_COUNTDOWN_MS = HOUR_MS;
-const MAX_STEP_CARD_COUNT = 5;
+const MAX_STEP_CARD_COUNT = 7;
 
 function describeUpcoming(dinner: Dinner, state: CookState, context: CardContext): NextDescription | null {
   return state.next && describeNextStep(dinner, state.next, state.blockingChecks.has(state.next.id), context);
@@ -47,9 +47,30 @@ function createBreakCard(dinner: Dinner, state: CookState, context: CardContext)
   };
 }
 
-/** The current step, then this cook's other running steps, the most recently started first. */
+function createOverflowCard(dinner: Dinner): Card {
+  const title = 'More steps are going';
+  const detail = 'See them all in Cook Mode';
+  return {
+    kind: 'cooking',
+    symbol: 'bell.fill',
+    label: truncateText(dinner.name),
+    title,
+    detail,
+    summary: title,
+    speech: `${title}. ${detail}.`,
+    url: getDinnerUrl(dinner, 'cook'),
+  };
+}
+
+function runsUnattended(step: PlanStep): boolean {
+  return step.passive && step.durationMin > 0;
+}
+
+/** The current step, then this cook's other running steps: those that need hands first, then the latest to start. */
 function listOwnOpenSteps(dinner: Dinner, { current, running }: CookState): PlanStep[] {
-  const otherSteps = running.filter((step) => isOwnStep(dinner, step)).sort((a, b) => b.plannedStart - a.plannedStart);
+  const otherSteps = running
+    .filter((step) => isOwnStep(dinner, step))
+    .sort((a, b) => Number(runsUnattended(a)) - Number(runsUnattended(b)) || b.plannedStart - a.plannedStart);
   return current ? [current, ...otherSteps] : otherSteps;
 }
 
@@ -79,21 +100,6 @@ export function createCookingCards(dinner: Dinner, plan: Plan, state: CookState,
   const lastCard =
     steps.length > MAX_STEP_CARD_COUNT ? createOverflowCard(dinner) : createBreakCard(dinner, passedState, context);
   return firstCard ? [firstCard, ...otherCards, lastCard] : [lastCard];
-}
-
-function createOverflowCard(dinner: Dinner): Card {
-  const title = 'More steps are going';
-  const detail = 'See them all in Cook Mode';
-  return {
-    kind: 'cooking',
-    symbol: 'bell.fill',
-    label: truncateText(dinner.name),
-    title,
-    detail,
-    summary: title,
-    speech: `${title}. ${detail}.`,
-    url: getDinnerUrl(dinner, 'cook'),
-  };
 }
 
 /** Every instant at which `createCookingCards` can change, midnight apart. */

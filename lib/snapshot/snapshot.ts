@@ -22,7 +22,7 @@ export type Countdown = { startAt: number; endAt: number };
 
 export type NextStep = {
   startAt: number;
-  /** "3:05 PM", "Thu 11:14 AM" or "After the check". */
+  /** "3:05 PM", "Thu, 11:14 AM" or "After the check". */
   time: string;
   title: string;
 };

@@ -1,0 +1,315 @@
+import { deflateRawSync } from 'node:zlib';
+
+import { createSampleDinner } from '@/dev/sample-dinners';
+import { createRollsDinner } from '@/test/fixtures/alarms';
+import {
+  createCookingThanksgiving,
+  createTemplateDinner,
+  getStart,
+  getState,
+  getStep,
+  markDone,
+  OVENS,
+} from '@/test/fixtures/cooking';
+import {
+  applyLongestNames,
+  createLargestDinner,
+  createSnapshot,
+  getCardAt,
+  getCardsAt,
+  SNAPSHOT_OPTIONS,
+} from '@/test/fixtures/surfaces';
+import { DEFAULT_NOW, getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '@/test/times';
+
+import { completeStep, extendStep, isCheckDue, pushBackDinner, startCooking, updateStepProgress } from '../cooking';
+import { DEFAULT_OVEN, type Dinner } from '../model';
+import { buildPlan } from '../scheduling';
+import { addCalendarDays, HOUR_MS, MINUTE_MS } from '../time';
+import { buildSnapshot, MAX_CHANGE_TIME_COUNT } from './build-snapshot';
+import { getStepTitle } from './card-text';
+
+const cooking = createCookingThanksgiving();
+const draft = createTemplateDinner('thanksgiving');
+const CHECK_AT = getStart(cooking, 'Check the turkey');
+
+function getCurrentCard(dinner: Dinner, now: number) {
+  return getCardAt(createSnapshot([dinner], now), now);
+}
+
+function listMinutes(start: number, end: number) {
+  return Array.from({ length: (end - start) / MINUTE_MS }, (_, index) => start + index * MINUTE_MS);
+}
+
+function assignDish(dinner: Dinner, shortName: string, assigneeId: string): Dinner {
+  const dishes = dinner.dishes.map((dish) =>
+    dish.shortName === shortName ? { ...dish, steps: dish.steps.map((step) => ({ ...step, assigneeId })) } : dish
+  );
+  return {
+    ...dinner,
+    dishes,
+    helpers: [{ id: assigneeId, dinnerId: dinner.id, displayName: 'Sam', deviceRecordId: 'phone' }],
+  };
+}
+
+describe('a simulated Thanksgiving', () => {
+  it('shows the current and next step of Cook Mode at every minute, with the app opened only to pass checks', () => {
+    let dinner = cooking;
+    let snapshot = createSnapshot([dinner], at(9));
+    const currentStepIds = new Set<string>();
+
+    for (const time of listMinutes(at(9), THANKSGIVING_SERVE_AT)) {
+      const { current, next } = getState(dinner, time);
+      const card = getCardAt(snapshot, time);
+      expect(card.title).toBe(current ? getStepTitle(dinner, current) : 'Take a break');
+      expect(card.next?.startAt).toBe(next?.plannedStart);
+      if (current) currentStepIds.add(current.id);
+      if (current && isCheckDue(current, time)) {
+        dinner = completeStep(dinner, OVENS, { stepId: current.id, now: time });
+        snapshot = createSnapshot([dinner], time);
+      }
+    }
+
+    expect(currentStepIds.size).toBeGreaterThan(20);
+    expect(getCardAt(snapshot, THANKSGIVING_SERVE_AT)).toMatchObject({ kind: 'served', title: 'Dinner is served' });
+    expect(getCardAt(snapshot, THANKSGIVING_SERVE_AT + 2 * HOUR_MS).kind).toBe('empty');
+  });
+
+  it.each([
+    ['in Cook Mode from its thaw', startCooking(draft, OVENS, { now: DEFAULT_NOW })],
+    ['as a draft', draft],
+  ])('misses no change %s', (_, dinner) => {
+    const plan = buildPlan(dinner, OVENS);
+    const snapshot = buildSnapshot([dinner], () => plan, { ...SNAPSHOT_OPTIONS, now: DEFAULT_NOW });
+
+    // A rebuild just before each frame starts, and at each frame's start, must agree with the original.
+    for (const time of snapshot.frames.slice(1).flatMap(({ startAt }) => [startAt - 1, startAt])) {
+      const rebuilt = buildSnapshot([dinner], () => plan, { ...SNAPSHOT_OPTIONS, now: time });
+      expect(getCardsAt(snapshot, time)).toEqual(rebuilt.frames[0].cards);
+    }
+    expect(snapshot.frames.at(-1)?.cards[0].kind).toBe('empty');
+  });
+
+  it('ends every frame with a card that has no Done', () => {
+    const lastCards = createSnapshot([cooking], at(9)).frames.map(({ cards }) => cards.at(-1));
+    expect(lastCards.filter((card) => card?.done)).toEqual([]);
+  });
+
+  it('has no countdown that is over or has not begun while its frame applies', () => {
+    const { frames } = createSnapshot([cooking], at(9));
+    frames.forEach(({ startAt, cards }, index) => {
+      for (const { countdown } of cards.filter((card) => card.countdown)) {
+        expect(countdown?.startAt).toBeLessThanOrEqual(startAt);
+        expect(countdown?.endAt).toBeGreaterThanOrEqual(frames[index + 1]?.startAt ?? Infinity);
+      }
+    });
+  });
+});
+
+describe('a step', () => {
+  const roast = getStep(cooking, 'Roast the turkey');
+
+  it('counts down to the check of a roast, and offers no Done', () => {
+    const card = getCurrentCard(cooking, roast.plannedStart);
+    expect(card).toMatchObject({
+      detail: 'Check at 3:00 PM',
+      countdown: { startAt: roast.plannedStart, endAt: CHECK_AT },
+    });
+    expect(card.done).toBeUndefined();
+  });
+
+  it('has a spoken answer with the dial and the next step', () => {
+    expect(getCurrentCard(cooking, roast.plannedStart).speech).toMatch(
+      /^Now: Roast the turkey\. Dial 325°F\. Check at 3:00 PM\. Next, at 1:00 PM: Knead/
+    );
+  });
+
+  it('uses the 24-hour clock', () => {
+    const snapshot = createSnapshot([cooking], roast.plannedStart, { hourCycle: 24 });
+    expect(snapshot.frames[0].cards[0].detail).toBe('Check at 15:00');
+    expect(JSON.stringify(snapshot)).not.toMatch(/\d [AP]M/);
+  });
+
+  it('shows the dial after the oven’s offset', () => {
+    const plan = buildPlan(cooking, [{ ...DEFAULT_OVEN, offsetF: 25 }]);
+    const options = { ...SNAPSHOT_OPTIONS, now: roast.plannedStart };
+    expect(buildSnapshot([cooking], () => plan, options).frames[0].cards[0].dial).toBe('Dial 300°F');
+  });
+
+  it('follows the dial of a shared oven', () => {
+    const snapshot = createSnapshot([markDone(cooking, 'Check the turkey', CHECK_AT)], CHECK_AT);
+    const getDial = (time: number) =>
+      getCardsAt(snapshot, time).find(({ title }) => title === 'Bake the dressing')?.dial;
+    expect([getDial(CHECK_AT), getDial(CHECK_AT + 20 * MINUTE_MS)]).toEqual(['Dial 325°F', 'Dial 375°F']);
+  });
+
+  it('is labelled overdue once its time has run out', () => {
+    const dinner = createRollsDinner(at(12), [{ durationMin: 10, passive: false }]);
+    const startedEarly = updateStepProgress(dinner, { 'rolls.0': { actualStart: at(11) } });
+    const card = getCurrentCard(startedEarly, at(11, 20));
+    expect(card).toMatchObject({ label: 'Overdue · Rolls', detail: 'Was due at 11:10 AM' });
+    expect(card.countdown).toBeUndefined();
+  });
+});
+
+describe('a thermometer check', () => {
+  const snapshot = createSnapshot([cooking], at(9));
+
+  it('stays current until it has passed', () => {
+    expect(getCardAt(snapshot, CHECK_AT + 50 * MINUTE_MS)).toMatchObject({
+      value: '165°F',
+      next: { time: 'After the check' },
+    });
+  });
+
+  it('carries its target for the Done prompt', () => {
+    expect(getCardAt(snapshot, CHECK_AT).done?.check).toMatchObject({ target: '165°F', confirmLabel: 'It’s 165°F' });
+  });
+
+  it('is followed by the steps that it blocks, so that the watch can continue alone', () => {
+    const titles = getCardsAt(snapshot, CHECK_AT + 5 * MINUTE_MS).map(({ title }) => title);
+    expect(titles.slice(0, 2)).toEqual(['Check the turkey for 165°F', 'Take out the turkey']);
+  });
+
+  it('counts down without Done after an extension, and is then due again', () => {
+    const stepId = getStep(cooking, 'Check the turkey').id;
+    const extended = extendStep(cooking, OVENS, { stepId, minutes: 10, now: CHECK_AT });
+    const extendedSnapshot = createSnapshot([extended], CHECK_AT);
+    const waitingCard = getCardsAt(extendedSnapshot, CHECK_AT).find(({ title }) => title.startsWith('Keep cooking'));
+
+    expect(waitingCard).toMatchObject({ detail: 'Check again at 3:10 PM' });
+    expect(waitingCard?.done).toBeUndefined();
+    expect(getCardAt(extendedSnapshot, CHECK_AT + 10 * MINUTE_MS)).toMatchObject({
+      detail: 'Due at 3:10 PM',
+      done: { stepId },
+    });
+  });
+});
+
+describe('after a change', () => {
+  it('moves with a dinner that is pushed back', () => {
+    const pushed = pushBackDinner(cooking, OVENS, { serveAt: THANKSGIVING_SERVE_AT + 30 * MINUTE_MS, now: at(9) });
+    expect(getCurrentCard(pushed, at(9)).next?.startAt).toBe(getStart(cooking, 'Prepare the turkey') + 30 * MINUTE_MS);
+  });
+
+  it('is empty without a dinner, and still has a spoken answer', () => {
+    const { frames } = createSnapshot([], at(9));
+    expect(frames).toMatchObject([
+      { startAt: 0, cards: [{ kind: 'empty', speech: expect.stringContaining('no dinner') }] },
+    ]);
+  });
+
+  it('ignores a finished dinner', () => {
+    expect(getCurrentCard({ ...cooking, status: 'done' }, at(12)).kind).toBe('empty');
+  });
+
+  it('drops a dinner that was left in Cook Mode', () => {
+    expect(getCardAt(createSnapshot([cooking], at(9)), at(19)).kind).toBe('empty');
+  });
+});
+
+describe('a draft', () => {
+  const snapshot = createSnapshot([draft], DEFAULT_NOW);
+
+  it('shows when to start, and the thaw as the next job', () => {
+    expect(getCardAt(snapshot, DEFAULT_NOW)).toMatchObject({
+      title: 'Start Nov 25',
+      value: '11:14 AM',
+      next: { time: 'Sun, 11:14 AM', title: expect.stringContaining('thaw') },
+      url: `ovenbell://dinner/${draft.id}/timeline`,
+    });
+  });
+
+  it.each([
+    [addCalendarDays(at(0), -6), 'Start Thursday'],
+    [at(0) - 1, 'Start tomorrow'],
+    [at(0), 'Start today'],
+    [at(12), 'Time to start cooking'],
+    [THANKSGIVING_SERVE_AT, 'No dinner planned'],
+  ])('at %d is titled "%s"', (time, title) => {
+    expect(getCardAt(snapshot, time).title).toBe(title);
+  });
+
+  it('opens the menu while it has no dishes', () => {
+    const card = getCurrentCard({ ...draft, dishes: [] }, DEFAULT_NOW);
+    expect(card).toMatchObject({ title: 'Add your dishes', url: `ovenbell://dinner/${draft.id}` });
+  });
+});
+
+describe('two dinners', () => {
+  const otherDraft = { ...createSampleDinner('sunday-roast', at(20)), name: 'Supper' };
+
+  it('shows the dinner in Cook Mode before an earlier draft', () => {
+    const earlierDraft = createSampleDinner('sunday-roast', at(13));
+    expect(createSnapshot([earlierDraft, cooking], at(9)).frames[0].cards[0].url).toContain(`/${cooking.id}/cook`);
+  });
+
+  it('moves on to the later draft when the first has been served', () => {
+    const snapshot = createSnapshot([otherDraft, draft], at(9));
+    expect([getCardAt(snapshot, at(15)).label, getCardAt(snapshot, at(16)).label]).toEqual([draft.name, 'Supper']);
+  });
+
+  it('shows whichever cooking dinner started a step last, and a due check before that', () => {
+    const other = createRollsDinner(at(12), [{ durationMin: 170 }, { durationMin: 11 }, { durationMin: 10 }]);
+    const snapshot = createSnapshot([cooking, other], at(9));
+    const urls = [at(11, 59), at(12), at(13), at(15, 1)].map((time) => getCardAt(snapshot, time).url);
+    expect(urls).toEqual([cooking, other, cooking, cooking].map(({ id }) => `ovenbell://dinner/${id}/cook`));
+  });
+});
+
+describe('cook together', () => {
+  const shared = assignDish(draft, 'rolls', 'sam');
+  const copy = { ...shared, membership: { helperId: 'sam', appliances: OVENS } };
+
+  function listLabels(dinner: Dinner) {
+    return createSnapshot([dinner], at(9)).frames.flatMap(({ cards }) =>
+      cards.filter((card) => card.done).map(({ label }) => label)
+    );
+  }
+
+  it('gives a helper only their own steps, although the copy is a draft', () => {
+    expect(new Set(listLabels(copy).map((label) => label.split(' · ')[1]))).toContain('Dinner rolls');
+    expect(listLabels(copy).join()).not.toContain('turkey');
+  });
+
+  it('leaves a joined helper’s steps out of the host’s snapshot', () => {
+    expect(listLabels({ ...shared, status: 'cooking' }).join()).not.toContain('Dinner rolls');
+  });
+
+  it('ignores a copy in which the helper has no step', () => {
+    expect(getCurrentCard({ ...draft, membership: copy.membership }, at(12)).kind).toBe('empty');
+  });
+});
+
+describe('limits', () => {
+  it('plans three of 200 dinners, and ends by asking for the app', () => {
+    const dinners = Array.from({ length: 200 }, (_, index) =>
+      createSampleDinner('sunday-roast', addCalendarDays(THANKSGIVING_SERVE_AT, index - 100), `dinner-${index}`)
+    );
+    const getPlan = jest.fn((dinner: Dinner) => buildPlan(dinner, OVENS));
+    const options = { ...SNAPSHOT_OPTIONS, now: at(9) };
+
+    const { frames } = buildSnapshot(dinners, getPlan, options);
+
+    expect(getPlan.mock.calls.map(([dinner]) => dinner)).toEqual(dinners.slice(100, 103));
+    expect(frames.at(-1)?.cards[0].kind).toBe('expired');
+  });
+
+  it('expires early and fits a 64 KB watch transfer for the largest dinner with the longest names', () => {
+    let seed = 1;
+    const getCharacter = () => String.fromCharCode(97 + ((seed = (seed * 48271) % 2147483647) % 26));
+    const dinner = startCooking(applyLongestNames(createLargestDinner(draft), getCharacter), OVENS, { now: at(9) });
+
+    const snapshot = createSnapshot([dinner], at(9));
+
+    expect(snapshot.frames.length).toBeLessThanOrEqual(MAX_CHANGE_TIME_COUNT + 2);
+    expect(snapshot.frames.at(-1)?.cards[0].kind).toBe('expired');
+    expect(deflateRawSync(JSON.stringify(snapshot)).length).toBeLessThan(64 * 1024);
+  });
+
+  it('contains no null, control character or lone surrogate', () => {
+    const dinner = { ...applyLongestNames(cooking, () => '🦃'), name: 'Big\n\u0007day \ud83e' };
+    const json = JSON.stringify(createSnapshot([dinner], at(9)));
+    expect(json).toContain('"Big day"');
+    expect(json).not.toMatch(/:null|\\u|\\n/);
+  });
+});
