@@ -8,10 +8,11 @@ import { appLifecycle } from '@/services/lifecycle';
 import { deviceLocale } from '@/services/locale';
 import type { Services } from '@/services/services';
 
-import type { AppSetup } from './app-setup';
+import type { DevSetup } from './dev-setup';
 import { createBillingStandIn } from './stand-ins/billing';
 import { createBrowserAlarmScheduler } from './stand-ins/browser-alarm-scheduler';
 import { dateTimePickerStandIn } from './stand-ins/date-time-picker';
+import { applyFontScale } from './stand-ins/font-scale';
 import { createNetworkStandIn } from './stand-ins/network';
 import { createPlanShareStandIn } from './stand-ins/plan-share';
 import { browserShareSheet } from './stand-ins/share-sheet';
@@ -19,7 +20,8 @@ import { createSurfacesStandIn } from './stand-ins/surfaces';
 import { browserTextFiles } from './stand-ins/text-files';
 
 /** Keeps the services whose libraries work in a browser, and replaces the others with stand-ins. */
-export function createDevServices(clock: Clock, setup: AppSetup): Services {
+export function createDevServices(clock: Clock, setup: DevSetup): Services {
+  if (setup.fontScale) applyFontScale(setup.fontScale);
   return {
     alarmScheduler: createBrowserAlarmScheduler(clock, setup.alarmCapability),
     billing: createBillingStandIn({ isOwned: setup.isUnlocked ?? false, ...setup.billing }),

@@ -12,6 +12,8 @@ export type DevSetup = AppSetup & {
   isClockFrozen?: boolean;
   isDevPanelHidden?: boolean;
   hasSampleDinners?: boolean;
+  /** The system's text size, such as 2 for 200%. Browser only. */
+  fontScale?: number;
 };
 
 declare global {
@@ -21,7 +23,7 @@ declare global {
   var ovenbell: { clock: AdjustableClock; services: Services; store: AppStore };
 }
 
-/** Reads a query such as `?now=2027-11-25T13:00&frozen&samples&unlocked&offline&appearance=dark&season=winter`. */
+/** Reads a query such as `?now=2027-11-25T13:00&frozen&samples&unlocked&offline&appearance=dark&fontScale=2`. */
 export function parseSetupQuery(query: string): DevSetup {
   const parameters = new URLSearchParams(query);
   const now = Date.parse(parameters.get('now') ?? '');
@@ -29,6 +31,7 @@ export function parseSetupQuery(query: string): DevSetup {
     now: Number.isNaN(now) ? undefined : now,
     isClockFrozen: parameters.has('frozen'),
     hasSampleDinners: parameters.has('samples'),
+    fontScale: Number(parameters.get('fontScale')) || undefined,
     isUnlocked: parameters.has('unlocked'),
     isOnline: !parameters.has('offline'),
     settings: z

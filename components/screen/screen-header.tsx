@@ -77,7 +77,6 @@ export function ScreenHeader({
           <Text
             variant={icon ? 'title' : 'subheading'}
             role="heading"
-            testID="header-title"
             numberOfLines={2}
             maxFontSizeMultiplier={CHROME_MAX_SCALE}
             style={styles.title}

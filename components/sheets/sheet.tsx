@@ -86,7 +86,6 @@ function PresentedSheet({
             <Text
               variant="heading"
               role="heading"
-              testID="header-title"
               numberOfLines={3}
               maxFontSizeMultiplier={CHROME_MAX_SCALE}
               style={styles.fill}

@@ -1,5 +1,11 @@
-import { selectAlarmPath, type Alarm, type AlarmCapability, type AlarmSetting } from '@/lib/alarms';
-import type { AlarmResponse, AlarmScheduler, ScheduledAlarm } from '@/services/alarms/alarm-scheduler';
+import {
+  selectAlarmPath,
+  type Alarm,
+  type AlarmCapability,
+  type AlarmSetting,
+  type ScheduledAlarm,
+} from '@/lib/alarms';
+import type { AlarmResponse, AlarmScheduler } from '@/services/alarms/alarm-scheduler';
 import type { Clock } from '@/services/clock';
 import type { Lifecycle } from '@/services/lifecycle';
 import { createListeners } from '@/services/listeners';
@@ -35,6 +41,8 @@ export type AlarmSchedulerStandInOptions = {
 
 export type AlarmSchedulerStandIn = AlarmScheduler & {
   setCapability(changes: Partial<AlarmCapability>): void;
+  /** Beyond `limit` pending system alarms, a critical alarm becomes a notification, as with AlarmKit. */
+  setSystemAlarmLimit(limit: number): void;
   /** Alarms that have not fired, earliest first. */
   getPending(): ScheduledAlarm[];
   /** Opens an alarm or chooses its Done action, as from the Lock Screen. */
@@ -45,6 +53,7 @@ export type AlarmSchedulerStandIn = AlarmScheduler & {
 export function createAlarmSchedulerStandIn(options: AlarmSchedulerStandInOptions): AlarmSchedulerStandIn {
   const { clock, lifecycle } = options;
   let capability = options.capability ?? CURRENT_IPHONE;
+  let systemAlarmLimit = Infinity;
   const pendingAlarms = new Map<string, ScheduledAlarm>();
   const ringingAlarms = new Map<string, ScheduledAlarm>();
   const interceptors = createListeners<[Alarm]>();
@@ -76,6 +85,7 @@ export function createAlarmSchedulerStandIn(options: AlarmSchedulerStandInOption
   return {
     getPending,
     setCapability,
+    setSystemAlarmLimit: (limit) => void (systemAlarmLimit = limit),
     emitResponse: responseListeners.emit,
     interceptNotifications: interceptors.subscribe,
     subscribeToResponses: responseListeners.subscribe,
@@ -87,7 +97,8 @@ export function createAlarmSchedulerStandIn(options: AlarmSchedulerStandInOption
     async schedule(id, fireAt, title, critical, details) {
       if (fireAt <= clock.now()) throw new RangeError(`fireAt ${fireAt} of alarm ${id} is not in the future.`);
       cancelAlarm(id);
-      const path = selectAlarmPath(capability, critical);
+      const systemAlarmCount = getPending().filter((alarm) => alarm.path === 'systemAlarm').length;
+      const path = selectAlarmPath(capability, critical && systemAlarmCount < systemAlarmLimit);
       if (path === null) return 'denied';
       pendingAlarms.set(id, { ...details, id, fireAt, title, critical, path });
       return 'scheduled';
