@@ -1,3 +1,5 @@
+import type { Alarm } from './alarm';
+
 /** `undetermined` means that the system prompt can still be shown; `denied` that only the settings can grant it. */
 export type PermissionState = 'granted' | 'undetermined' | 'denied';
 
@@ -19,6 +21,8 @@ export type AlarmLevel = 'ringsWhenMuted' | 'needsSound' | 'mayBeLate' | 'silenc
 
 export type AlarmPath = 'systemAlarm' | 'notification';
 
+export type ScheduledAlarm = Alarm & { path: AlarmPath };
+
 /** The one path that delivers an alarm, or `null` when permissions allow none. */
 export function selectAlarmPath(capability: AlarmCapability, critical: boolean): AlarmPath | null {
   const allowsNotifications = capability.notifications === 'granted';
@@ -27,6 +31,11 @@ export function selectAlarmPath(capability: AlarmCapability, critical: boolean):
     capability.systemAlarms === 'granted' && (capability.platform === 'ios' || allowsNotifications);
   if (critical && allowsSystemAlarms) return 'systemAlarm';
   return allowsNotifications ? 'notification' : null;
+}
+
+/** Whether `alarm` is a notification although permissions allow a system alarm, as at AlarmKit's limit. */
+export function isOnFallbackPath(alarm: ScheduledAlarm, capability: AlarmCapability): boolean {
+  return alarm.path === 'notification' && selectAlarmPath(capability, alarm.critical) === 'systemAlarm';
 }
 
 export function getAlarmLevel(capability: AlarmCapability): AlarmLevel {

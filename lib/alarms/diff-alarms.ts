@@ -1,6 +1,12 @@
 import { HOUR_MS, SECOND_MS } from '../time';
 import type { Alarm } from './alarm';
-import { getPendingLimit, selectAlarmPath, type AlarmCapability } from './capability';
+import {
+  getPendingLimit,
+  isOnFallbackPath,
+  selectAlarmPath,
+  type AlarmCapability,
+  type ScheduledAlarm,
+} from './capability';
 import { limitAlarms } from './limit-alarms';
 
 /** A past alarm may still be ringing, and Android delivers an inexact one up to an hour late. */
@@ -23,7 +29,7 @@ function getSignature(alarm: Alarm): string {
 }
 
 /** The changes that turn `scheduled` into the future, deliverable part of `planned`. `toSchedule` is ordered by time. */
-export function diffAlarms(planned: Alarm[], scheduled: Alarm[], options: AlarmDiffOptions): AlarmDiff {
+export function diffAlarms(planned: Alarm[], scheduled: ScheduledAlarm[], options: AlarmDiffOptions): AlarmDiff {
   const { now, capability, replacesAll } = options;
   const deliverable = planned.filter((alarm) => selectAlarmPath(capability, alarm.critical) !== null);
   const expected = limitAlarms(
@@ -40,7 +46,7 @@ export function diffAlarms(planned: Alarm[], scheduled: Alarm[], options: AlarmD
       const existing = scheduledById.get(alarm.id);
       if (!existing) return true;
       if (alarm.fireAt - now < MIN_REPLACEMENT_LEAD_MS) return false;
-      return replacesAll || getSignature(existing) !== getSignature(alarm);
+      return replacesAll || isOnFallbackPath(existing, capability) || getSignature(existing) !== getSignature(alarm);
     }),
   };
 }

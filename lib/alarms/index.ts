@@ -3,5 +3,4 @@ export * from './capability';
 export { diffAlarms } from './diff-alarms';
 export { buildDinnerAlarms, createTestAlarm, isDinnerExpired } from './dinner-alarms';
 export { getDayBeforeReminderAt } from './reminder-entries';
-export { isCheckWarning } from './step-entries';
-export { describeAction } from './step-entries';
+export { describeAction, isCheckWarning } from './step-entries';

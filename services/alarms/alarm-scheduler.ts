@@ -1,8 +1,6 @@
-import type { Alarm, AlarmCapability, AlarmDetails, AlarmPath, AlarmPermission, AlarmSetting } from '@/lib/alarms';
+import type { Alarm, AlarmCapability, AlarmDetails, AlarmPermission, AlarmSetting, ScheduledAlarm } from '@/lib/alarms';
 
 export type ScheduleResult = 'scheduled' | 'denied';
-
-export type ScheduledAlarm = Alarm & { path: AlarmPath };
 
 /** The cook opened an alarm or chose its Done action. */
 export type AlarmResponse = { action: 'open' | 'done'; alarm: Alarm };

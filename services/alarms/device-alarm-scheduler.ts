@@ -1,9 +1,9 @@
 import { Linking, Platform } from 'react-native';
 
-import { parseAlarm, selectAlarmPath, type Alarm, type AlarmCapability } from '@/lib/alarms';
+import { parseAlarm, selectAlarmPath, type Alarm, type AlarmCapability, type ScheduledAlarm } from '@/lib/alarms';
 import SystemAlarms from '@/modules/ovenbell-alarms';
 
-import type { AlarmScheduler, ScheduledAlarm } from './alarm-scheduler';
+import type { AlarmScheduler } from './alarm-scheduler';
 import {
   cancelNotification,
   dismissDeliveredNotifications,

@@ -96,6 +96,26 @@ describe('when scheduling one alarm fails', () => {
   });
 });
 
+describe('when the system has room for only one alarm', () => {
+  async function startAtLimit() {
+    const app = await startApp({ now: at(13) });
+    app.services.alarmScheduler.setSystemAlarmLimit(1);
+    saveDinner(app.store, dinner);
+    await flushPromises();
+    return app;
+  }
+
+  test('the alarm that became a notification is reported', async () => {
+    expect((await startAtLimit()).store.get(hasAlarmFailureAtom)).toBe(true);
+  });
+
+  test('that alarm becomes a system alarm once a slot is free', async () => {
+    const app = await startAtLimit();
+    await setAppTime(app, at(14, 1));
+    expect(app.services.alarmScheduler.getPending()[0]).toMatchObject({ fireAt: at(14, 30), path: 'systemAlarm' });
+  });
+});
+
 test('a failure to list the alarms does not stop later passes', async () => {
   const app = await startApp({ now: at(13) });
   jest.spyOn(app.services.alarmScheduler, 'listScheduled').mockRejectedValueOnce(new Error('Native failure'));

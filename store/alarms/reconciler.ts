@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { diffAlarms, type Alarm, type AlarmCapability } from '@/lib/alarms';
+import { diffAlarms, isOnFallbackPath, type Alarm, type AlarmCapability } from '@/lib/alarms';
 import { floorToMinute } from '@/lib/time';
 import type { Services } from '@/services/services';
 
@@ -13,7 +13,7 @@ import { plannedAlarmsAtom, testAlarmAtAtom } from './planned-alarms';
 /** `null` until the system has answered for the first time. */
 export const alarmCapabilityAtom = atom<AlarmCapability | null>(null);
 
-/** Whether the latest pass left an alarm unscheduled or uncancelled. */
+/** Whether the latest pass left an alarm unscheduled, uncancelled or on the fallback path. */
 export const hasAlarmFailureAtom = atom(false);
 
 type ReconcilerState = {
@@ -49,6 +49,10 @@ async function runOperations(operations: (() => Promise<void>)[]): Promise<boole
   return isComplete;
 }
 
+async function hasFallbackAlarm({ alarmScheduler }: Services, capability: AlarmCapability): Promise<boolean> {
+  return (await alarmScheduler.listScheduled()).some((alarm) => isOnFallbackPath(alarm, capability));
+}
+
 async function runPass(store: AppStore, state: ReconcilerState): Promise<boolean> {
   const services = store.get(servicesAtom);
   const { alarmScheduler, clock } = services;
@@ -76,7 +80,7 @@ async function runPass(store: AppStore, state: ReconcilerState): Promise<boolean
   ]);
   state.dinnerIds = dinnerIds;
   if (replacesAll) state.appliedCapabilityKey = isComplete ? capabilityKey : '';
-  return isComplete;
+  return isComplete && !(await hasFallbackAlarm(services, capability));
 }
 
 /** Makes the system's alarms equal the planned ones. Passes never overlap, calls share a queued pass, and none rejects. */

@@ -1,7 +1,6 @@
 import { atom } from 'jotai';
 
-import { getAlarmLevel, RING_TIMEOUT_MS, selectAlarmPath, type Alarm } from '@/lib/alarms';
-import type { ScheduledAlarm } from '@/services/alarms/alarm-scheduler';
+import { getAlarmLevel, RING_TIMEOUT_MS, selectAlarmPath, type Alarm, type ScheduledAlarm } from '@/lib/alarms';
 
 import { servicesAtom, type AppStore } from '../app-store';
 import { dinnersAtom } from '../dinners';

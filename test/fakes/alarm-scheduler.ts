@@ -1,6 +1,5 @@
 import { createAlarmSchedulerStandIn, type AlarmSchedulerStandIn } from '@/dev/stand-ins/alarm-scheduler';
-import type { AlarmCapability, AlarmSetting } from '@/lib/alarms';
-import type { ScheduledAlarm } from '@/services/alarms/alarm-scheduler';
+import type { AlarmCapability, AlarmSetting, ScheduledAlarm } from '@/lib/alarms';
 import type { Clock } from '@/services/clock';
 import type { Lifecycle } from '@/services/lifecycle';
 
