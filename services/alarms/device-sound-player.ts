@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioPlayer } from 'expo-audio';
 
 import type { AlarmSound } from '@/lib/model';
 
@@ -10,10 +10,14 @@ const SOUND_ASSETS: Record<AlarmSound, number> = {
   timer: require('@/assets/sounds/timer.wav'),
 };
 
+/**
+ * Activates and deactivates the audio session itself. On iOS, expo-audio would deactivate it shortly after a pause
+ * unless another sound is already playing, which silences a replacement that is still loading.
+ */
 export function createDeviceSoundPlayer(): SoundPlayer {
   let player: AudioPlayer | null = null;
 
-  function stopSound(): void {
+  function releasePlayer(): void {
     player?.pause();
     player?.remove();
     player?.release();
@@ -21,13 +25,21 @@ export function createDeviceSoundPlayer(): SoundPlayer {
   }
 
   return {
-    stop: stopSound,
+    stop() {
+      if (!player) return;
+      releasePlayer();
+      // Restores the volume of other apps. iOS reports an error if output was still running, and deactivates anyway.
+      setIsAudioActiveAsync(false).catch(() => undefined);
+    },
     async play(sound, { loop }) {
-      stopSound();
-      const nextPlayer = createAudioPlayer(SOUND_ASSETS[sound]);
+      releasePlayer();
+      const nextPlayer = createAudioPlayer(SOUND_ASSETS[sound], { keepAudioSessionActive: true });
       player = nextPlayer;
       nextPlayer.loop = loop;
-      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+      await Promise.all([
+        setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }),
+        setIsAudioActiveAsync(true),
+      ]);
       // `stop` or another `play` may have released the player during the await.
       if (player === nextPlayer) nextPlayer.play();
     },
