@@ -1,12 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APP_ID = 'app.ovenbell';
 const SPLASH_IMAGE = './assets/images/splash-icon.png';
 
 const config: ExpoConfig = {
   name: 'Ovenbell',
   slug: 'ovenbell',
-  version: '1.0.0',
+  version,
   scheme: 'ovenbell',
   icon: './assets/images/icon.png',
   orientation: 'default',

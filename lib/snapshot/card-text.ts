@@ -2,7 +2,7 @@ import { describeAction } from '../alarms';
 import type { Dinner, PlanStep } from '../model';
 import { countCalendarDays, formatMonthDay, formatShortTime, formatTime, formatWeekday, type HourCycle } from '../time';
 import { getShortTitle } from '../timeline';
-import type { NextStep } from './snapshot';
+import type { Card, NextStep } from './snapshot';
 
 /** The instant that a card describes, and how to format its clock times. */
 export type CardContext = { time: number; hourCycle: HourCycle };
@@ -69,4 +69,12 @@ export function describeNextStep(
   const time = isBlocked ? 'After the check' : formatInstant(step.plannedStart, context);
   const spokenTime = isBlocked ? 'after the check' : formatSpokenInstant(step.plannedStart, context);
   return { next: { startAt: step.plannedStart, time, title }, sentence: `Next, ${spokenTime}: ${title}.` };
+}
+
+/** The text of a card that only states something, with no step behind it. */
+export function createMessageText(
+  title: string,
+  detail: string
+): Pick<Card, 'title' | 'detail' | 'summary' | 'speech'> {
+  return { title, detail, summary: title, speech: `${title}. ${detail}.` };
 }

@@ -2,6 +2,7 @@ import { getCookState, getCookStateChangeTimes, isCheckDue, type CookState } fro
 import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
 import { HOUR_MS } from '../time';
 import {
+  createMessageText,
   describeNextStep,
   formatInstant,
   formatShortInstant,
@@ -21,13 +22,16 @@ function describeUpcoming(dinner: Dinner, state: CookState, context: CardContext
   return state.next && describeNextStep(dinner, state.next, state.blockingChecks.has(state.next.id), context);
 }
 
+function getDinnerFields(dinner: Dinner): Pick<Card, 'kind' | 'label' | 'url'> {
+  return { kind: 'cooking', label: truncateText(dinner.name), url: getDinnerUrl(dinner, 'cook') };
+}
+
 function createBreakCard(dinner: Dinner, state: CookState, context: CardContext): Card {
-  const common = { kind: 'cooking', label: truncateText(dinner.name), url: getDinnerUrl(dinner, 'cook') } as const;
+  const common = getDinnerFields(dinner);
   const upcoming = describeUpcoming(dinner, state, context);
   if (!state.next || !upcoming) {
-    const title = 'Your jobs are done';
     const detail = `Dinner at ${formatInstant(dinner.serveAt, context)}`;
-    return { ...common, symbol: 'fork.knife', title, detail, summary: title, speech: `${title}. ${detail}.` };
+    return { ...common, symbol: 'fork.knife', ...createMessageText('Your jobs are done', detail) };
   }
 
   const { next, sentence } = upcoming;
@@ -48,18 +52,8 @@ function createBreakCard(dinner: Dinner, state: CookState, context: CardContext)
 }
 
 function createOverflowCard(dinner: Dinner): Card {
-  const title = 'More steps are going';
-  const detail = 'See them all in Cook Mode';
-  return {
-    kind: 'cooking',
-    symbol: 'bell.fill',
-    label: truncateText(dinner.name),
-    title,
-    detail,
-    summary: title,
-    speech: `${title}. ${detail}.`,
-    url: getDinnerUrl(dinner, 'cook'),
-  };
+  const text = createMessageText('More steps are going', 'See them all in Cook Mode');
+  return { ...getDinnerFields(dinner), symbol: 'bell.fill', ...text };
 }
 
 function runsUnattended(step: PlanStep): boolean {

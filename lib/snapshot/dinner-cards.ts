@@ -2,6 +2,7 @@ import type { PutAwayDeadline } from '../cooking';
 import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
 import { formatTime } from '../time';
 import {
+  createMessageText,
   describeNextStep,
   formatDayName,
   formatInstant,
@@ -96,7 +97,6 @@ export function createPlannedCard(dinner: Dinner, jobs: PlanStep[], context: Car
 }
 
 export function createServedCard(dinner: Dinner, putAway: PutAwayDeadline | null, context: CardContext): Card {
-  const title = 'Dinner is served';
   const detail = putAway
     ? `By ${formatInstant(putAway.deadline, context)}, put away the ${truncateText(putAway.shortName)}`
     : 'Go and sit down';
@@ -104,10 +104,7 @@ export function createServedCard(dinner: Dinner, putAway: PutAwayDeadline | null
     kind: 'served',
     symbol: 'fork.knife',
     label: truncateText(dinner.name),
-    title,
-    detail,
-    summary: title,
-    speech: `${title}. ${detail}.`,
+    ...createMessageText('Dinner is served', detail),
     url: getDinnerUrl(dinner, 'cook'),
   };
 }
