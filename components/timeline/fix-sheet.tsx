@@ -85,7 +85,7 @@ export function FixSheet({ controller, dinner, onContinue }: FixSheetProps): Rea
         <Banner
           tone="success"
           title="Everything fits"
-          message={`Dinner stays at ${formatTime(dinner.serveAt, hourCycle)}, and no dish waits longer than it should.`}
+          message={`Dinner stays at ${formatTime(dinner.serveAt, hourCycle)}, with no clashes left.`}
         />
       ) : (
         <Banner

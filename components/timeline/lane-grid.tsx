@@ -87,10 +87,14 @@ function LaneHeadings({ lanes }: Pick<LaneLayout, 'lanes'>): ReactElement {
   );
 }
 
-type LaneGridProps = DinnerScreenProps & { steps: PlanStep[]; onStepPress: (stepId: string) => void };
+type LaneGridProps = DinnerScreenProps & {
+  steps: PlanStep[];
+  startAt: number | undefined;
+  onStepPress: (stepId: string) => void;
+};
 
 /** `steps` in side-by-side lanes on a vertical time axis. It scrolls sideways when the lanes do not fit. */
-export function LaneGrid({ dinner, plan, steps, onStepPress }: LaneGridProps): ReactElement {
+export function LaneGrid({ dinner, plan, steps, startAt, onStepPress }: LaneGridProps): ReactElement {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { paddingLeft, paddingRight } = useScreenPadding();
   const statuses = useStepStatuses(dinner, plan);
@@ -99,10 +103,10 @@ export function LaneGrid({ dinner, plan, steps, onStepPress }: LaneGridProps): R
 
   const textScale = Math.max(1, Math.min(fontScale, TEXT_VARIANTS.caption.maxScale));
   const availableWidth = windowWidth - paddingLeft - paddingRight - GUTTER_WIDTH * textScale;
-  const layout = layOutLanes(dinner, steps, plan.ovenBands, { availableWidth, textScale });
+  const layout = layOutLanes(dinner, steps, plan.ovenBands, { availableWidth, textScale, startAt });
   const clashStepIds = new Set(clashes.flatMap(({ stepIds }) => stepIds));
   const nowY = isDinnerLive(dinner) ? findAxisY(layout.axis, now) : null;
-  const servings = listServings(dinner, steps);
+  const servings = listServings(dinner, steps).filter(({ plannedStart }) => plannedStart >= (startAt ?? -Infinity));
 
   return (
     <HStack align="stretch" style={[styles.grid, { marginRight: -paddingRight }]}>

@@ -6,10 +6,13 @@ import type { DinnerScreenProps } from '@/components/dinner-route';
 import { useScreenPadding } from '@/components/screen';
 import { HStack } from '@/components/stack';
 import { SPACING } from '@/constants/layout';
+import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStepFilter } from '@/hooks/use-step-filter';
+import { isDinnerLive } from '@/hooks/use-step-statuses';
 import type { PlanStep, StepPhase } from '@/lib/model';
 import { formatShortDate } from '@/lib/time';
+import { findLaneRange } from '@/lib/timeline';
 
 import { LaneGrid } from './lane-grid';
 import { NoStepsView, PersonChips } from './step-filters';
@@ -35,9 +38,13 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
   const filter = useStepFilter(dinner, plan);
   const stepSheet = useSheet<string>();
   const [chosenPhase, setChosenPhase] = useState<StepPhase>();
+  const [chosenRange, setChosenRange] = useState<'all' | 'part'>();
+  const now = useNow('minute');
   const options = listPhaseOptions(filter.steps, dinner.serveAt);
   const phase = (options.find(({ value }) => value === chosenPhase) ?? options.at(-1))?.value;
   const steps = filter.steps.filter((step) => step.phase === phase);
+  const range = findLaneRange(steps, isDinnerLive(dinner) ? now : null);
+  const rangeValue = chosenRange ?? (range?.kind === 'fromNow' ? 'part' : 'all');
 
   return (
     <>
@@ -51,11 +58,29 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
             value={phase}
             onChange={setChosenPhase}
           />
+          {range && (
+            <ChoiceChips
+              accessibilityLabel="Time range"
+              size="small"
+              options={[
+                { value: 'all', label: 'All day' },
+                { value: 'part', label: range.label },
+              ]}
+              value={rangeValue}
+              onChange={setChosenRange}
+            />
+          )}
           <PersonChips filter={filter} />
           {viewSwitch}
         </HStack>
         {steps.length > 0 ? (
-          <LaneGrid dinner={dinner} plan={plan} steps={steps} onStepPress={stepSheet.open} />
+          <LaneGrid
+            dinner={dinner}
+            plan={plan}
+            steps={steps}
+            startAt={rangeValue === 'part' ? range?.startAt : undefined}
+            onStepPress={stepSheet.open}
+          />
         ) : (
           <NoStepsView filter={filter} />
         )}
@@ -65,4 +90,4 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm }, toolbar: { rowGap: 0, columnGap: SPACING.xl } });
+const styles = StyleSheet.create({ content: { gap: SPACING.sm }, toolbar: { rowGap: 0, columnGap: SPACING.lg } });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { startCooking } from '@/lib/cooking';
 import { moveServingTime } from '@/lib/model';
@@ -8,6 +9,7 @@ import { OVENS } from '@/test/fixtures/cooking';
 import { createTemplateDinner } from '@/test/fixtures/menus';
 import { createSolvedThanksgiving } from '@/test/fixtures/timeline';
 import { pressButton } from '@/test/press-button';
+import { settleApp } from '@/test/render-app';
 import { confirmAlarmReadiness, getStoredDinner, listStepLabels, renderTimeline, pressRadio } from '@/test/timeline';
 import { getThanksgivingTime as at } from '@/test/times';
 
@@ -109,6 +111,17 @@ describe('Start cooking', () => {
 
   it('begins from a link with start=1', async () => {
     await renderTimeline(createSolvedThanksgiving(), { url: `/dinner/${thanksgiving.id}/timeline?start=1` });
+
+    expect(screen.getByText('Will you hear your alarms?')).toBeOnTheScreen();
+  });
+
+  it('begins again each time an open Timeline receives start=1', async () => {
+    await renderTimeline(createSolvedThanksgiving());
+    const openLink = () => settleApp(() => router.dismissTo(`/dinner/${thanksgiving.id}/timeline?start=1`));
+    await openLink();
+    await pressButton('Close');
+    expect(screen.queryByText('Will you hear your alarms?')).toBeNull();
+    await openLink();
 
     expect(screen.getByText('Will you hear your alarms?')).toBeOnTheScreen();
   });

@@ -76,7 +76,7 @@ export function StepList({ dinner, plan, header, isReadOnly }: StepListProps): R
         ListHeaderComponent={
           <VStack gap="md">
             {header}
-            <VStack>
+            <VStack gap="xs">
               <PersonChips filter={filter} />
               <LaneChips filter={filter} />
               {finishedCount > 0 && (

@@ -74,19 +74,22 @@ export function StepRow({ dinner, step, status, hasClash, showsTip, onPress }: S
       style={styles.row}
     >
       <HStack align="flex-start">
-        <TimeColumn time={step.plannedStart} color={color} />
+        {!isCompact && <TimeColumn time={step.plannedStart} color={color} />}
         <VStack isFlexible>
+          {isCompact && (
+            <HStack isWrapping gap="xs">
+              <Text weight="black" color={color} isTabular style={styles.inlineTime}>
+                {formatTime(step.plannedStart, hourCycle)}
+              </Text>
+              {badgeElements}
+            </HStack>
+          )}
           <Text weight={step.kind === 'wait' ? 'medium' : 'bold'} color={color} isStruck={isDone}>
             {step.title}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
             {detail}
           </Text>
-          {isCompact && badges.length > 0 && (
-            <HStack isWrapping gap="xs" style={styles.inlineBadges}>
-              {badgeElements}
-            </HStack>
-          )}
         </VStack>
         {!isCompact && badges.length > 0 && (
           <VStack gap="xs" align="flex-end" style={styles.trailingBadges}>
@@ -119,7 +122,7 @@ export function ServingRow({ serving }: { serving: Serving }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: 6, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
-  inlineBadges: { marginTop: SPACING.xs },
+  inlineTime: { flexGrow: 1 },
   trailingBadges: { alignSelf: 'center' },
   period: { marginTop: 2 },
   servingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

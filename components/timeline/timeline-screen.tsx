@@ -26,6 +26,8 @@ import { HeaderActions, MainActions } from './timeline-actions';
 
 /** A larger menu needs more columns than are worth scrolling through, so it opens as a list. */
 const MAX_LANE_DISH_COUNT = 20;
+/** A phone in landscape is wide enough for lanes but shows too little of them, so it opens as a list too. */
+const MIN_LANE_HEIGHT = 500;
 
 const VIEW_OPTIONS = [
   { value: 'lanes', label: 'Lanes', icon: 'timeline' },
@@ -68,20 +70,22 @@ function StartCookingSheets({ dinner, plan, flow }: DinnerScreenProps & { flow: 
 
 function PlannedTimeline({ dinner, plan }: DinnerScreenProps): ReactElement {
   const isWide = useIsWideLayout();
-  const { fontScale } = useWindowDimensions();
-  const [view, setView] = useState<'lanes' | 'list'>(dinner.dishes.length > MAX_LANE_DISH_COUNT ? 'list' : 'lanes');
+  const { height, fontScale } = useWindowDimensions();
+  const [chosenView, setChosenView] = useState<'lanes' | 'list'>();
   const flow = useStartCooking(dinner, plan);
   const fixSheet = useSheet();
   const clashSheet = useSheet();
   const lateStartSheet = useSheet<LateStartChoice['kind']>();
 
+  const view =
+    chosenView ?? (dinner.dishes.length <= MAX_LANE_DISH_COUNT && height >= MIN_LANE_HEIGHT ? 'lanes' : 'list');
   const showsLanes = isWide && view === 'lanes';
   const isInHeader = isWide && fontScale <= CHROME_MAX_SCALE;
   const mainActions = dinner.status !== 'done' && (
     <MainActions dinner={dinner} isInHeader={isInHeader} onCook={flow.beginFlow} />
   );
   const viewSwitch = (
-    <ChoiceChips accessibilityLabel="View" size="small" options={VIEW_OPTIONS} value={view} onChange={setView} />
+    <ChoiceChips accessibilityLabel="View" size="small" options={VIEW_OPTIONS} value={view} onChange={setChosenView} />
   );
   const status = (
     <>

@@ -32,13 +32,10 @@ function findDishLabel({ dishes }: Dinner, step: PlanStep): string | null {
 
 /** "Main oven · 45 min · Sam". */
 export function describeStepDetail(dinner: Dinner, step: PlanStep): string {
-  return [
-    findDishLabel(dinner, step) ?? getLocationName(step),
-    step.durationMin > 0 && formatDuration(step.durationMin),
-    findAssigneeName(dinner, step),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const duration = step.durationMin > 0 && formatDuration(step.durationMin);
+  const dishLabel = findDishLabel(dinner, step);
+  const parts = dishLabel ? [duration, dishLabel] : [getLocationName(step), duration];
+  return [...parts, findAssigneeName(dinner, step)].filter(Boolean).join(' · ');
 }
 
 /** The step's own setting: "350°F", or "Dial 325°F" where convection or an offset changes it. */

@@ -4,6 +4,7 @@ export { describeOvenChart } from './describe-oven-chart';
 export * from './describe-step';
 export * from './filter-steps';
 export { layOutLanes, type LaneBlock, type LaneLayout } from './lane-layout';
+export { findLaneRange } from './lane-range';
 export { listLanes, type Lane } from './lanes';
 export { confirmPastSteps, listLateStartChoices, type LateStartChoice } from './late-start-choices';
 export { buildOvenCharts, type OvenChart, type OvenUsage } from './oven-chart';

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { OVENS } from '@/test/fixtures/cooking';
 import { createMenuArbitrary } from '@/test/fixtures/menus';
 import { createLargeDinner, createSolvedThanksgiving } from '@/test/fixtures/timeline';
+import { getThanksgivingTime as at } from '@/test/times';
 
 import type { Dinner, StepPhase } from '../model';
 import { buildPlan } from '../scheduling';
@@ -39,6 +40,18 @@ describe('layOutLanes', () => {
 
   it('draws a thaw of several days as one short block', () => {
     expect(layOutPhase(createSolvedThanksgiving(), 'thaw').height).toBeLessThan(100);
+  });
+
+  it('cuts a roast that began before startAt, and leaves out what has ended', () => {
+    const dinner = createSolvedThanksgiving();
+    const { steps, ovenBands } = buildPlan(dinner, OVENS);
+    const { blocks } = layOutLanes(dinner, steps, ovenBands, {
+      availableWidth: 1076,
+      textScale: 1,
+      startAt: at(14, 30),
+    });
+    expect(blocks.find(({ title }) => title === 'Roast the turkey')?.y).toBe(0);
+    expect(blocks.map(({ title }) => title)).not.toContain('Prepare the turkey');
   });
 
   it('makes blocks taller for large text', () => {

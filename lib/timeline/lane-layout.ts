@@ -53,7 +53,12 @@ export type LaneLayout = {
   height: number;
 };
 
-export type LaneLayoutOptions = { availableWidth: number; textScale: number };
+export type LaneLayoutOptions = {
+  availableWidth: number;
+  textScale: number;
+  /** Leaves out the blocks that have ended by this time, and cuts off the top of those that started before it. */
+  startAt?: number;
+};
 
 type UnplacedBlock = Pick<LaneBlock, 'step' | 'title' | 'kind' | 'x' | 'width'> & { start: number; end: number };
 
@@ -61,11 +66,18 @@ function isDialChange({ kind }: PlanStep): boolean {
   return kind === 'preheat' || kind === 'turnUp' || kind === 'turnDown';
 }
 
+function isIdle(step: PlanStep): boolean {
+  return step.passive && step.applianceId === null && !step.isRest;
+}
+
+function getBlockEnd(step: PlanStep): number {
+  return isIdle(step) ? Math.min(step.plannedEnd, step.plannedStart + IDLE_MARKER_MS) : step.plannedEnd;
+}
+
 function createLaneItem(dinner: Dinner, step: PlanStep): Omit<UnplacedBlock, 'x' | 'width'> & ColumnItem {
-  const { dishId, plannedStart: start, plannedEnd } = step;
-  const isIdle = step.passive && step.applianceId === null && !step.isRest;
-  const end = isIdle ? Math.min(plannedEnd, start + IDLE_MARKER_MS) : plannedEnd;
-  return { step, title: getShortTitle(dinner, step), kind: isIdle ? 'idle' : 'task', dishId, start, end };
+  const { dishId, plannedStart: start } = step;
+  const kind = isIdle(step) ? 'idle' : 'task';
+  return { step, title: getShortTitle(dinner, step), kind, dishId, start, end: getBlockEnd(step) };
 }
 
 function countLines(title: string, maxLineLength: number): number {
@@ -157,9 +169,14 @@ export function layOutLanes(
   bands: OvenBand[],
   options: LaneLayoutOptions
 ): LaneLayout {
-  const { textScale } = options;
-  const steps = sortedSteps.filter((step) => step.durationMin > 0 || isDialChange(step));
-  const { lanes, blocks } = placeHorizontally(dinner, steps, bands, options);
+  const { textScale, startAt = -Infinity } = options;
+  const steps = sortedSteps.filter(
+    (step) => isDialChange(step) || (step.durationMin > 0 && getBlockEnd(step) > startAt)
+  );
+  const { lanes, blocks: wholeBlocks } = placeHorizontally(dinner, steps, bands, options);
+  const blocks = wholeBlocks
+    .filter(({ end }) => end > startAt)
+    .map((block) => ({ ...block, start: Math.max(block.start, startAt) }));
   const axis = buildTimeAxis(blocks.map((block) => ({ ...block, minHeight: getMinHeight(block, textScale) })));
   const yByTime = new Map(axis.map(({ time, y }) => [time, y]));
   const eventTimes = new Set(blocks.flatMap(({ kind, start, end }) => (kind === 'idle' ? [start] : [start, end])));

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { finishDinner, startCooking } from '@/lib/cooking';
 import { ignoreClash } from '@/lib/fixes';
 import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
@@ -40,6 +42,12 @@ function createScenario(name: string, dinner: Dinner, options: ScenarioOptions =
   };
 }
 
+/** A wide layout shows the chart only in its list view. */
+async function showChartText(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: /^(List|All)$/ }).click();
+  await page.getByRole('button', { name: /as text/ }).click();
+}
+
 export const scenarios: Scenario[] = [
   createScenario('clashes', thanksgiving),
   createScenario('solved', solved),
@@ -54,9 +62,10 @@ export const scenarios: Scenario[] = [
   createScenario('empty', createMenu([])),
   createScenario('late-thaw', thanksgiving, { now: at(-7) }),
   createScenario('late-start', sundayRoast, { now: at(15) }),
-  createScenario('chart-text', thanksgiving, { press: /as text/ }),
+  { ...createScenario('chart-text', thanksgiving), prepare: showChartText },
   createScenario('day-before', solved, { press: /^Wed/, role: 'radio' }),
   createScenario('list', thanksgiving, { press: /^(List|Oven)$/, role: 'radio' }),
+  createScenario('final-stretch', solved, { press: /^(Last 90 min|Stovetop)$/, role: 'radio' }),
   createScenario('sheet-fix', thanksgiving, { press: /Fix everything/ }),
   createScenario('sheet-partial', createUnsolvableDinner(), { isUnlocked: false, press: /Fix everything/ }),
   createScenario('sheet-clashes', createTemplateDinner('easter'), { press: /See all/ }),
