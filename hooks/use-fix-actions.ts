@@ -21,8 +21,8 @@ export type FixActions = {
   applyResolution(resolution: Resolution): void;
   /** Pushes back a dinner that is cooking, and fixes its clashes at the new time. */
   serveLater(serveAt: number): void;
-  ignore(clash: Clash): void;
-  restore(clash: Clash): void;
+  ignoreClash(clash: Clash): void;
+  restoreClash(clash: Clash): void;
 };
 
 /** The changes that deal with the clashes of `dinner`. A fix is announced in a toast with Undo. */
@@ -42,8 +42,8 @@ export function useFixActions(dinner: Dinner): FixActions {
   /** While cooking, an edit receives a pinned copy of `dinner`, on which `solve` repeats the previewed change. */
   function savePreview(preview: Dinner, solve: (current: Dinner) => Dinner, message: string): void {
     runIfUnlocked(findDinnerChangeFeature(dinner, preview), () => {
-      const edit = (current: Dinner): Dinner => (current === dinner ? preview : solve(current));
-      announceFix(editDinner(dinner.id, edit, { undoLabel: FIX_UNDO_LABEL }), message);
+      const applyPreview = (current: Dinner): Dinner => (current === dinner ? preview : solve(current));
+      announceFix(editDinner(dinner.id, applyPreview, { undoLabel: FIX_UNDO_LABEL }), message);
     });
   }
 
@@ -69,8 +69,8 @@ export function useFixActions(dinner: Dinner): FixActions {
         ),
         `Dinner is now at ${formatTime(serveAt, hourCycle)}.`
       ),
-    ignore: ({ id }) =>
+    ignoreClash: ({ id }) =>
       void editDinner(dinner.id, (current) => ignoreClash(current, id), { undoLabel: 'Ignored a clash' }),
-    restore: ({ id }) => void editDinner(dinner.id, (current) => restoreClash(current, id)),
+    restoreClash: ({ id }) => void editDinner(dinner.id, (current) => restoreClash(current, id)),
   };
 }

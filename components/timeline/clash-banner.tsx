@@ -23,7 +23,7 @@ type ClashBannerProps = DinnerScreenProps & {
 export function ClashBanner({ dinner, plan, clash, onFixEverything, runAction }: ClashBannerProps): ReactElement {
   const hourCycle = useHourCycle();
   const suggestion = useClashSuggestion(dinner, clash);
-  const { applyFix, serveLater, ignore } = useFixActions(dinner);
+  const { applyFix, serveLater, ignoreClash } = useFixActions(dinner);
   const { title, message } = describeClash(clash, dinner, plan, hourCycle);
 
   function getMainAction(): Pick<ButtonProps, 'label' | 'onPress'> {
@@ -45,7 +45,7 @@ export function ClashBanner({ dinner, plan, clash, onFixEverything, runAction }:
       }
       actions={[
         runAction ? { ...mainAction, onPress: () => runAction(mainAction.onPress) } : mainAction,
-        { label: 'Ignore', onPress: () => ignore(clash) },
+        { label: 'Ignore', onPress: () => ignoreClash(clash) },
       ]}
     />
   );

@@ -56,7 +56,7 @@ type ClashListSheetProps = DinnerScreenProps & { controller: SheetController; on
 /** Every open clash, and the ignored ones with Restore. */
 export function ClashListSheet({ controller, onFixEverything, ...planProps }: ClashListSheetProps): ReactElement {
   const { clashes, ignoredClashes } = useOpenClashes(planProps.dinner, planProps.plan);
-  const { ignore, restore } = useFixActions(planProps.dinner);
+  const { ignoreClash, restoreClash } = useFixActions(planProps.dinner);
   const suggested = clashes.filter(({ kind }) => kind === 'temperature').slice(0, MAX_SUGGESTION_COUNT);
 
   return (
@@ -82,12 +82,12 @@ export function ClashListSheet({ controller, onFixEverything, ...planProps }: Cl
         {...planProps}
         clashes={clashes.filter((clash) => !suggested.includes(clash))}
         actionLabel="Ignore"
-        onAction={ignore}
+        onAction={ignoreClash}
       />
       {ignoredClashes.length > 0 && (
         <VStack gap="sm">
           <Overline role="heading">Ignored</Overline>
-          <ClashRows {...planProps} clashes={ignoredClashes} actionLabel="Restore" onAction={restore} />
+          <ClashRows {...planProps} clashes={ignoredClashes} actionLabel="Restore" onAction={restoreClash} />
         </VStack>
       )}
     </Sheet>

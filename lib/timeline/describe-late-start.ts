@@ -1,5 +1,6 @@
-import { capitalizeText, formatDishes, type LateStart } from '../fixes';
+import { formatDishes, type LateStart } from '../fixes';
 import type { Dinner } from '../model';
+import { capitalizeText } from '../text';
 import { countCalendarDays, formatRelativeDay, formatTime, type HourCycle } from '../time';
 import type { LateStartChoice } from './late-start-choices';
 

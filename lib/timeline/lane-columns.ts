@@ -2,7 +2,7 @@ import type { Interval } from './oven-chart';
 
 export type ColumnItem = Interval & { dishId: string | null };
 
-function overlaps(first: Interval, second: Interval): boolean {
+function hasOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
@@ -28,7 +28,7 @@ export function packColumns<Item extends ColumnItem>(
   });
   const placements = placed.map((item) => {
     let span = 1;
-    while (columns[item.column + span]?.every((other) => !overlaps(item, other))) span += 1;
+    while (columns[item.column + span]?.every((other) => !hasOverlap(item, other))) span += 1;
     return { ...item, span };
   });
   return { placements, columnCount: Math.max(1, columns.length) };

@@ -18,7 +18,7 @@ function layOutPhase(dinner: Dinner, phase: StepPhase = 'servingDay', availableW
   return { steps, ...layOutLanes(dinner, steps, plan.ovenBands, { availableWidth, textScale }) };
 }
 
-function intersects(first: LaneBlock, second: LaneBlock) {
+function hasOverlap(first: LaneBlock, second: LaneBlock) {
   const overlapX = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
   const overlapY = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
   return overlapX > 0.001 && overlapY > 0.001;
@@ -74,7 +74,7 @@ describe('layOutLanes', () => {
     fc.assert(
       fc.property(createMenuArbitrary(), (dinner) => {
         const { blocks } = layOutPhase(dinner);
-        return blocks.every((block, index) => blocks.slice(index + 1).every((other) => !intersects(block, other)));
+        return blocks.every((block, index) => blocks.slice(index + 1).every((other) => !hasOverlap(block, other)));
       }),
       PROPERTY_OPTIONS
     );

@@ -1,5 +1,5 @@
-import { capitalizeText } from '../fixes';
 import type { Clash, Dinner, OvenBand, Plan, PlanStep, StepPhase } from '../model';
+import { capitalizeText } from '../text';
 import { MINUTE_MS } from '../time';
 import { type Lane, listLanes } from './lanes';
 
