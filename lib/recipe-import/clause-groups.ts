@@ -1,4 +1,4 @@
-import { createRemark, readClauses, type Activity, type Clause } from './clauses';
+import { createRemark, isTimed, readClauses, type Activity, type Clause } from './clauses';
 import type { OvenTemperature } from './temperature';
 
 export type GroupActivity = Exclude<Activity, 'cook' | 'ovenSetup' | 'remark'>;
@@ -20,12 +20,9 @@ const MAX_COOLING_MIN = 120;
 const IDLE_COMMAND = /\b(?:leave|let|allow|set aside|wait)\b/i;
 const BURNER_WORD = /\b(?:frying pan|skillet|pot|saucepan|wok)\b/i;
 const PAN_WORK = /^(?!.*\b(?:bowl|mixer|blender|processor)\b).*\b(?:add|stir|pan|flip|turn|cooked)\b/i;
+const COOKED_STATE = /\buntil\b.{0,40}\b(?:cooked|browned|no longer pink)\b/i;
 /** A broiler has no dial setting, so this stands for it in the plan. */
 const BROIL_TEMPERATURE: OvenTemperature = { tempF: 500, isGuessed: true };
-
-function isTimed(clause: Clause): boolean {
-  return clause.duration !== null || clause.minPerLb !== null;
-}
 
 function isInAppliance(activity: Activity | undefined): activity is Appliance {
   return activity === 'oven' || activity === 'airFryer';
@@ -56,7 +53,7 @@ function resolveActivity(
   if (activity === 'wait') return resolveWait(text, durationMin);
   if (activity !== 'work' || durationMin === 0) return activity;
   if (IDLE_COMMAND.test(text) || durationMin > MAX_WORK_MIN) return resolveWait(text, durationMin);
-  if (previousActivity === 'stovetop' && PAN_WORK.test(text)) return 'stovetop';
+  if (PAN_WORK.test(text) && (previousActivity === 'stovetop' || COOKED_STATE.test(text))) return 'stovetop';
   const isExtension = /\b(?:more|another|further|additional|longer)\b/i.test(text);
   return isExtension && isInAppliance(previousActivity) ? previousActivity : 'work';
 }

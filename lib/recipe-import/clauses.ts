@@ -28,7 +28,12 @@ export type Clause = {
 const MAX_SPLIT_SENTENCE_LENGTH = 500;
 
 const CLAUSE_BOUNDARY = new RegExp(
-  `(?<=[,;]) (?=(?:${LEAD_WORD},? ){0,2}${ACTION_VERB}\\b)|(?<![,;]|\\band) (?=(?:and|then) (?:${LEAD_WORD} )?${ACTION_VERB}\\b)`,
+  [
+    `(?<=[,;]) (?=(?:${LEAD_WORD},? ){0,2}${ACTION_VERB}\\b)`,
+    `(?<![,;]|\\band) (?=(?:and|then) (?:${LEAD_WORD} )?${ACTION_VERB}\\b)`,
+    // A second setting needs no verb: "20 minutes at 450, then 1 hour at 325".
+    '(?<!\\band) (?=(?:and )?then (?:\\S+ ){0,4}at \\d{3})',
+  ].join('|'),
   'i'
 );
 /** Tells the verbs "roast" and "bake" from the nouns. */
@@ -54,7 +59,8 @@ const ACTIVITY_CUES: [Activity, RegExp][] = [
     buildWordPattern(`
       simmer boil boiling(?=_(?:salted_)?water_for) saut[eé] (?:stir-|deep-|pan-)?fry sear steam(?!_dry) poach blanch braise
       par-?boil melt carameli[sz]e deglaze grill smoke(?=_(?:the|for)) slow[-_]cook(?:er)? crock-?pot pressure
-      brown(?=_(?:the|on|all|in|them|it)) (?:low|medium|high|gentle|moderate)_heat (?<!(?:the|from|off)_)heat(?!-)
+      brown(?=_(?:the|on|all|in|them|it)) ${VERB_POSITION}(?:(?<!to_)brown(?!_(?:sugar|rice))|reduce(?=_(?:for|by)))
+      (?:low|medium|high|gentle|moderate)_heat (?<!(?:the|from|off)_)heat(?!-)
     `),
   ],
   [
@@ -82,6 +88,7 @@ const OFF_THE_HEAT = /^.{0,300}\b(?:(?:from|off) (?:the )?(?:heat|oven)|(?:heat|
 const ADVICE = /^\W{0,3}(?:(?:make.ahead|notes?|tips?|storage)(?: \w+)?:|variations?\b|to (?:reheat|store|freeze)\b)/i;
 const OVEN_SETUP =
   /^(?:[^,]{0,40}, )?(?:\w+ ){0,3}(?:pre-?heat(?:ing)?|heat|set|turn|reduce|lower|increase|raise|decrease)\b/i;
+const PREHEAT = /^(?:[^,]{0,40}, )?(?:\w+ ){0,3}pre-?heat(?:ing)? (?:the |your )?(?:oven|broiler|air[ -]?fryer)/i;
 const RACK_SETUP =
   /^(?:position|place|arrange|set|adjust|move|put) (?:\w+ ){0,3}racks? .{0,40}\b(?:oven|position|third|middle)\b/i;
 const REMARK = /^\(|^(?:serve|enjoy|do not|don['’]t|be careful|make sure)\b|\bkeep (?:\w+ )?warm\b/i;
@@ -95,10 +102,7 @@ export function removeSubordinatePhrases(text: string): string {
 }
 
 function isOvenSetup(text: string): boolean {
-  if (
-    /^(?:[^,]{0,40}, )?(?:\w+ ){0,3}pre-?heat(?:ing)? (?:the |your )?(?:oven|broiler|air[ -]?fryer)/i.test(text) ||
-    RACK_SETUP.test(text)
-  ) {
+  if (PREHEAT.test(text) || RACK_SETUP.test(text)) {
     return !/\b(?:bake|roast|cook)\b/i.test(removeSubordinatePhrases(text));
   }
   return OVEN_SETUP.test(text) && findOvenTemperature(text) !== null && findDurations(text).length === 0;
@@ -125,14 +129,19 @@ function splitSentence(sentence: string): string[] {
   return Math.abs(splitTotalMin - getTotalMin(sentence)) < 1 ? texts : [sentence];
 }
 
-function findActivity(text: string, isTimed: boolean): Pick<Clause, 'activity' | 'cue'> {
+export function isTimed({ duration, minPerLb }: Pick<Clause, 'duration' | 'minPerLb'>): boolean {
+  return duration !== null || minPerLb !== null;
+}
+
+function isRemark(text: string): boolean {
+  return (
+    isConditional(text) || isStorageAdvice(text) || [REMARK, TAKE_OUT, OPTION].some((pattern) => pattern.test(text))
+  );
+}
+
+function findActivity(text: string, hasTime: boolean): Pick<Clause, 'activity' | 'cue'> {
   if (isOvenSetup(text)) return { activity: 'ovenSetup', cue: null };
-  if (
-    !isTimed &&
-    (isConditional(text) || isStorageAdvice(text) || [REMARK, TAKE_OUT, OPTION].some((pattern) => pattern.test(text)))
-  ) {
-    return { activity: 'remark', cue: null };
-  }
+  if (!hasTime && isRemark(text)) return { activity: 'remark', cue: null };
   const laterText = text.replace(OFF_THE_HEAT, '');
   const command = removeSubordinatePhrases(getTotalMin(laterText) > 0 ? laterText : text);
   for (const [activity, pattern] of ACTIVITY_CUES) {
@@ -154,10 +163,10 @@ function readClause(text: string, allowsTemperature: boolean): Clause {
   const duration = sumDurations(mentions);
   const minPerLb = mentions.find((mention) => mention.role === 'perPound')?.max ?? null;
   const temperature = allowsTemperature ? findOvenTemperature(text) : null;
-  const isTimed = (duration ?? minPerLb) !== null;
-  const { activity, cue } = findActivity(text, isTimed);
+  const hasTime = isTimed({ duration, minPerLb });
+  const { activity, cue } = findActivity(text, hasTime);
   // "An hour at 350" has no verb, but a setting and a time mean cooking.
-  const cooksAtSetting = temperature !== null && isTimed && !['oven', 'airFryer', 'ovenSetup'].includes(activity);
+  const cooksAtSetting = temperature !== null && hasTime && !['oven', 'airFryer', 'ovenSetup'].includes(activity);
   return { text, activity: cooksAtSetting ? 'cook' : activity, cue, duration, minPerLb, temperature, isOptional };
 }
 

@@ -27,7 +27,15 @@ function createSteps(draft: RecipeDraft, dishId: string): Step[] {
     if (isHeatedStep(step)) isCold = false;
     const { id, title, instruction, tempF, phase, location, passive, pausePoint } = step;
     return {
-      ...{ id, dishId, title, instruction, tempF, phase, location, passive, pausePoint },
+      id,
+      dishId,
+      title,
+      instruction,
+      tempF,
+      phase,
+      location,
+      passive,
+      pausePoint,
       durationMin: step.durationMin ?? 0,
       hold: isCold ? COLD_HOLD : undefined,
       isRest: draft.meatKind !== null && step.isRest && !isCold ? true : undefined,

@@ -10,6 +10,7 @@ import {
   type CreateId,
 } from '../model';
 import { isHeatedStep } from '../scheduling';
+import { capitalizeText } from '../text';
 import { HOUR_MIN } from '../time';
 import { getDishTraits, shortenTitle } from './dish-traits';
 import { PUT_AWAY_MIN, setDraftWeight, type DraftStep, type RecipeDraft } from './draft';
@@ -18,7 +19,7 @@ import { OVERNIGHT_MIN } from './duration';
 import { findMeat, type Meat } from './meat';
 import { normalizeNumbers, NUMBER_SOURCE, parseNumber } from './numbers';
 import type { ParsedRecipe } from './recipe';
-import { capitalizeText, truncateText } from './text';
+import { truncateText } from './text';
 
 /** From the end of day-before work at 9 pm to the morning. */
 const NIGHT_MIN = 12 * HOUR_MIN;

@@ -1,10 +1,11 @@
 import { clampToRange, MAX_INSTRUCTION_LENGTH, STEP_TEMP_RANGE_F, type CreateId, type StepLocation } from '../model';
+import { capitalizeText } from '../text';
 import { formatDuration, HOUR_MIN } from '../time';
 import { groupClauses, MIN_UNATTENDED_MIN, type ClauseGroup, type GroupActivity } from './clause-groups';
 import type { DraftStep } from './draft';
 import { addRanges, type MinuteRange } from './duration';
 import { createStepTitle } from './step-title';
-import { capitalizeText, truncateText } from './text';
+import { truncateText } from './text';
 
 const LOCATIONS: Record<GroupActivity, StepLocation> = {
   oven: 'oven',

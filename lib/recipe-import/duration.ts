@@ -16,11 +16,12 @@ export type DurationMention = MinuteRange & { role: DurationRole; index: number 
 export const OVERNIGHT_MIN = 8 * HOUR_MIN;
 
 const CONTEXT_LENGTH = 160;
+// Both tables are keyed by the first letter of the unit.
 const UNIT_POUNDS: Record<string, number> = { l: 1, p: 1, k: 2.2046, g: 0.0022046 };
 const UNIT_MINUTES: Record<string, number> = { s: 1 / 60, m: 1, h: HOUR_MIN, d: DAY_MIN };
 
 const UNIT = '(?:sec(?:ond)?s?|min(?:ute)?s?|h(?:ou)?rs?|h|days?)(?![a-z])';
-const FILLER = '(?:(?:more|additional|extra|further|full|whole|or so|or more) )?';
+const FILLER = '(?:(?:more|longer|additional|extra|further|full|whole|or so|or more) )?';
 const TERM = `${NUMBER_SOURCE}(?:\\+|-?ish)?[ -]{0,2}${FILLER}${UNIT}`;
 const COMPOUND_TERM = `${NUMBER_SOURCE} ?h(?:(?:ou)?rs?)?\\.?,? ?(?:and |& )?\\d{1,2} ?m(?:in(?:ute)?s?)?(?![a-z])`;
 const TIME = `(?:${COMPOUND_TERM}|${TERM})`;
@@ -29,6 +30,8 @@ const DURATION = new RegExp(
   `(?:(${TIME})${RANGE_SEPARATOR}|(${NUMBER_SOURCE})(?:${RANGE_SEPARATOR}| or | and ))?(${TIME})|\\bover-? ?night\\b`,
   'g'
 );
+/** The last number in "bake 30 minutes, uncover, then 15 more", which takes the earlier unit. */
+const BARE_EXTENSION = /\b(another \d{1,2}|\d{1,2} (?:more|longer))(?=[.,]?$)(?<=\bmin.{1,100})/;
 const TERM_PARTS = new RegExp(`(${NUMBER_SOURCE})(?:\\+|-?ish)?[ -]{0,2}${FILLER}([smhd])`, 'g');
 
 const STORAGE = buildWordPattern(`
@@ -59,6 +62,8 @@ const CONDITION =
   /^[(*]?(?:if|alternatively|or|otherwise|note|tip|another option|to re-?(?:heat|crisp|warm)|for (?:an? )?(?:\w+ier|thicker|thinner|softer|firmer|mini|small(?:er)?|larger?))\b/i;
 const ALTERNATIVE_GAP =
   /(?:\b(?:or|ideally|preferably|better|best|up to|(?:no|not) (?:more|longer) than|max(?:imum)?|as long as)\b|\()/;
+const DONENESS_AFTER = /^ for (?:very )?(?:medium|well|rare)/;
+const LATER_STAGE = /\b(?:until|then|followed)\b/;
 const SEQUENCE_GAP = /\b(?:then|another|more|additional|further|before|again|followed)\b|[;)]/;
 /** A new command, unless an "or" introduces it: "3 minutes, add wine or stock and simmer 10 minutes". */
 const NEW_ACTION_GAP = new RegExp(`^(?![\\W]*(?:or|if)\\b(?! until)).*(?:,| and) ${ACTION_VERB}\\b`);
@@ -76,7 +81,9 @@ function normalizeTimes(text: string): string {
     .replace(/\b(?:an?|another)(?: (?:further|additional|extra|full|good))? (?=(?:minute|min|hour|day)\b)/g, '1 ')
     .replace(/(\d h(?:(?:ou)?rs?)?) (\d\d?) ?- ?(\d\d? ?min)/g, '$1 $2 min-$1 $3')
     .replace(/\b(\d\d?) min(?:ute)?s? (?:and )?30 sec(?:ond)?s?/g, '$1.5 minutes')
-    .replace(/\b1 (minute|min|hour|day) or 2\b/g, '1-2 $1');
+    .replace(/\b1 (minute|min|hour|day) or 2\b/g, '1-2 $1')
+    .replace(/(\d h(?:(?:ou)?rs?)? (?:15|20|30|40|45))(?=$|[.,](?!\d))/g, '$1 minutes')
+    .replace(BARE_EXTENSION, '$1 minutes');
 }
 
 function parseMinutes(time: string): number {
@@ -106,8 +113,9 @@ export function isStorageAdvice(sentence: string): boolean {
 
 /** Whether a time says how long food keeps, or how early it may be made. */
 function isStorageTime(before: string, after: string, maxMin: number): boolean {
-  const isLimit = /\b(?:up ?to|as long as|within) $/.test(before);
+  const isLimit = /\b(?:up ?to|as long as|within) $|\bcan be (?:kept|stored)\b[^,]*$/.test(before);
   const isDays = maxMin >= DAY_MIN;
+  if (isDays && /\b(?:refrigerate|freeze|discard) after $/.test(before)) return true;
   if (isDays && (isLimit || ADVANCE_AFTER.test(after))) return !ACTIVE_WAIT.test(before) || maxMin > 2 * DAY_MIN;
   const isPermission = isLimit || /\bcan\b/.test(before);
   if (isPermission && /^ (?:ahead|in advance)/.test(after)) return true;
@@ -116,10 +124,12 @@ function isStorageTime(before: string, after: string, maxMin: number): boolean {
 
 /** Whether a later time in a sentence replaces the previous one ("or 3 hours on high") rather than following it. */
 function isAlternativeTime(gap: string, after: string): boolean {
-  const isInParentheses = gap.lastIndexOf('(') > gap.lastIndexOf(')');
-  if (isInParentheses && !/\b(?:until|then|followed)\b/.test(gap)) return true;
+  const parenthesisIndex = gap.lastIndexOf('(');
+  const isInParentheses = parenthesisIndex > gap.lastIndexOf(')');
+  const isAside = isInParentheses && (!LATER_STAGE.test(gap) || /^\((?:i|we|mine)\b/.test(gap.slice(parenthesisIndex)));
+  if (isAside || /\btake (?:up to|as long as) $/.test(gap)) return true;
   if (SEQUENCE_GAP.test(gap) || NEW_ACTION_GAP.test(gap) || /^ (?:more|longer)/.test(after)) return false;
-  return ALTERNATIVE_GAP.test(gap) || /^\W*(?:and |about |to )?$/.test(gap) || /^ for (?:medium|well|rare)/.test(after);
+  return ALTERNATIVE_GAP.test(gap) || /^\W*(?:and |about |to )?$/.test(gap) || DONENESS_AFTER.test(after);
 }
 
 /** `gap` is the text since the previous time in the sentence, or `null` for its first time. */
@@ -154,7 +164,9 @@ export function findDurations(sentence: string): DurationMention[] {
     const { min, max } = parseRange(match);
     const role = getRole(before, after, previousEnd === null ? null : before.slice(previousEnd - match.index), max);
     const multiplier = getMultiplier(before, after);
-    if (max > 0) mentions.push({ min: min * multiplier, max: max * multiplier, role, index: match.index });
+    const repeatsTimer = /\btimer\b/.test(before) && mentions.at(-1)?.max === max && !/^ more/.test(after);
+    if (max > 0 && !repeatsTimer)
+      mentions.push({ min: min * multiplier, max: max * multiplier, role, index: match.index });
     if (role === 'sequential' || (previousEnd !== null && role === 'ignored')) previousEnd = end;
   }
   return mentions;

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-import { MAX_HTML_DEPTH } from './limits';
+import { MAX_HTML_DEPTH, MAX_MARKUP_LENGTH } from './limits';
 import { normalizeSpacing, splitLines } from './text';
 
 export type HtmlElement = { tagName: string; attributes: Record<string, string> };
@@ -28,8 +28,10 @@ type Context = Omit<HtmlLine, 'text' | 'sharedDepth'> & { isSkipped: boolean };
 const BLOCK_TAG =
   /^(?:p|div|li|[uod]l|d[dt]|h[1-6r]|br|tr|table|section|article|header|footer|main|blockquote|pre|summary|figure)$/;
 const SPACED_TAG = /^(?:td|th|label)$/;
-const SKIPPED_TAG = /^(?:script|style|noscript|template|svg|nav|select|textarea|iframe|title|figcaption|video)$/;
+const SKIPPED_TAG = /^(?:noscript|template|svg|nav|select|textarea|iframe|title|figcaption|video)$/;
 const MICRODATA_PROPERTIES = /\b(?:recipeIngredient|ingredients|recipeInstructions|recipeYield)\b/i;
+const RAW_TEXT = /<!--[^]*?(?:-->|$)|<(script|style)(?=[\s>])[^]*?(?:<\/\1\s*>|$)/gi;
+const INGREDIENTS_HEADING = />\s{0,200}ingredients/i;
 const MARKUP = /<\/?[a-z]|&#?\w+;/i;
 
 const ROOT_CONTEXT: Context = {
@@ -61,6 +63,17 @@ function createContext(parent: Context, element: HtmlElement): Context {
     hint: readHint(element) ?? parent.hint,
     isSkipped: parent.isSkipped || SKIPPED_TAG.test(tagName),
   };
+}
+
+/**
+ * The part of `html` worth tokenizing, which is the slow stage: no scripts, styles or comments, and at most
+ * `MAX_MARKUP_LENGTH` characters around the first ingredients heading.
+ */
+function selectMarkup(html: string): string {
+  const markup = html.replace(RAW_TEXT, '');
+  if (markup.length <= MAX_MARKUP_LENGTH) return markup;
+  const startIndex = Math.max(0, markup.search(INGREDIENTS_HEADING) - MAX_MARKUP_LENGTH / 4);
+  return markup.slice(startIndex, startIndex + MAX_MARKUP_LENGTH);
 }
 
 /** Flattens `html` into lines of visible text. Returns `null` if its elements nest deeper than `MAX_HTML_DEPTH`. */
@@ -107,10 +120,11 @@ export function readHtmlLines(html: string): HtmlLine[] | null {
       if (BLOCK_TAG.test(tagName)) currentLine = null;
     },
   });
-  parser.end(html);
+  parser.end(selectMarkup(html));
 
   if (isTooDeep) return null;
-  return lines.map((line) => ({ ...line, text: normalizeSpacing(line.text) })).filter((line) => line.text !== '');
+  for (const line of lines) line.text = normalizeSpacing(line.text);
+  return lines.filter((line) => line.text !== '');
 }
 
 function decodeMarkup(text: string): string {

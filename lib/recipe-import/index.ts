@@ -6,5 +6,4 @@ export { parseInstruction, type ParsedInstruction } from './instruction';
 export { parseRecipePage, parseRecipeText, readRecipePage, readRecipeText } from './parse-recipe';
 export { parseWebLink } from './web-link';
 export { MAX_PAGE_BYTES, MAX_PAGE_MEGABYTES, MAX_REVIEW_STEP_COUNT, MAX_TEXT_KILOBYTES } from './limits';
-export { capitalizeText } from './text';
 export type { ParsedRecipe, ParsedStep, ParseFailure, ParseResult } from './recipe';

@@ -14,6 +14,7 @@ describe('parseInstruction durationMin', () => {
     ['Rest for half an hour.', 30],
     ['BAKE FOR FORTY-FIVE MINUTES', 45],
     ['Give it another minute.', 1],
+    ['Roast for 1 hour 15.', 75],
     ['Stir for 20 seconds.', 1],
     ['Chill overnight.', 480],
   ])('reads the spelling in %j', (text, expected) => {
@@ -35,6 +36,7 @@ describe('parseInstruction durationMin', () => {
     ['Soften the leek 3 minutes, add wine or stock and simmer 10 minutes.', 13],
     ['Brown the chops 4 minutes per side.', 8],
     ['Grill each side for 3 minutes.', 6],
+    ['Bake covered 30 min, uncover, 15 more.', 45],
   ])('adds the consecutive times in %j', (text, expected) => {
     expect(parseInstruction(text).durationMin).toBe(expected);
   });
@@ -48,6 +50,10 @@ describe('parseInstruction durationMin', () => {
     ['Bake 25 minutes. If it is pale, give it 5 minutes more.', 25],
     ['Sear 4 minutes a side, 8 minutes in total.', 8],
     ['Roast 15 minutes per pound, about 3 hours.', 180],
+    ['Start a timer for 20 minutes and soak the raisins 20 minutes.', 20],
+    ['Broil 6 minutes for medium, 2 minutes for very rare.', 6],
+    ['Bake 30 minutes or until puffed (mine needed 28 minutes).', 30],
+    ['It doubles in 2 hours (roughly), but in winter it may take up to 3 hours.', 120],
   ])('counts one of the times in %j', (text, expected) => {
     expect(parseInstruction(text).durationMin).toBe(expected);
   });
@@ -58,6 +64,9 @@ describe('parseInstruction durationMin', () => {
     'The dough can be made 6 hours ahead.',
     'Refrigerate leftovers within 2 hours.',
     'Roast 13 minutes per pound.',
+    'Roast 13 minutes per pound, uncovered for the last 20 minutes.',
+    'Peeled carrots can be kept in a bag overnight.',
+    'Leave the pie on the counter, but refrigerate after 2 days.',
     'Roast 20 minutes per 500g, plus 20 minutes.',
     'Boil the pasta 2 minutes less than the box says.',
     'Spread in a 9x13 pan and cut into 12 squares.',
@@ -78,6 +87,11 @@ describe('parseInstruction tempF', () => {
     ['Bake at gas mark 6.', 400],
     ['Heat the oven to 190 degrees.', 375],
     ['Keep warm in a 200 degree oven.', 200],
+    ['Keep warm in a 200 oven.', 200],
+    ['Bake 1 hr. at 350.', 350],
+    ['Reheat, covered, at 350.', 350],
+    ['Start at 425 for 30 minutes.', 425],
+    ['Give it 2 hours at 325.', 325],
     ['Turn the oven down from 425°F to 350°F.', 350],
   ])('reads the setting in %j', (text, expected) => {
     expect(parseInstruction(text).tempF).toBe(expected);
@@ -89,6 +103,7 @@ describe('parseInstruction tempF', () => {
     'Heat the oil to 350°F.',
     'Fry in batches. Keep the temperature near 360°F.',
     'Preheat the grill to 450°F.',
+    'Boil the syrup 5 minutes at 240°F.',
     'Boil the syrup to 240°F on a candy thermometer.',
     'Bake, rotating the pan 180 degrees halfway.',
     'Add 250 g flour and 2 c sugar.',

@@ -15,9 +15,8 @@ function readDurationMin(sentences: string[]): number | null {
   // In "20 minutes per pound plus 20 minutes", the second time is part of the rate.
   const hasRate = mentions.flat().some((mention) => mention.role === 'perPound');
   if (hasRate && sentences.some((sentence) => /\bplus\b/i.test(sentence))) return null;
-  const range =
-    addRanges(mentions.flatMap((sentenceMentions) => sumDurations(sentenceMentions) ?? [])) ??
-    mentions.flat().find((mention) => mention.role === 'reference');
+  const reference = hasRate ? undefined : mentions.flat().find((mention) => mention.role === 'reference');
+  const range = addRanges(mentions.flatMap((sentenceMentions) => sumDurations(sentenceMentions) ?? [])) ?? reference;
   return range ? Math.ceil(range.max) : null;
 }
 

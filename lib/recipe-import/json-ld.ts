@@ -1,14 +1,13 @@
-import { Parser } from 'htmlparser2';
-
 import { readMarkupLines } from './html-lines';
-import { MAX_HTML_DEPTH, MAX_JSON_DEPTH } from './limits';
+import { MAX_JSON_DEPTH } from './limits';
 import type { RecipeSource } from './recipe';
 
 type JsonObject = Record<string, unknown>;
 
 export type JsonLdResult = { source: RecipeSource | null; isTooDeep: boolean };
 
-const MEDIA_TYPE = /ld(?:\+|&#x2b;|&#43;)json/i;
+/** A script holds raw text up to its end tag, so it can be found without tokenizing the rest of the page. */
+const JSON_LD_SCRIPT = /<script(?=[^<>]*ld(?:\+|&#x2b;|&#43;)json)[^<>]*>([^]*?)(?:<\/script|$)/gi;
 
 function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -73,38 +72,16 @@ function readRecipeNode(node: JsonObject): RecipeSource {
   };
 }
 
-/** Streams `html` up to the first JSON-LD recipe with steps. Without one, `source` is the first that has none. */
+/** `source` is the first JSON-LD recipe in `html` that has steps, or else the first that has none. */
 export function readJsonLd(html: string): JsonLdResult {
-  const result: JsonLdResult = { source: null, isTooDeep: false };
-  const mediaTypeIndex = html.search(MEDIA_TYPE);
-  if (mediaTypeIndex < 0) return result;
-
-  let script: string | null = null;
-  let depth = 0;
-
-  function readScript(json: string): void {
-    if (!/recipe/i.test(json)) return;
-    result.isTooDeep = exceedsJsonDepth(json);
-    const sources = result.isTooDeep ? [] : findRecipeNodes(parseScript(json)).map(readRecipeNode);
-    result.source = sources.find((source) => source.steps.length > 0) ?? result.source ?? sources[0] ?? null;
-    if (result.isTooDeep || result.source?.steps.length) parser.pause();
+  let firstSource: RecipeSource | undefined;
+  for (const [, script = ''] of html.matchAll(JSON_LD_SCRIPT)) {
+    if (!/recipe/i.test(script)) continue;
+    if (exceedsJsonDepth(script)) return { source: null, isTooDeep: true };
+    const sources = findRecipeNodes(parseScript(script)).map(readRecipeNode);
+    const source = sources.find(({ steps }) => steps.length > 0);
+    if (source) return { source, isTooDeep: false };
+    firstSource ??= sources[0];
   }
-
-  const parser = new Parser({
-    onopentag(tagName, attributes) {
-      if (tagName === 'script' && MEDIA_TYPE.test(attributes.type ?? '')) script = '';
-      depth += 1;
-      if (depth > MAX_HTML_DEPTH) parser.pause();
-    },
-    ontext(text) {
-      if (script !== null) script += text;
-    },
-    onclosetag() {
-      depth -= 1;
-      if (script !== null) readScript(script);
-      script = null;
-    },
-  });
-  parser.end(html.slice(Math.max(0, html.lastIndexOf('<', mediaTypeIndex))));
-  return result;
+  return { source: firstSource ?? null, isTooDeep: false };
 }

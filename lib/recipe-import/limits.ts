@@ -1,5 +1,7 @@
 export const MAX_PAGE_MEGABYTES = 8;
 export const MAX_PAGE_BYTES = MAX_PAGE_MEGABYTES * 1024 * 1024;
+/** How much markup is tokenized for a page without JSON-LD, not counting scripts, styles and comments. */
+export const MAX_MARKUP_LENGTH = 1024 * 1024;
 export const MAX_TEXT_KILOBYTES = 100;
 /** In UTF-16 code units, which equal bytes for ASCII text. */
 export const MAX_TEXT_LENGTH = MAX_TEXT_KILOBYTES * 1024;

@@ -27,9 +27,16 @@ const NUMBER_WORDS: Record<string, number> = {
   eighty: 80,
   ninety: 90,
 };
-const WORDS = Object.keys(NUMBER_WORDS);
+
+function listNumberWords(min: number, max: number): string {
+  return Object.entries(NUMBER_WORDS)
+    .flatMap(([word, value]) => (value >= min && value <= max ? word : []))
+    .join('|');
+}
+
+/** Captures the tens of a compound such as "forty-five", if it has any, and then the last word. */
 const NUMBER_WORD = new RegExp(
-  `\\b(?:(${WORDS.slice(19).join('|')})[ -](?=${WORDS.slice(0, 9).join('|')}))?(${WORDS.join('|')})\\b`,
+  `\\b(?:(${listNumberWords(20, 90)})[ -](?=${listNumberWords(1, 9)}))?(${listNumberWords(1, 90)})\\b`,
   'gi'
 );
 

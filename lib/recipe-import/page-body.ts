@@ -8,6 +8,7 @@ import {
   isMeasuredLine,
   isMetadata,
   isNote,
+  joinDetachedAmounts,
   removeListMarker,
   startsWithAmount,
 } from './line-patterns';
@@ -18,6 +19,9 @@ type ListKind = 'ingredients' | 'steps';
 
 /** A page can name a section more than once, as in a table of contents or in the article above its recipe card. */
 const MAX_HEADING_COUNT = 8;
+const CARD_WEIGHT = 3;
+/** A short link can be the tab of a section. A longer one leads to another article. */
+const MAX_TAB_WORD_COUNT = 3;
 
 function isLabel(line: HtmlLine): boolean {
   const isEmphasized = line.headingLevel !== null || line.isBold;
@@ -79,7 +83,7 @@ function readSection(lines: HtmlLine[], startIndex: number, kind: ListKind): Htm
     // Until the first item, the section can still leave a wrapper around its heading and controls.
     if (!hasItem) containerDepth = Math.min(containerDepth, line.sharedDepth);
     if (line.sharedDepth < containerDepth) break;
-    if (line.isLink && !(line.listItem && hasItem)) continue;
+    if (line.isLink && !(line.listItem && (hasItem || isIngredientText(line.text)))) continue;
     if ((getSectionKind(line.text) ?? kind) !== kind) break;
     const isPeerHeading = line.headingLevel !== null && line.headingLevel <= headingLevel;
     if (isPeerHeading && hasItem && !isGroupHeading(line, followingLines[index + 1], kind)) break;
@@ -96,11 +100,16 @@ function selectIngredients(section: HtmlLine[]): string[] {
   const lines = methodIndex > 0 && !section[methodIndex]?.listItem ? section.slice(0, methodIndex) : section;
   const listedLines = lines.filter((line) => line.listItem);
   if (listedLines.length * 2 > lines.length) return joinLines(listedLines, (line) => line.listItem);
-  return lines.map((line) => line.text);
+  return joinDetachedAmounts(lines.map((line) => line.text));
+}
+
+/** Some recipe cards repeat the ingredients of each step below it. */
+function isStepIngredient({ text, hint }: HtmlLine): boolean {
+  return isMeasuredLine(text) || (hint === 'ingredients' && isIngredientText(text));
 }
 
 function selectSteps(section: HtmlLine[]): string[] {
-  const proseLines = section.filter((line) => !line.isLink && !isMeasuredLine(line.text));
+  const proseLines = section.filter((line) => !line.isLink && !isStepIngredient(line));
   const listedLines = proseLines.filter((line) => line.listItem);
   const stepLines = listedLines.length * 2 >= proseLines.length ? listedLines : proseLines;
   return stepLines.map((line) => line.text).filter((text) => !isNote(text));
@@ -111,17 +120,22 @@ const LIST_READERS = {
   steps: { selectItems: selectSteps, isItem: isStepText },
 };
 
-/** The items of the section in which most lines look like items of `kind`. */
+/** The items of the section in which most lines look like items of `kind`. A recipe card outranks the article. */
 function selectBestList(sections: HtmlLine[][], kind: ListKind): string[] {
   const { selectItems, isItem } = LIST_READERS[kind];
-  const candidates = sections.map(selectItems).map((items) => ({ items, score: items.filter(isItem).length }));
+  const candidates = sections.map((section) => {
+    const items = selectItems(section);
+    const isCard = section.some((line) => line.hint === kind && line.listItem);
+    return { items, score: items.filter(isItem).length * (isCard ? CARD_WEIGHT : 1) };
+  });
   return candidates.reduce((best, next) => (next.score > best.score ? next : best), { items: [], score: 0 }).items;
 }
 
 function readHeadedList(lines: HtmlLine[], kind: ListKind, headingPattern: RegExp): string[] {
-  const startIndexes = lines.flatMap(({ text }, index) =>
-    headingPattern.test(text) && getSectionKind(text) === kind ? index + 1 : []
-  );
+  const startIndexes = lines.flatMap(({ text, isLink }, index) => {
+    const isArticleLink = isLink && countWords(text) > MAX_TAB_WORD_COUNT;
+    return headingPattern.test(text) && !isArticleLink && getSectionKind(text) === kind ? index + 1 : [];
+  });
   const sections = startIndexes.slice(0, MAX_HEADING_COUNT).map((index) => readSection(lines, index, kind));
   return selectBestList(sections, kind);
 }
@@ -134,12 +148,12 @@ function isListedIngredient(line: HtmlLine): boolean {
   return isIngredientText(line.text) || (line.listItem !== null && !line.isLink && isContent(line));
 }
 
-/** For a page without headings: the first run of measured lines is the ingredients, and the method follows. */
+/** For a page without headings: the first run of lines with amounts is the ingredients, and the method follows. */
 function readUnlabeledList(lines: HtmlLine[], kind: ListKind): string[] {
-  const measuredFlags = lines.map((line) => !line.isLink && isMeasuredLine(removeBullet(line.text)));
-  const runIndex = measuredFlags.findIndex(
-    (isMeasured, index) => isMeasured && measuredFlags.slice(index, index + 6).filter(Boolean).length >= 3
-  );
+  const runIndex = lines.findIndex((line, index) => {
+    if (line.isLink || !isMeasuredLine(removeBullet(line.text))) return false;
+    return lines.slice(index, index + 6).filter(({ text, isLink }) => !isLink && isIngredientText(text)).length >= 3;
+  });
   const stepsIndex = lines.findIndex(({ text }, index) => index > runIndex && isStepText(text) && endsSentence(text));
   if (runIndex < 0 || stepsIndex < 0) return [];
   if (kind === 'steps') return selectSteps(readSection(lines, stepsIndex, kind));

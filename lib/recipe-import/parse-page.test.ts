@@ -1,4 +1,4 @@
-import { MAX_PAGE_BYTES } from './limits';
+import { MAX_MARKUP_LENGTH, MAX_PAGE_BYTES } from './limits';
 import { parseRecipePage, readRecipePage } from './parse-recipe';
 
 const INGREDIENTS = ['2 lb carrots', '2 tbsp honey', '1 tsp salt'];
@@ -46,6 +46,7 @@ describe('a page with JSON-LD', () => {
     ['markup', createScript({ ...RECIPE, recipeInstructions: wrapEach(STEPS, 'p') })],
     ['escaped markup', createScript({ ...RECIPE, recipeInstructions: wrapEach(STEPS, 'p').replaceAll('<', '&lt;') })],
     ['group headings', createScript({ ...RECIPE, recipeIngredient: ['For the glaze:', ...INGREDIENTS] })],
+    ['ingredients in one string', createScript({ ...RECIPE, recipeIngredient: INGREDIENTS.join(', ') })],
     ['a repeated list', createScript({ ...RECIPE, recipeIngredient: [...INGREDIENTS, ...INGREDIENTS] })],
   ])('reads %s', (_shape, html) => {
     expect(readTexts(html)).toEqual(EXPECTED_TEXTS);
@@ -73,6 +74,10 @@ describe('a page with JSON-LD', () => {
   });
 });
 
+const INGREDIENT_SECTION = `<h2>Ingredients</h2><ul>${wrapEach(INGREDIENTS, 'li')}</ul>`;
+const METHOD_SECTION = `<h2>Method</h2><ol>${wrapEach(STEPS, 'li')}</ol>`;
+const SECTIONS = INGREDIENT_SECTION + METHOD_SECTION;
+
 describe('a page without JSON-LD', () => {
   it.each([
     [
@@ -93,8 +98,43 @@ describe('a page without JSON-LD', () => {
       `<div class="ingredient-list">${wrapEach(INGREDIENTS, 'p')}</div><div id="steps">${wrapEach(STEPS, 'p')}</div>`,
     ],
     ['unlabeled lists', `<div><ul>${wrapEach(INGREDIENTS, 'li')}</ul>${wrapEach(STEPS, 'p')}</div><p>Follow us.</p>`],
+    ['steps numbered without punctuation', wrapEach([...INGREDIENTS, `1 ${STEPS[0]}`, STEPS[1]], 'p')],
+    ['a longer method heading', SECTIONS.replace('Method', 'Steps to make it')],
+    [
+      'amounts in boxes after their names',
+      `<h2>Ingredients</h2>${wrapEach(['carrots', '2 lb', 'honey', '2 tbsp', 'salt', '1 tsp'], 'div')}${METHOD_SECTION}`,
+    ],
+    ['a linked first ingredient', SECTIONS.replace(INGREDIENTS[0], `<a href="/shop">${INGREDIENTS[0]}</a>`)],
+    ['a recipe after more markup than is tokenized', '<p>Our farm.</p>'.repeat(MAX_MARKUP_LENGTH / 8) + SECTIONS],
   ])('reads %s', (_shape, html) => {
     expect(readTexts(html)).toEqual(EXPECTED_TEXTS);
+  });
+
+  it.each([
+    ['nutrition facts', `${INGREDIENT_SECTION}<p>Nutrition: per serving</p><ul><li>fat 1g</li></ul>${METHOD_SECTION}`],
+    ['variations', `${SECTIONS}<h3>Recipe variations</h3><ul><li>Use parsnips instead.</li></ul>`],
+    ['a hint', SECTIONS.replace('</ol>', '<li>Hint: line the pan.</li></ol>')],
+    [
+      'the ingredients under a step',
+      SECTIONS.replace('salt.</li>', 'salt.<p class="ingredient">1 (2 lb) bag</p></li>'),
+    ],
+    ['scripts and comments', SECTIONS.replace('</ol>', '<script>a("<li>Stir it.")</script><!-- <li>Stir it. --></ol>')],
+    [
+      'a link to an article on ingredients',
+      `<p><a href="/fall">Ingredients for a fall table</a></p><p>12 shares</p><div class="ingredients">${wrapEach(INGREDIENTS, 'p')}</div>${METHOD_SECTION}`,
+    ],
+    [
+      'the method in the article above a recipe card',
+      `<div><h2>Directions</h2>${wrapEach(['Pick thin ones.', 'Peel them.', 'Cut them.', 'Roast them.'], 'p')}</div>
+       ${INGREDIENT_SECTION}<div class="instructions">${METHOD_SECTION}</div>`,
+    ],
+  ])('leaves out %s', (_content, html) => {
+    expect(readTexts(html)).toEqual(EXPECTED_TEXTS);
+  });
+
+  it('takes counted items for an unlabeled ingredient list', () => {
+    const ingredients = ['2 lb carrots', '1 lemon', '2 shallots'];
+    expect(readTexts(wrapEach([...ingredients, ...STEPS], 'p'))).toEqual({ ingredients, steps: STEPS });
   });
 });
 

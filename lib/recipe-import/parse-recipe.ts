@@ -3,7 +3,7 @@ import { parseIngredientLines } from './ingredient';
 import { parseInstruction } from './instruction';
 import { readJsonLd } from './json-ld';
 import { MAX_PAGE_BYTES, MAX_SOURCE_ITEM_COUNT, MAX_TEXT_LENGTH } from './limits';
-import { isSubheading, removeListMarker } from './line-patterns';
+import { isSubheading, removeListMarker, splitIngredientRun } from './line-patterns';
 import { readPageBody } from './page-body';
 import { readPastedText } from './pasted-text';
 import type { ParsedRecipe, ParseFailure, ParseResult, RecipeSource } from './recipe';
@@ -30,16 +30,16 @@ function parseServings(yieldText: string | null): number | null {
 }
 
 function parseSource(source: RecipeSource): ParseResult {
-  const items = [...source.steps, ...source.ingredients];
-  if (items.length > MAX_SOURCE_ITEM_COUNT) return createFailure('tooManyItems');
-  if (items.join('').length > MAX_TEXT_LENGTH) return createFailure('tooLarge');
+  if ([...source.steps, ...source.ingredients].join('').length > MAX_TEXT_LENGTH) return createFailure('tooLarge');
+  const ingredientLines = splitIngredientRun(source.ingredients);
+  if (source.steps.length + ingredientLines.length > MAX_SOURCE_ITEM_COUNT) return createFailure('tooManyItems');
 
   const stepTexts = source.steps.map(removeListMarker).filter((text) => /\p{L}/u.test(text) && !isSubheading(text));
   if (stepTexts.length === 0) return createFailure(source.ingredients.length > 0 ? 'noSteps' : 'notRecipe');
   const recipe = {
     title: source.title,
     servings: parseServings(source.yieldText),
-    ingredients: parseIngredientLines(source.ingredients).filter(({ name, isHeading }) => name && !isHeading),
+    ingredients: parseIngredientLines(ingredientLines).filter(({ name, isHeading }) => name && !isHeading),
     steps: stepTexts.map((text) => ({ text, ...parseInstruction(text) })),
   };
   return { status: 'parsed', recipe };
@@ -63,7 +63,7 @@ function countAllWords(items: string[]): number {
 
 /** Some sites put only the titles of their steps in the JSON-LD. */
 function hasFullSteps({ steps }: RecipeSource): boolean {
-  return countAllWords(steps) > steps.length * MAX_STEP_TITLE_WORD_COUNT && steps.length > 0;
+  return steps.length > 0 && countAllWords(steps) > steps.length * MAX_STEP_TITLE_WORD_COUNT;
 }
 
 function mergeSources(structured: RecipeSource, body: RecipeSource): RecipeSource {

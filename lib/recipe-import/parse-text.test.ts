@@ -51,6 +51,21 @@ describe('parseRecipeText', () => {
       ].join('\n'),
     ],
     ['a quoted email', CLEAN_TEXT.replace(/^/gm, '> ')],
+    ['a quoted email with wrapped lines', CLEAN_TEXT.replace('with the ', 'with the\n').replace(/^/gm, '> ')],
+    [
+      'the header and sign-off of an email',
+      ['From: Jo', 'Sent: Monday, May 3', 'Subject: Fwd: gratin', 'Gratin', ...INGREDIENTS, ...STEPS, 'Love, Jo'].join(
+        '\n'
+      ),
+    ],
+    ['iPhone chat stamps', [...INGREDIENTS, ...STEPS].map((line) => `[5/3/27, 4:12 PM] Mom: ${line}`).join('\n')],
+    ['Android chat stamps', [...INGREDIENTS, ...STEPS].map((line) => `03/05/2027, 16:12 - Mom: ${line}`).join('\n')],
+    ['emoji bullets', [...INGREDIENTS, ...STEPS].map((line) => `🔸 ${line}`).join('\n')],
+    ['hashtags', `${CLEAN_TEXT}\n#potatoes #sunday`],
+    ['lettered steps', [...INGREDIENTS, ...STEPS.map((step, index) => `${'abc'[index]}. ${step}`)].join('\n')],
+    ['a word broken across lines', CLEAN_TEXT.replace('Slice the potatoes', 'Slice the pota-\ntoes')],
+    ['scale buttons', CLEAN_TEXT.replace('Ingredients', 'Ingredients\n1x\n2x\n3x')],
+    ['amounts on their own lines', CLEAN_TEXT.replace('2 lb ', '2 lb\n').replace('cups ', 'cups\n')],
     ['no headings', [...INGREDIENTS, ...STEPS].join('\n')],
     ['no headings and no periods', ['Gratin', ...INGREDIENTS, ...STEPS].join('\n').replaceAll('.', '')],
     ['only an ingredients heading', ['Ingredients:', ...INGREDIENTS, ...NUMBERED_STEPS].join('\n')],
@@ -107,6 +122,26 @@ describe('parseRecipeText', () => {
   it('reads a decomposed accent as the composed one', () => {
     const text = 'Sauté the leeks for 5 minutes.';
     expect(parseRecipeText(text.normalize('NFD'))).toEqual(parseRecipeText(text));
+  });
+
+  it.each([
+    'Skip to content\nHome » Sides\nPotato gratin\n★★★★★ 12 votes',
+    'Potato gratin (serves 6)',
+    'Potato gratin\tServes 6',
+    "OK, here's my Potato gratin",
+  ])('finds the title in %j', (header) => {
+    const text = [header, 'Ingredients', ...INGREDIENTS, ...STEPS].join('\n');
+    expect(parseRecipeText(text)?.title).toBe('Potato gratin');
+  });
+
+  it('joins a count on its own line to the next ingredient', () => {
+    const recipe = parseRecipeText('Ingredients\n1 cup milk\n2\neggs\nMethod\nBake 30 minutes.');
+    expect(recipe?.ingredients).toMatchObject([{ name: 'milk' }, { qty: 2, name: 'eggs' }]);
+  });
+
+  it('splits an ingredient list that has lost its line breaks', () => {
+    const recipe = parseRecipeText('Ingredients\n2 cups rice 4 cups water 1 tsp salt\nMethod\nBoil 20 minutes.');
+    expect(recipe?.ingredients.map(({ name }) => name)).toEqual(['rice', 'water', 'salt']);
   });
 
   it('finds the title below a greeting', () => {

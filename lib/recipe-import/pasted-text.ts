@@ -8,6 +8,7 @@ import {
   isMeasuredLine,
   isMetadata,
   isSubheading,
+  joinDetachedAmounts,
   removeListMarker,
   startsWithAmount,
   startsWithVerb,
@@ -19,6 +20,8 @@ import { countWords, removeBullet, splitLines } from './text';
 type Line = {
   /** Without its bullet or number. */
   text: string;
+  /** The whole line if it is only a number, which can be a step number or the amount of the next line. */
+  bareNumber?: string;
   isNumbered: boolean;
   isListed: boolean;
   /** Set if the line is a section heading. */
@@ -27,6 +30,13 @@ type Line = {
 
 const MAX_TITLE_WORD_COUNT = 12;
 const MAX_UNMEASURED_WORD_COUNT = 5;
+/** The quote marks of an email, and the time and sender that a chat app copies with each message. */
+const MESSAGE_PREFIX =
+  /^(?:> ?)+|^(?:\[[\d/., -]{0,14}\d:\d\d[^\]]{0,16}\]|[\d/.]{6,10}, [\d:]{4,5}(?: [ap]m)? -) [^:]{1,30}: /i;
+const TITLE_PADDING = /^(?:ok(?:ay)?,? )?here(?:['’]s| is) (?:the |my )?|:$|[ (]{1,2}(?:makes|serves) \d.*/gi;
+/** A word that a scanned page breaks across two lines. */
+const WORD_BREAK = /(?<=[a-z]{2})-\r?\n(?=[a-z]{2})/g;
+const SIGN_OFF = /^(?:love|hugs|xoxo|thanks|cheers|best wishes)\b[,!]?(?: \S+){0,2}$/i;
 const INLINE_HEADING = /^([^:]{3,30}): (.+)$/;
 const INLINE_STEP_NUMBER = /(?<=[.!]) (?=(?:step )?\d{1,2}[.):] [a-z])/i;
 /** A line that ends like this was wrapped in the middle of a sentence. */
@@ -36,7 +46,7 @@ const VERB_LIKE_TITLE =
   /^(?:roast|brown|cream|pound|dump|drop|stir|mash|steam|toast)\b(?! (?:the|an?|in|for|at|until)\b)/i;
 
 function removeMarkdown(line: string): string {
-  return line.replace(/^#{1,6} ?|\*\*|__/g, '').replace(/^([*_])(\S[^*_]*)\1$/, '$2');
+  return line.replace(/^#{1,6} ?(?![^#]*#)|\*\*|__/g, '').replace(/^([*_])(\S[^*_]*)\1$/, '$2');
 }
 
 /** Splits "Ingredients: 2 eggs, 1 cup milk" and "1. Mix. 2. Bake." into the lines that they stand for. */
@@ -51,7 +61,14 @@ function expandLine(line: string): string[] {
 
 function readLine(line: string): Line {
   const text = removeListMarker(line);
-  return { text, isNumbered: hasStepNumber(removeBullet(line)), isListed: text !== line, opens: getSectionKind(text) };
+  const bareNumber = /^\d+$/.exec(removeBullet(line))?.[0];
+  return {
+    text,
+    bareNumber,
+    isNumbered: hasStepNumber(removeBullet(line)),
+    isListed: text !== line,
+    opens: getSectionKind(text),
+  };
 }
 
 function isIngredientLine(line: Line): boolean {
@@ -148,15 +165,20 @@ function hasAction(step: string): boolean {
 
 /** Sorts the lines of pasted `text` into a title, ingredients and steps, by heading where it has one, else by shape. */
 export function readPastedText(text: string): RecipeSource {
-  const lineTexts = splitLines(text).map(removeMarkdown).flatMap(expandLine);
+  const lineTexts = splitLines(text.replace(WORD_BREAK, ''))
+    .map((line) => removeMarkdown(line.replace(MESSAGE_PREFIX, '')))
+    .filter((line) => !SIGN_OFF.test(line))
+    .flatMap(expandLine);
   const lines = lineTexts.filter((line) => /[a-z\d¼-¾]/i.test(line)).map(readLine);
   const titleIndex = findTitleIndex(lines);
   const sections = sortLines(lines.slice(titleIndex + 1).filter((line) => !isMetadata(line.text)));
   const steps = joinStepLines(sections.steps);
   return {
-    title: lines[titleIndex]?.text.replace(/:$/, '') ?? null,
+    title: lines[titleIndex]?.text.replace(TITLE_PADDING, '') ?? null,
     yieldText: findYieldText(lineTexts),
-    ingredients: sections.ingredients.map((line) => line.text).filter((line) => /[a-z]/i.test(line)),
+    ingredients: joinDetachedAmounts(sections.ingredients.map((line) => line.bareNumber ?? line.text)).filter((line) =>
+      /[a-z]/i.test(line)
+    ),
     steps: steps.some(hasAction) ? steps : [],
   };
 }

@@ -1,16 +1,18 @@
 import type { ClauseGroup } from './clause-groups';
 import { removeSubordinatePhrases } from './clauses';
 import { startsWithVerb } from './line-patterns';
-import { capitalizeText, normalizeSpacing, truncateText } from './text';
+import { capitalizeText } from '../text';
+import { normalizeSpacing, truncateText } from './text';
 import { LEAD_WORD } from './vocabulary';
 
 const MAX_TITLE_LENGTH = 44;
 
 const LABEL = /^([a-z][a-z ,&'’-]{2,40})(?::| [-–—]) /i;
 const LEAD_WORDS = new RegExp(`^(?:${LEAD_WORD},? )+`, 'i');
+const LEADING_VESSEL = /^in an? [a-z ]{0,20}?(?:bowl|pan|pot|skillet) /;
 const PHRASE_BOUNDARY = / ?[,;:] | (?:and then|then) |[.!]+(?: |$)/i;
 const TITLE_END =
-  / (?:and|for|at|until|in|into|on|onto|over|with|to|about|by|from|so|or|per|using|according|among|\w+ly) | \w+ly$| [-–~]| \d+(?: ?[-–°]| (?:to|min|h|sec))|$/g;
+  / (?:all over|and|for|at|until|in|into|on|onto|over|with|to|about|by|from|so|or|per|using|according|among|\w+ly) | \w+ly$| [-–~]| \d+(?: ?[-–°]| (?:to|min|h|sec))|$/g;
 const WORD_WITHOUT_FOOD =
   /^(?:and|it|them|together|well|up|out|in|down|over|another|an?|the|\w+ly|(?:un)?covered|continue|remove|[\d/-]+)$/;
 
@@ -26,7 +28,7 @@ const FALLBACK_VERBS: Record<ClauseGroup['activity'], string> = {
 
 function listCommands(text: string): string[] {
   const phrases = normalizeSpacing(removeSubordinatePhrases(text)).toLowerCase().split(PHRASE_BOUNDARY);
-  return phrases.map((phrase) => phrase.replace(LEAD_WORDS, '')).filter(startsWithVerb);
+  return phrases.map((phrase) => phrase.replace(LEADING_VESSEL, '').replace(LEAD_WORDS, '')).filter(startsWithVerb);
 }
 
 function namesFood(command: string): boolean {

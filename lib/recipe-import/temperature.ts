@@ -33,7 +33,7 @@ const READING = new RegExp(
   'g'
 );
 const GROUP_GAP = /^(?:[ /(),|[\].-]|\bor\b|\bconventional\b|\bstatic\b|\bovens?\b){0,12}$/;
-const BARE_NUMBER_BEFORE = /(?:\b(?:at|to|on|oven|bake|roast|preheat)|@):? ?(?:about |around )?$|^$/;
+const BARE_NUMBER_BEFORE = /(?:\b(?:at|to|on|in an?|oven|bake|roast|preheat)|@):? ?(?:about |around )?$|^$/;
 const BARE_NUMBER_AFTER = /^ ?(?:$|[.,;)/(]|(?:for|and|or|until|till|oven|about|with|in|then|uncovered|covered|\d)\b)/;
 
 const OVEN_CUE = buildAlternation(`
@@ -43,13 +43,20 @@ const OVEN_CUE = buildAlternation(`
 const OTHER_CUE = buildAlternation(`
   (?<!air[-_]?)(?:fry|fryer|frying) grill smoker smoke barbecue bbq griddle sous[-_]vide water_bath circulator candy
   dehydrator electric_skillet waffle_iron (?:pre)?heat_(?:[\\w/-]+_){0,6}(?:oil|water|milk|fat) oil_(?:is|to|reaches)
+  (?:cook|boil|heat)_the_(?:syrup|caramel)
 `);
 const EQUIPMENT_CUE = new RegExp(`\\b(?:(${OVEN_CUE})|${OTHER_CUE})\\b`, 'g');
 const DONENESS_CUE = buildWordPattern(`
   internal(?:ly)? thermometer probe reads? registers? reach(?:es|ed)? hits? until when cent(?:er|re) thickest cool(?:ed)?
 `);
-const SETTING_BEFORE =
-  /\b(?:pre-?heat(?:ed)?|rack\b.* heat|cook|reheat|(?:reduce|lower|increase|raise|turn|drop|decrease|set)\b[a-z ]{0,30}) ?(?:to|at)? ?$|^$/;
+const SETTING_VERB = buildAlternation(`
+  pre-?heat(?:ed)? rack\\b.*_heat cook reheat then (?:cook|reheat|warm)\\b[a-z,_]{0,30}_at
+  (?:reduce|lower|increase|raise|turn|drop|decrease|set)\\b[a-z_]{0,30}
+`);
+const SETTING_BEFORE = new RegExp(`\\b${SETTING_VERB} ?(?:to|at)? ?$|^$`);
+/** A setting that stands beside a time needs no verb: "2 hours at 325", "at 425 for 30 minutes". */
+const TIME_BEFORE = /\b(?:min(?:ute)?|h(?:ou)?r)s?\.? at $/;
+const TIME_AFTER = /^ ?for (?:about )?\d/;
 const OVEN_AFTER = /^\)? ?(?:(?:pre-?heated|hot) )?(?:oven|air fryer)/;
 const NON_OVEN_AFTER = /^\)? ?(?:internal|inside|on an? [a-z -]{0,20}thermometer|oil|water|angle)/;
 const ROTATION_BEFORE = /\b(?:rotat\w+|turn(?:ing)?|spin) (?:[a-z]+ ){0,3}(?<!(?:to|at) )$|\bfrom $/;
@@ -111,8 +118,9 @@ function isOvenSetting(before: string, after: string, mayBeInternal: boolean): b
   if (OVEN_AFTER.test(after)) return true;
   if (NON_OVEN_AFTER.test(after) || ROTATION_BEFORE.test(before)) return false;
   const cue = [...before.matchAll(EQUIPMENT_CUE)].at(-1);
-  if (!cue) return SETTING_BEFORE.test(before) && !(mayBeInternal && !/pre-?heat/.test(before));
-  return cue[1] !== undefined && !(mayBeInternal && DONENESS_CUE.test(before.slice(cue.index)));
+  if (cue) return cue[1] !== undefined && !(mayBeInternal && DONENESS_CUE.test(before.slice(cue.index)));
+  if (mayBeInternal) return SETTING_BEFORE.test(before) && /pre-?heat/.test(before);
+  return SETTING_BEFORE.test(before) || TIME_BEFORE.test(before) || (before.endsWith(' at ') && TIME_AFTER.test(after));
 }
 
 /** Whether `text` cooks with oil, a grill or other equipment that has a temperature, and names no oven. */

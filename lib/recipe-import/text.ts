@@ -1,6 +1,7 @@
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufe0f\ufeff]/g;
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
-const BULLET = /^(?:[-*+>–—·•‣⁃∙▪▫■□▢☐☑✓✔✅●○◦◆◇►▶→➤\uf0b7\uf0a7]+ ?|o )?(?:\[[ x]?\] ?)?/i;
+/** The ranges are geometric shapes, symbols and dingbats, then emoji. The single code points are Word's bullets. */
+const BULLET = /^(?:[-*+>–—·•‣⁃∙→⭐\u25a0-\u27bf\u{1f300}-\u{1faff}\uf0b7\uf0a7]+ ?|o )?(?:\[[ x]?\] ?)?/iu;
 
 export function normalizeSpacing(text: string): string {
   return text
@@ -17,10 +18,6 @@ export function splitLines(text: string): string[] {
 
 export function removeBullet(line: string): string {
   return line.replace(BULLET, '');
-}
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function countWords(text: string): number {

@@ -6,11 +6,11 @@ export const ACTION_VERB = buildAlternation(`
   brown brush carve char check chill chop coat combine continue cook cool cover cream crack crimp crumble crush cut
   decorate decrease deep[-_]fry deglaze defrost dice dip discard dissolve divide dot drain dredge dress drizzle drop
   dry dump dust fill finish flip fluff fold form freeze frost fry garnish glaze grate grease grill grind halve heat
-  increase knead ladle lay layer leave let lift line lower make marinate mash measure melt microwave mince mix
+  increase knead ladle lay layer leave let lift line lower make marinate mash measure melt microwave mince mix move
   par-?boil pat peel place poach pop pound pour pre-?heat prepare press prick process proof pull pulse punch pur[eé]e
   put raise reduce refrigerate reheat remove repeat rest return rinse roast roll rotate rub saut[eé] scatter scoop
-  score scrape scrub sear season serve set shake shape shred sift simmer slice slide soak soften spoon spray spread
-  sprinkle squeeze steam stir strain stuff take taste tent thaw throw tie tip toast top toss transfer trim truss tuck
+  score scrape scrub sear season serve set shake shape shred sift simmer skim slice slide soak soften split spoon spray spread
+  sprinkle squeeze steam stir strain stud stuff take taste tent thaw thicken throw tie tip toast top toss transfer trim truss tuck
   turn uncover use wait warm wash whip whisk wrap
   (?:butter|oil|flour|salt|core|juice|zest|get|grab|position|pipe|plate|clean|thread|weigh)(?=_(?:an?|the|your|two)_)
 `);
