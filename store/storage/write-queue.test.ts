@@ -69,3 +69,23 @@ it('does not restore a removed key when its failed write is retried', async () =
   await queue.flush();
   expect(storage.records.size).toBe(0);
 });
+
+it('never writes a change before an earlier change of another key', async () => {
+  const { storage, queue } = createQueue();
+  const setItem = jest.spyOn(storage, 'setItem');
+  queue.enqueue('a', '1');
+  queue.enqueue('b', '2');
+  queue.enqueue('a', '3');
+  await queue.flush();
+  expect(setItem.mock.calls.map(([, text]) => text)).toEqual(['1', '2', '3']);
+});
+
+it('does not retry a failed write that a later one has replaced', async () => {
+  const { storage, queue } = createQueue();
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+  queue.enqueue('a', 'old');
+  queue.enqueue('b', '1');
+  queue.enqueue('a', 'new');
+  await queue.flush();
+  expect(storage.records.get('a')).toBe('new');
+});

@@ -6,7 +6,7 @@ import { createListeners, type Unsubscribe } from '@/services/listeners';
 export const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 export type WriteQueue = {
-  /** Replaces any waiting write of `key`. A `text` of `null` removes the key. */
+  /** A `text` of `null` removes the key. */
   enqueue(key: string, text: string | null): void;
   /** Tries every waiting write, failed ones included, and resolves to whether all of them are stored. */
   flush(): Promise<boolean>;
@@ -14,24 +14,29 @@ export type WriteQueue = {
   subscribe(onResult: (hasFailedWrites: boolean) => void): Unsubscribe;
 };
 
-/** Runs one write at a time, so that an older value never lands after a newer one. */
+type Write = { key: string; text: string | null };
+
+/** Runs one write at a time, in order, so that a terminated app leaves a state that it has been in. */
 export function createWriteQueue(storage: KeyValueStorage, clock: Clock): WriteQueue {
-  const pendingTexts = new Map<string, string | null>();
+  const pendingWrites: Write[] = [];
   const listeners = createListeners<[hasFailedWrites: boolean]>();
   let lastBatch = Promise.resolve(true);
   let cancelRetry: Unsubscribe | undefined;
 
   async function writeBatch(): Promise<boolean> {
     cancelRetry?.();
-    let hasFailedWrites = false;
-    for (const [key, text] of [...pendingTexts]) {
+    const failedWrites = new Map<string, Write>();
+    for (const write of pendingWrites.splice(0)) {
+      const { key, text } = write;
       try {
         await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
-        if (pendingTexts.get(key) === text) pendingTexts.delete(key);
+        failedWrites.delete(key);
       } catch {
-        hasFailedWrites = true;
+        failedWrites.set(key, write);
       }
     }
+    pendingWrites.unshift(...failedWrites.values());
+    const hasFailedWrites = failedWrites.size > 0;
     if (hasFailedWrites) scheduleRetry();
     listeners.emit(hasFailedWrites);
     return !hasFailedWrites;
@@ -52,7 +57,9 @@ export function createWriteQueue(storage: KeyValueStorage, clock: Clock): WriteQ
 
   return {
     enqueue(key, text) {
-      pendingTexts.set(key, text);
+      // Replacing any earlier write of `key` would move it across the writes of other keys.
+      if (pendingWrites.at(-1)?.key === key) pendingWrites.pop();
+      pendingWrites.push({ key, text });
       void flushWrites();
     },
     flush: flushWrites,
