@@ -15,12 +15,15 @@ export type HostedShareView = {
 
 export function useHostedShare(dinner: Dinner): HostedShareView {
   const plan = usePlan(dinner.id);
-  const { live = null, copyChecksum = null } = useAtomValue(hostedSharesAtom)[dinner.id] ?? {};
+  const { live = null, copyChecksum = null, stepRevisions = {} } = useAtomValue(hostedSharesAtom)[dinner.id] ?? {};
   const syncStatus = useAtomValue(syncStatusesAtom)[dinner.id];
   // No alarm is left to update once the dinner has been served.
   const activePlan = dinner.status === 'done' ? undefined : plan;
 
-  const outdatedHelpers = live && activePlan ? findOutdatedHelpers(dinner, activePlan, live.participants) : [];
+  const outdatedHelpers =
+    live && activePlan
+      ? findOutdatedHelpers(dinner, activePlan, { participants: live.participants, stepRevisions })
+      : [];
   if (copyChecksum === null) return { live, syncStatus, outdatedHelpers, copyStatus: 'notSent' };
   const isCopyOutdated = activePlan && getCopyChecksum(dinner, activePlan) !== copyChecksum;
   return { live, syncStatus, outdatedHelpers, copyStatus: isCopyOutdated ? 'outdated' : 'current' };

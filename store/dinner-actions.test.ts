@@ -2,7 +2,7 @@ import { createSampleDinner } from '@/dev/sample-dinners';
 import { startCooking } from '@/lib/cooking';
 import { DEFAULT_OVEN, type Dinner, moveServingTime } from '@/lib/model';
 import { buildPlan } from '@/lib/scheduling';
-import { HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { addCalendarDays, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { startApp } from '@/test/start-app';
 import { THANKSGIVING_SERVE_AT } from '@/test/times';
 
@@ -85,6 +85,14 @@ describe('updateSettings', () => {
     const { store } = await startWhileRoasting();
     updateSettings(store, { appliances });
     expect(getRoastStart(store)).toBe(roastStep.plannedStart);
+  });
+
+  it('does not revive a dinner that was left in Cook Mode a week ago', async () => {
+    const { store, services } = await startWhileRoasting();
+    const dinner = store.get(getDinnerAtom(id));
+    services.clock.setTime(addCalendarDays(draft.serveAt, 7));
+    updateSettings(store, { appliances });
+    expect(store.get(getDinnerAtom(id))).toBe(dinner);
   });
 
   it("applies the dinner edit to the host's own dinners only", async () => {

@@ -17,25 +17,38 @@ export type ChangeOptions = {
   undoLabel?: string;
 };
 
-type UndoEntry = { label: string; before: Dinner; after: Dinner };
+/** `before` is the dinner that undoing the change returns to. */
+type UndoEntry = { label: string; before: Dinner };
+
+/** The entries, oldest first, are valid only while the stored dinner is `dinner`. */
+type UndoHistory = { dinner: Dinner; entries: UndoEntry[] };
 
 const MAX_UNDO_COUNT = 20;
 
-const getUndoStackAtom = memoizeById(() => atom<UndoEntry[]>([]));
+const getUndoHistoryAtom = memoizeById(() => atom<UndoHistory | null>(null));
 
-/**
- * The label of the change that `undoLastChange` reverts. It is `null` once any other change has followed,
- * because the undo would discard that change too.
- */
-export const getUndoLabelAtom = memoizeById((dinnerId) =>
-  atom((get) => {
-    const entry = get(getUndoStackAtom(dinnerId)).at(-1);
-    return entry && entry.after === get(getDinnerAtom(dinnerId)) ? entry.label : null;
+/** Empty once a change without a label has followed, because an undo would discard that change too. */
+const getUndoEntriesAtom = memoizeById((dinnerId) =>
+  atom((get): UndoEntry[] => {
+    const history = get(getUndoHistoryAtom(dinnerId));
+    return history && history.dinner === get(getDinnerAtom(dinnerId)) ? history.entries : [];
   })
 );
 
-function getUndoStack(store: AppStore, dinnerId: string): UndoEntry[] {
-  return store.get(getUndoLabelAtom(dinnerId)) === null ? [] : store.get(getUndoStackAtom(dinnerId));
+/** The label of the change that `undoLastChange` reverts, or `null` when there is none. */
+export const getUndoLabelAtom = memoizeById((dinnerId) =>
+  atom((get) => get(getUndoEntriesAtom(dinnerId)).at(-1)?.label ?? null)
+);
+
+function saveWithUndoEntries(store: AppStore, dinner: Dinner, entries: UndoEntry[]): SaveResult {
+  const result = saveDinner(store, dinner);
+  if (result.status === 'saved') store.set(getUndoHistoryAtom(dinner.id), { dinner, entries });
+  return result;
+}
+
+function runChange(store: AppStore, dinner: Dinner, change: DinnerChange): Dinner {
+  const appliances = getDinnerAppliances(dinner, store.get(appliancesAtom));
+  return change(dinner, appliances, store.get(servicesAtom).clock.now());
 }
 
 /** Applies `change` to the latest state of the dinner and saves the result as it is, also on a helper's copy. */
@@ -48,14 +61,23 @@ export function changeDinner(
   const before = store.get(getDinnerAtom(dinnerId));
   if (!before) return store.set(refuseChangeAtom, 'missing');
 
-  const appliances = getDinnerAppliances(before, store.get(appliancesAtom));
-  const after = change(before, appliances, store.get(servicesAtom).clock.now());
-  const undoStack = getUndoStack(store, dinnerId);
-  const result = saveDinner(store, after);
-  if (result.status === 'saved' && undoLabel !== undefined && after !== before) {
-    store.set(getUndoStackAtom(dinnerId), [...undoStack, { label: undoLabel, before, after }].slice(-MAX_UNDO_COUNT));
-  }
-  return result;
+  const after = runChange(store, before, change);
+  if (after === before) return SAVED;
+  const entries =
+    undoLabel === undefined ? [] : [...store.get(getUndoEntriesAtom(dinnerId)), { label: undoLabel, before }];
+  return saveWithUndoEntries(store, after, entries.slice(-MAX_UNDO_COUNT));
+}
+
+/**
+ * Saves a change that came from another phone, and keeps this phone's Undo. `rebase` applies the same change to a
+ * state that Undo returns to, so that Undo reverts only what was done on this phone.
+ */
+export function saveSyncedDinner(store: AppStore, dinner: Dinner, rebase: (earlier: Dinner) => Dinner): SaveResult {
+  if (dinner === store.get(getDinnerAtom(dinner.id))) return SAVED;
+  const entries = store
+    .get(getUndoEntriesAtom(dinner.id))
+    .map(({ label, before }) => ({ label, before: rebase(before) }));
+  return saveWithUndoEntries(store, dinner, entries);
 }
 
 /** Applies a host's edit to the menu. While the dinner is cooking, steps that have started stay where they are. */
@@ -75,17 +97,13 @@ export function applyDinnerEdit(
 }
 
 export function undoLastChange(store: AppStore, dinnerId: string): SaveResult {
-  const undoStack = getUndoStack(store, dinnerId);
-  const entry = undoStack.at(-1);
-  if (!entry) return SAVED;
+  const current = store.get(getDinnerAtom(dinnerId));
+  const entries = store.get(getUndoEntriesAtom(dinnerId));
+  const previous = entries.at(-1)?.before;
+  if (!current || !previous) return SAVED;
 
-  return changeDinner(store, dinnerId, (dinner, appliances, now) => {
-    const restored = undoChange(dinner, appliances, { now, previous: entry.before });
-    // The restored dinner is now the result of the change below this one, which keeps that change undoable.
-    const remainingEntries = undoStack
-      .slice(0, -1)
-      .map((earlier) => (earlier.after === entry.before ? { ...earlier, after: restored } : earlier));
-    store.set(getUndoStackAtom(dinnerId), remainingEntries);
-    return restored;
-  });
+  const restored = runChange(store, current, (dinner, appliances, now) =>
+    undoChange(dinner, appliances, { now, previous })
+  );
+  return saveWithUndoEntries(store, restored, entries.slice(0, -1));
 }

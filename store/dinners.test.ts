@@ -89,6 +89,7 @@ describe('a failed write', () => {
 
 describe.each([
   ['damaged', '{"version":1,"data":{"id":'],
+  ['damaged', JSON.stringify({ version: 1, data: { ...lunch, serveAt: 1e20 } })],
   ['newerVersion', JSON.stringify({ version: 99, data: lunch })],
 ])('a record that is unreadable as %s', (reason, text) => {
   const setup = { records: { [lunchKey]: text }, dinners: [supper] };

@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
+import * as z from 'zod/mini';
 
-import { type Dinner, dinnerSchema } from '@/lib/model';
+import { type Dinner, dinnerSchema, isWithinPlanningBounds } from '@/lib/model';
 
 import type { AppStore } from './app-store';
 import { memoizeById } from './memoize-by-id';
@@ -11,12 +12,18 @@ import { encodeRecord, type RecordFormat } from './storage/record';
 const KEY_PREFIX = 'dinner:';
 
 /** A change to `dinnerSchema` that a stored dinner would fail needs a new migration here. */
-const DINNER_FORMAT: RecordFormat<Dinner> = { schema: dinnerSchema, migrations: [] };
+const DINNER_FORMAT: RecordFormat<Dinner> = {
+  schema: dinnerSchema.check(z.refine(isWithinPlanningBounds)),
+  migrations: [],
+};
 
 const dinnersByIdAtom = atom<ReadonlyMap<string, Dinner>>(new Map());
 
 /** Default key to writable key, for every dinner record that existed at launch. */
 const writableKeysAtom = atom<ReadonlyMap<string, string>>(new Map());
+
+/** The dinners whose record could not be read at launch, and that have not been saved since. */
+const unreadableIdsAtom = atom(() => new Set<string>());
 
 /** Every dinner, ordered by serving time. A dinner keeps its identity until it changes. */
 export const dinnersAtom = atom((get) => [...get(dinnersByIdAtom).values()].sort((a, b) => a.serveAt - b.serveAt));
@@ -25,6 +32,15 @@ export const getDinnerAtom = memoizeById((dinnerId) => atom((get) => get(dinners
 
 export function isDinnerKey(key: string): boolean {
   return key.startsWith(KEY_PREFIX);
+}
+
+/** The next launch may read such a dinner again, so its alarms and its share must stay. */
+export function isDinnerUnreadable(store: AppStore, dinnerId: string): boolean {
+  return store.get(unreadableIdsAtom).has(dinnerId);
+}
+
+export function isDinnerDeleted(store: AppStore, dinnerId: string): boolean {
+  return !store.get(dinnersByIdAtom).has(dinnerId) && !isDinnerUnreadable(store, dinnerId);
 }
 
 function getWritableKey(store: AppStore, dinnerId: string): string {
@@ -41,6 +57,7 @@ export function loadDinners(store: AppStore): void {
     if (!isDinnerKey(key) || isReplacementKey(key)) continue;
     const { value: dinner, writableKey, unreadableRecords } = openRecord(snapshot, key, DINNER_FORMAT);
     if (dinner) dinners.set(dinner.id, dinner);
+    else store.get(unreadableIdsAtom).add(key.slice(KEY_PREFIX.length));
     writableKeys.set(key, writableKey);
     store.set(reportUnreadableAtom, unreadableRecords);
   }
@@ -54,7 +71,9 @@ export function saveDinner(store: AppStore, dinner: Dinner): SaveResult {
   if (dinners.get(dinner.id) === dinner) return SAVED;
 
   const result = store.set(writeRecordAtom, getWritableKey(store, dinner.id), encodeRecord(DINNER_FORMAT, dinner));
-  if (result.status === 'saved') store.set(dinnersByIdAtom, new Map(dinners).set(dinner.id, dinner));
+  if (result.status === 'refused') return result;
+  store.get(unreadableIdsAtom).delete(dinner.id);
+  store.set(dinnersByIdAtom, new Map(dinners).set(dinner.id, dinner));
   return result;
 }
 

@@ -1,3 +1,4 @@
+import { isDinnerExpired } from '@/lib/alarms';
 import { editDinner } from '@/lib/cooking';
 import type { Dinner, Settings } from '@/lib/model';
 
@@ -20,7 +21,7 @@ export function updateSettings(
   if (nextAppliances) {
     for (const { id } of store.get(dinnersAtom).filter((dinner) => !dinner.membership)) {
       changeDinner(store, id, (dinner, appliances, now) =>
-        dinner.status === 'cooking'
+        dinner.status === 'cooking' && !isDinnerExpired(dinner, now)
           ? editDinner(dinner, appliances, { now, edit: editDinnerForAppliances, nextAppliances })
           : editDinnerForAppliances(dinner)
       );

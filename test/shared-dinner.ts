@@ -10,7 +10,7 @@ import { joinDinner, openInvite } from '@/store/sharing/joining';
 import { hostedSharesAtom } from '@/store/sharing/state';
 import { POLL_INTERVAL_MS } from '@/store/sharing/subscriber';
 
-import { createDinnerWithHelpers } from './fixtures/sharing';
+import { createDinnerWithHelpers, HELPER_IDS } from './fixtures/sharing';
 import { flushPromises, startApp, type RunningApp, type TestSetup } from './start-app';
 import { getThanksgivingTime } from './times';
 
@@ -100,8 +100,14 @@ export function listRingingSteps(app: RunningApp): string[] {
 /** The open, future steps of `assigneeIds` in the plan of `app`, in the format of `listRingingSteps`. */
 export function listUpcomingSteps(app: RunningApp, ...assigneeIds: (string | null)[]): string[] {
   return readPlan(app)
-    .steps.filter((step) => assigneeIds.includes(step.assigneeId) && step.doneAt === null)
+    .steps.filter((step) => assigneeIds.includes(step.assigneeId) && step.needsAction && step.doneAt === null)
     .filter((step) => step.plannedStart > app.services.clock.now())
     .map((step) => `${step.id}@${step.plannedStart}`)
     .sort();
+}
+
+/** The open, future steps of the host's plan that ring at their time on none of the phones. */
+export function listSilentSteps(host: RunningApp, ...helpers: RunningApp[]): string[] {
+  const ringingSteps = [host, ...helpers].flatMap(listRingingSteps);
+  return listUpcomingSteps(host, null, ...HELPER_IDS).filter((step) => !ringingSteps.includes(step));
 }

@@ -5,6 +5,7 @@ export * from './dish';
 export * from './limits';
 export * from './ownership';
 export * from './plan';
+export * from './planning-bounds';
 export * from './progress';
 export * from './serving-time';
 export * from './settings';

@@ -1,12 +1,17 @@
 import * as z from 'zod/mini';
 
-import { getBlockingChecks, isCheckDue } from '../cooking';
+import { getBlockingChecks, isCheckDue, reopenStep } from '../cooking';
 import { assignDish } from '../editing';
 import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
 import { MAX_STEP_CHANGE_COUNT } from './limits';
-import { helperProgressSchema, type HelperProgress, type SharedPlan, type StepChange } from './messages';
+import {
+  helperProgressSchema,
+  type Confirmation,
+  type HelperProgress,
+  type SharedPlan,
+  type StepChange,
+} from './messages';
 import { toHelperDinner } from './plan-content';
-import { getHelperScheduleChecksum } from './schedule-checksum';
 import { applyStepChanges } from './step-changes';
 
 export const replicaSchema = z.object({
@@ -23,6 +28,9 @@ export type Replica = z.infer<typeof replicaSchema>;
 
 export type ReplicaUpdate = { replica: Replica; dinner: Dinner };
 
+/** The confirmation of a phone on which no step rings. */
+export const EMPTY_CONFIRMATION: Confirmation = { revision: 0, stepChecksums: {} };
+
 function listDoneTimes(dinner: Dinner): Record<string, number> {
   const entries = Object.entries(dinner.progress.steps);
   return Object.fromEntries(
@@ -35,19 +43,19 @@ function listMissingTimes(times: Record<string, number>, otherTimes: Record<stri
 }
 
 export function createProgress(recordId: string, helperId: string): HelperProgress {
-  return { recordId, helperId, sequence: 1, changes: [], scheduleChecksum: 'none', hasLeft: false };
+  return { recordId, helperId, sequence: 1, changes: [], confirmation: EMPTY_CONFIRMATION, hasLeft: false };
 }
 
 /** The last record of a phone. It still carries the changes that the host has not acknowledged. */
 export function createFinalProgress(progress: HelperProgress): HelperProgress {
-  return { ...progress, sequence: progress.sequence + 1, hasLeft: true };
+  return { ...progress, sequence: progress.sequence + 1, confirmation: EMPTY_CONFIRMATION, hasLeft: true };
 }
 
 /**
  * Adds to the progress record every Done that was set or removed in `dinner` since the last call.
  * Returns `replica` itself when there is nothing new to tell the host.
  */
-export function recordLocalChanges(replica: Replica, dinner: Dinner, plan: Plan): Replica {
+export function recordLocalChanges(replica: Replica, dinner: Dinner): Replica {
   const { progress, recordedDoneTimes } = replica;
   const sequence = progress.sequence + 1;
   const doneTimes = listDoneTimes(dinner);
@@ -57,11 +65,23 @@ export function recordLocalChanges(replica: Replica, dinner: Dinner, plan: Plan)
     ...createChanges('reopen', listMissingTimes(recordedDoneTimes, doneTimes)),
     ...createChanges('done', listMissingTimes(doneTimes, recordedDoneTimes)),
   ];
-  const scheduleChecksum = getHelperScheduleChecksum(plan, [progress.helperId]);
-  if (newChanges.length === 0 && scheduleChecksum === progress.scheduleChecksum) return replica;
+  if (newChanges.length === 0) return replica;
 
   const changes = [...progress.changes, ...newChanges].slice(-MAX_STEP_CHANGE_COUNT);
-  return { ...replica, recordedDoneTimes: doneTimes, progress: { ...progress, sequence, changes, scheduleChecksum } };
+  return { ...replica, recordedDoneTimes: doneTimes, progress: { ...progress, sequence, changes } };
+}
+
+/** Returns `replica` itself when its progress record already has `confirmation`. */
+export function recordConfirmation(replica: Replica, confirmation: Confirmation): Replica {
+  const { progress } = replica;
+  if (JSON.stringify(confirmation) === JSON.stringify(progress.confirmation)) return replica;
+  return { ...replica, progress: { ...progress, sequence: progress.sequence + 1, confirmation } };
+}
+
+/** `adopted` without the Done marks that the helper set between `earlier` and `later`, two states that it replaces. */
+export function reopenStepsDoneBetween(adopted: Dinner, earlier: Dinner, later: Dinner): Dinner {
+  const stepIds = listMissingTimes(listDoneTimes(later), listDoneTimes(earlier)).map(([stepId]) => stepId);
+  return stepIds.reduce((dinner, stepId) => reopenStep(dinner, stepId), adopted);
 }
 
 /** The host's plan, with the helper's changes that the host has not acknowledged applied on top. */

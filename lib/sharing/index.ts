@@ -1,5 +1,6 @@
 export { getChecksum } from './checksum';
 export type { DecodeFailureReason, EncodeResult } from './codec';
+export * from './confirmation';
 export * from './helper';
 export * from './host';
 export * from './invite-text';
@@ -7,4 +8,4 @@ export { MAX_INVITE_TEXT_LENGTH } from './limits';
 export * from './messages';
 export * from './plan-content';
 export * from './schedule-checksum';
-export { applyStepChanges } from './step-changes';
+export { applyStepChanges, markStepChanges } from './step-changes';

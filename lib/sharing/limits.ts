@@ -16,6 +16,8 @@ export const MAX_ID_LENGTH = 120;
 /** Every phone that has ever joined counts, also after it has left. */
 export const MAX_PARTICIPANT_COUNT = 8 * MAX_HELPER_COUNT;
 export const MAX_STEP_CHANGE_COUNT = 1000;
+/** A helper's later steps ring for the host too. */
+export const MAX_CONFIRMED_STEP_COUNT = 1000;
 
 // Planning is quadratic in checks and oven steps, and creates one step per repetition.
 export const MAX_CHECK_COUNT = 2 * MAX_DISH_COUNT;

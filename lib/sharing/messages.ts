@@ -3,7 +3,13 @@ import * as z from 'zod/mini';
 import { decodeMessage, encodeMessage, type DecodeResult, type EncodeResult } from './codec';
 import { sharedAppliancesSchema, sharedDinnerSchema } from './dinner-schema';
 import { counterSchema, idSchema, limitArray, limitRecord, timeSchema } from './field-schemas';
-import { MAX_PARTICIPANT_COUNT, MAX_STEP_CHANGE_COUNT, PLAN_LIMITS, PROGRESS_LIMITS } from './limits';
+import {
+  MAX_CONFIRMED_STEP_COUNT,
+  MAX_PARTICIPANT_COUNT,
+  MAX_STEP_CHANGE_COUNT,
+  PLAN_LIMITS,
+  PROGRESS_LIMITS,
+} from './limits';
 import { isSchedulable } from './plan-bounds';
 
 const planFieldsSchema = z.object({
@@ -31,6 +37,13 @@ const stepChangeSchema = z.object({
   doneAt: timeSchema,
 });
 
+const confirmationSchema = z.object({
+  /** The revision of the plan that the alarms are based on. */
+  revision: counterSchema,
+  /** By step id, the `getStepChecksum` of each step that rings on the helper's phone. */
+  stepChecksums: limitRecord(idSchema, MAX_CONFIRMED_STEP_COUNT),
+});
+
 export const helperProgressSchema = z.object({
   /** Identifies one phone's membership. */
   recordId: idSchema,
@@ -39,11 +52,11 @@ export const helperProgressSchema = z.object({
   sequence: counterSchema,
   /** Every change that the host has not acknowledged, oldest first, so the latest record replaces any lost one. */
   changes: limitArray(stepChangeSchema, MAX_STEP_CHANGE_COUNT),
-  /** The `getHelperScheduleChecksum` of the plan on the helper's phone. */
-  scheduleChecksum: idSchema,
+  confirmation: confirmationSchema,
   hasLeft: z.boolean(),
 });
 
+export type Confirmation = z.infer<typeof confirmationSchema>;
 export type StepChange = z.infer<typeof stepChangeSchema>;
 /** What one helper's phone sends. */
 export type HelperProgress = z.infer<typeof helperProgressSchema>;

@@ -18,7 +18,11 @@ export function getJoinedDinnerId(hostDinnerId: string): string {
 /** Every step is needed for the times, but only a dish that a helper works on needs its recipe. */
 function toSharedDish({ removedStepKeys, ...dish }: Dish): Dish {
   if (dish.steps.some((step) => step.assigneeId !== undefined)) return dish;
-  return { ...dish, ingredients: [], steps: dish.steps.map(({ instruction, tip, ...step }) => step) };
+  return {
+    ...dish,
+    ingredients: [],
+    steps: dish.steps.map(({ instruction, tip, takeOutInstruction, ...step }) => step),
+  };
 }
 
 export function createPlanContent(dinner: Dinner, appliances: Appliance[]): PlanContent {

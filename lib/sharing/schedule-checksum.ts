@@ -7,9 +7,14 @@ function listScheduleFields(step: PlanStep): unknown[] {
   return [step.id, step.assigneeId, step.recheckAt ?? step.plannedStart, getDialSetting(step), step.title, instruction];
 }
 
-/** Differs between two plans when a step of one of `helperIds` would ring at another time or say something else. */
-export function getHelperScheduleChecksum(plan: Plan, helperIds: string[]): string {
-  const steps = plan.steps.filter(({ assigneeId }) => assigneeId !== null && helperIds.includes(assigneeId));
+/** Differs when `step` would ring on another phone, at another time or with other words. */
+export function getStepChecksum(step: PlanStep): string {
+  return getChecksum(JSON.stringify(listScheduleFields(step)));
+}
+
+/** Differs between two plans when the `getStepChecksum` of any helper's step does. */
+export function getHelperScheduleChecksum(plan: Plan): string {
+  const steps = plan.steps.filter(({ assigneeId }) => assigneeId !== null);
   return getChecksum(JSON.stringify(steps.map(listScheduleFields)));
 }
 

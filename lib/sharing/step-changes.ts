@@ -22,16 +22,26 @@ function isRetimable({ progress }: Dinner, doneAt: number, now: number): boolean
   return now - doneAt <= MAX_RETIMING_AGE_MS && doneAt >= (progress.pinnedAt ?? -Infinity);
 }
 
+function markStepChange(dinner: Dinner, { stepId, kind, doneAt }: StepChange): Dinner {
+  const currentDoneAt = dinner.progress.steps[stepId]?.doneAt;
+  if (kind === 'reopen') return currentDoneAt === doneAt ? setDoneAt(dinner, stepId, undefined) : dinner;
+  return currentDoneAt === undefined ? setDoneAt(dinner, stepId, doneAt) : dinner;
+}
+
+/** Sets and removes the Done marks of `changes`, and moves no step. */
+export function markStepChanges(dinner: Dinner, changes: StepChange[]): Dinner {
+  return changes.reduce(markStepChange, dinner);
+}
+
 /** Applies `changes` in order. Returns `dinner` itself when none has an effect. */
 export function applyStepChanges(dinner: Dinner, appliances: Appliance[], changes: StepChange[], now: number): Dinner {
-  return changes.reduce((changed, { stepId, kind, doneAt }, index) => {
-    const currentDoneAt = changed.progress.steps[stepId]?.doneAt;
-    if (kind === 'reopen') return currentDoneAt === doneAt ? setDoneAt(changed, stepId, undefined) : changed;
-    if (currentDoneAt !== undefined) return changed;
+  return changes.reduce((changed, change, index) => {
+    const { stepId, kind, doneAt } = change;
+    const isNewDone = kind === 'done' && changed.progress.steps[stepId]?.doneAt === undefined;
+    const isRetimed = isNewDone && index >= changes.length - MAX_RETIMING_COUNT && isRetimable(changed, doneAt, now);
+    if (!isRetimed) return markStepChange(changed, change);
 
-    const isRetimed = index >= changes.length - MAX_RETIMING_COUNT && isRetimable(changed, doneAt, now);
     // The sender's clock may run ahead of this phone's.
-    const retimed = isRetimed ? completeStep(changed, appliances, { stepId, now: Math.min(doneAt, now) }) : changed;
-    return setDoneAt(retimed, stepId, doneAt);
+    return setDoneAt(completeStep(changed, appliances, { stepId, now: Math.min(doneAt, now) }), stepId, doneAt);
   }, dinner);
 }

@@ -1,3 +1,5 @@
+import { moveServingTime } from '@/lib/model';
+import { addCalendarDays, MINUTE_MS } from '@/lib/time';
 import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
 import { createRollsDinner, getPendingTimes, setAppTime } from '@/test/fixtures/alarms';
 import { flushPromises, restartApp, startApp } from '@/test/start-app';
@@ -123,4 +125,36 @@ test('a failure to list the alarms does not stop later passes', async () => {
   saveDinner(app.store, dinner);
   await flushPromises();
   expect(getPendingTimes(app, 'rolls.0')).toEqual([at(14)]);
+});
+
+test('an app that is suspended while it moves the alarms has moved the earliest and kept the others', async () => {
+  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const { cancel } = app.services.alarmScheduler;
+  jest
+    .spyOn(app.services.alarmScheduler, 'cancel')
+    .mockImplementationOnce(cancel)
+    .mockReturnValue(new Promise(() => {}));
+  saveDinner(app.store, moveServingTime(dinner, dinner.serveAt + 5 * MINUTE_MS));
+  await flushPromises();
+  expect([getPendingTimes(app, 'rolls.0'), getPendingTimes(app, 'rolls.1')]).toEqual([[at(14, 5)], [at(14, 30)]]);
+});
+
+test('the alarms return when a clock that was days ahead is corrected', async () => {
+  const app = await startApp({ now: addCalendarDays(at(13), 3), dinners: [dinner] });
+  await setAppTime(app, at(13));
+  expect(getPendingTimes(app, 'rolls.0')).toEqual([at(14)]);
+});
+
+test('a dinner that one launch cannot read keeps its alarms', async () => {
+  const app = await startApp({ now: at(13), dinners: [dinner] });
+  jest.spyOn(app.services.storage, 'getItem').mockRejectedValue(new Error('database is locked'));
+  expect(getPendingTimes(await restartApp(app), 'rolls.0')).toEqual([at(14)]);
+});
+
+test('an open app schedules the alarms beyond the pending limit as earlier ones fire', async () => {
+  const steps = Array.from({ length: 70 }, () => ({ durationMin: 2 }));
+  const app = await startApp({ now: at(13), dinners: [createRollsDinner(at(14), steps)] });
+  expect(getPendingTimes(app, 'rolls.69')).toEqual([]);
+  await setAppTime(app, at(14, 30));
+  expect(getPendingTimes(app, 'rolls.69')).toEqual([at(16, 18)]);
 });

@@ -5,16 +5,19 @@ import { floorToMinute } from '@/lib/time';
 import type { Services } from '@/services/services';
 
 import { servicesAtom, type AppStore } from '../app-store';
-import { dinnersAtom } from '../dinners';
+import { dinnersAtom, isDinnerUnreadable } from '../dinners';
 import { timeZoneAtom } from '../locale';
 import { settingsAtom } from '../settings';
-import { plannedAlarmsAtom, testAlarmAtAtom } from './planned-alarms';
+import { hostedSharesAtom } from '../sharing/state';
+import { listPlannedAlarms, testAlarmAtAtom } from './planned-alarms';
 
 /** `null` until the system has answered for the first time. */
 export const alarmCapabilityAtom = atom<AlarmCapability | null>(null);
 
 /** Whether the latest pass left an alarm unscheduled, uncancelled or on the fallback path. */
 export const hasAlarmFailureAtom = atom(false);
+
+type Operation = () => Promise<void>;
 
 type ReconcilerState = {
   /** The latest pass, running or queued. */
@@ -40,8 +43,24 @@ async function scheduleAlarm({ alarmScheduler, clock }: Services, alarm: Alarm):
   if (result === 'denied') throw new Error(`The system denied alarm ${id}.`);
 }
 
+/**
+ * Cancels and schedules in turn, earliest first. The system's limit is then never exceeded, and an app that is
+ * suspended during the pass is not left without alarms.
+ */
+function listOperations(services: Services, toCancel: Alarm[], toSchedule: Alarm[]): Operation[] {
+  const staleAlarms = [...toCancel].sort((a, b) => a.fireAt - b.fireAt);
+  const operations: Operation[] = [];
+  for (let index = 0; index < Math.max(staleAlarms.length, toSchedule.length); index += 1) {
+    const staleAlarm = staleAlarms[index];
+    const alarm = toSchedule[index];
+    if (staleAlarm) operations.push(() => services.alarmScheduler.cancel(staleAlarm.id));
+    if (alarm) operations.push(() => scheduleAlarm(services, alarm));
+  }
+  return operations;
+}
+
 /** Runs every operation in order, also after one has rejected. Resolves to whether all of them succeeded. */
-async function runOperations(operations: (() => Promise<void>)[]): Promise<boolean> {
+async function runOperations(operations: Operation[]): Promise<boolean> {
   let isComplete = true;
   for (const runOperation of operations) {
     await runOperation().catch(() => (isComplete = false));
@@ -62,21 +81,16 @@ async function runPass(store: AppStore, state: ReconcilerState): Promise<boolean
 
   const scheduled = await alarmScheduler.listScheduled();
   const replacesAll = capabilityKey !== state.appliedCapabilityKey;
-  const diff = diffAlarms(store.get(plannedAlarmsAtom), scheduled, { now: clock.now(), capability, replacesAll });
+  const unreadableDinnerAlarms = scheduled.filter(({ dinnerId }) => isDinnerUnreadable(store, dinnerId));
+  const planned = [...listPlannedAlarms(store), ...unreadableDinnerAlarms];
+  const diff = diffAlarms(planned, scheduled, { now: clock.now(), capability, replacesAll });
   const dinnerIds = new Set(store.get(dinnersAtom).map((dinner) => dinner.id));
-  const deletedIds = new Set([...state.dinnerIds].filter((id) => !dinnerIds.has(id)));
+  const deletedIds = [...state.dinnerIds].filter((id) => !dinnerIds.has(id));
+  const toCancel = diff.toCancel.filter(({ dinnerId }) => !deletedIds.includes(dinnerId));
 
-  // Cancelling first frees slots under the system's limit.
   const isComplete = await runOperations([
-    ...[...deletedIds].map((id) => () => alarmScheduler.cancelAll(id)),
-    ...diff.toCancel
-      .filter(({ dinnerId }) => !deletedIds.has(dinnerId))
-      .map(
-        ({ id }) =>
-          () =>
-            alarmScheduler.cancel(id)
-      ),
-    ...diff.toSchedule.map((alarm) => () => scheduleAlarm(services, alarm)),
+    ...deletedIds.map((id) => () => alarmScheduler.cancelAll(id)),
+    ...listOperations(services, toCancel, diff.toSchedule),
   ]);
   state.dinnerIds = dinnerIds;
   if (replacesAll) state.appliedCapabilityKey = isComplete ? capabilityKey : '';
@@ -106,8 +120,9 @@ export function startAlarmReconciler(store: AppStore): () => void {
     void reconcileAlarms(store);
   }
 
+  const sources = [dinnersAtom, settingsAtom, hostedSharesAtom, timeZoneAtom, testAlarmAtAtom];
   const subscriptions = [
-    ...[dinnersAtom, settingsAtom, timeZoneAtom, testAlarmAtAtom].map((source) => store.sub(source, requestPass)),
+    ...sources.map((source) => store.sub(source, requestPass)),
     lifecycle.subscribeToResume(requestPass),
     clock.subscribe(() => {
       const minute = floorToMinute(clock.now());

@@ -4,7 +4,7 @@ import { getAlarmLevel, RING_TIMEOUT_MS, selectAlarmPath, type Alarm, type Sched
 
 import { servicesAtom, type AppStore } from '../app-store';
 import { dinnersAtom } from '../dinners';
-import { plannedAlarmsAtom } from './planned-alarms';
+import { listPlannedAlarms } from './planned-alarms';
 import { alarmCapabilityAtom } from './reconciler';
 
 export type RingingAlarm = { alarm: Alarm; source: 'system' | 'app' };
@@ -61,7 +61,7 @@ export function startAlarmRinger(store: AppStore): () => void {
 
   function getRecentAlarms(): Alarm[] {
     const now = clock.now();
-    return store.get(plannedAlarmsAtom).filter(({ fireAt }) => fireAt <= now && now - fireAt < RING_TIMEOUT_MS);
+    return listPlannedAlarms(store).filter(({ fireAt }) => fireAt <= now && now - fireAt < RING_TIMEOUT_MS);
   }
 
   function ringAlarm(alarm: Alarm, scheduled: ScheduledAlarm[]): void {
@@ -107,7 +107,7 @@ export function startAlarmRinger(store: AppStore): () => void {
   }
 
   function hideUnplannedAlarms(): void {
-    hideAlarms(store, ({ alarm }) => !store.get(plannedAlarmsAtom).some(({ id }) => id === alarm.id));
+    hideAlarms(store, ({ alarm }) => !listPlannedAlarms(store).some(({ id }) => id === alarm.id));
   }
 
   function handleTick(): void {

@@ -1,18 +1,24 @@
+import { selectAlarmPath } from '@/lib/alarms';
 import {
   adoptPlan,
+  createConfirmation,
   decodePlan,
   decodeProgressRecords,
+  EMPTY_CONFIRMATION,
   encodeProgress,
   getJoinedDinnerId,
+  recordConfirmation,
   type HelperProgress,
 } from '@/lib/sharing';
 import type { PlanRecord } from '@/services/plan-share/plan-share';
 
+import { alarmCapabilityAtom, hasAlarmFailureAtom, reconcileAlarms } from '../alarms/reconciler';
 import { servicesAtom, type AppStore } from '../app-store';
 import { getDinnerAtom } from '../dinners';
+import { getPlanAtom } from '../plans';
 import { flushWrites } from '../storage/persistence';
 import { endJoinedShare, refreshJoinedShare, saveReplica } from './joined-share';
-import { SYNC_SUCCEEDED, type JoinedShare, type SyncResult } from './state';
+import { joinedSharesAtom, setEntry, SYNC_DEFERRED, SYNC_SUCCEEDED, type JoinedShare, type SyncResult } from './state';
 
 /** `undefined` once the helper has left the share `inviteId`, which can happen during any request. */
 function readLiveShare(store: AppStore, dinnerId: string, inviteId: string): JoinedShare | undefined {
@@ -41,11 +47,31 @@ export function receivePlan(store: AppStore, dinnerId: string, inviteId: string,
     : { status: 'failed', reason: 'tooLarge' };
 }
 
+function canRingSteps(store: AppStore): boolean {
+  const capability = store.get(alarmCapabilityAtom);
+  return capability !== null && selectAlarmPath(capability, true) !== null && !store.get(hasAlarmFailureAtom);
+}
+
+/** The host stops ringing the steps that this phone confirms, so it confirms them only once they are scheduled. */
+async function confirmAlarms(store: AppStore, dinnerId: string, inviteId: string): Promise<void> {
+  const revision = readLiveShare(store, dinnerId, inviteId)?.replica.revision;
+  const dinner = store.get(getDinnerAtom(dinnerId));
+  const plan = store.get(getPlanAtom(dinnerId));
+  if (revision === undefined || !dinner || !plan) return;
+
+  await reconcileAlarms(store);
+  const share = readLiveShare(store, dinnerId, inviteId);
+  if (!share) return;
+  const confirmation = canRingSteps(store) ? createConfirmation(dinner, plan, revision) : EMPTY_CONFIRMATION;
+  const replica = recordConfirmation(share.replica, confirmation);
+  if (replica !== share.replica) setEntry(store, joinedSharesAtom, dinnerId, { ...share, replica });
+}
+
 export async function sendProgress(store: AppStore, inviteId: string, progress: HelperProgress): Promise<SyncResult> {
   const encoded = encodeProgress(progress);
   if (encoded.status === 'failed') return encoded;
   // The host ignores a sequence number that it has seen, so one must never be reused after a crash.
-  await flushWrites(store);
+  if (!(await flushWrites(store))) return SYNC_DEFERRED;
   return store.get(servicesAtom).planShare.sendProgress(inviteId, progress.recordId, encoded.payload);
 }
 
@@ -60,6 +86,7 @@ export async function syncJoinedShare(store: AppStore, dinnerId: string, inviteI
 
   const { plan, progressPayloads } = fetched.value;
   const received = plan ? receivePlan(store, dinnerId, inviteId, plan) : SYNC_SUCCEEDED;
+  await confirmAlarms(store, dinnerId, inviteId);
   const progress = readLiveShare(store, dinnerId, inviteId)?.replica.progress;
   if (!progress) return received;
 

@@ -3,19 +3,21 @@ import {
   applyStepChanges,
   decodeProgressRecords,
   getHelperScheduleChecksum,
+  markStepChanges,
   receiveProgress,
   type HelperProgress,
   type StepChange,
 } from '@/lib/sharing';
 
 import { servicesAtom, type AppStore } from '../app-store';
-import { changeDinner } from '../dinner-actions';
-import { getDinnerAtom } from '../dinners';
+import { saveSyncedDinner } from '../dinner-actions';
+import { getDinnerAtom, saveDinner } from '../dinners';
 import { getPlanAtom } from '../plans';
-import { flushWrites } from '../storage/persistence';
+import { appliancesAtom } from '../settings';
+import { flushWrites, type SaveResult } from '../storage/persistence';
 import { applyLiveShare, stopSharing } from './hosting';
-import { getHostedShare, prepareOutgoingPlan, updateHostedShare } from './outgoing-plan';
-import { SYNC_SUCCEEDED, type LiveShare, type SyncResult } from './state';
+import { getHostedShare, prepareOutgoingPlan, skipPastRevision, updateHostedShare } from './outgoing-plan';
+import { SYNC_DEFERRED, SYNC_SUCCEEDED, type LiveShare, type SyncResult } from './state';
 
 type HostState = { dinner: Dinner; plan: Plan; live: LiveShare };
 
@@ -27,41 +29,32 @@ function readHostState(store: AppStore, dinnerId: string, inviteId: string): Hos
   return dinner && plan && live?.inviteId === inviteId ? { dinner, plan, live } : null;
 }
 
-function describeChange({ dinner, plan }: HostState, helperId: string, { kind, stepId }: StepChange): string {
-  const helperName = dinner.helpers.find(({ id }) => id === helperId)?.displayName;
-  const title = plan.steps.find(({ id }) => id === stepId)?.title;
-  return `${kind === 'done' ? 'Done' : 'Reopened'} by ${helperName}: ${title}`;
+/** A Done that replans the dinner ends the host's Undo, whose earlier states no longer fit the times. */
+function saveStepChanges(store: AppStore, dinner: Dinner, changes: StepChange[]): SaveResult {
+  const changed = applyStepChanges(dinner, store.get(appliancesAtom), changes, store.get(servicesAtom).clock.now());
+  if (changed.progress.pinnedAt !== dinner.progress.pinnedAt) return saveDinner(store, changed);
+  return saveSyncedDinner(store, changed, (earlier) => markStepChanges(earlier, changes));
 }
 
 /** The dinner is saved before the acknowledgement, so that a crash between the two cannot lose a Done. */
-function mergeProgress(store: AppStore, state: HostState, progress: HelperProgress): void {
-  const { dinner, plan, live } = state;
+function mergeProgress(store: AppStore, { dinner, plan, live }: HostState, progress: HelperProgress): void {
   const { participants, changes } = receiveProgress(live.participants, plan, progress);
-  const lastChange = changes.at(-1);
-  if (lastChange) {
-    const result = changeDinner(
-      store,
-      dinner.id,
-      (current, appliances, now) => applyStepChanges(current, appliances, changes, now),
-      { undoLabel: describeChange(state, progress.helperId, lastChange) }
-    );
-    if (result.status === 'refused') return;
-  }
-  if (participants !== live.participants) updateHostedShare(store, dinner.id, { live: { ...live, participants } });
+  if (participants === live.participants || saveStepChanges(store, dinner, changes).status === 'refused') return;
+  updateHostedShare(store, dinner.id, { live: { ...live, participants } });
 }
 
-async function publishPlan(store: AppStore, state: HostState, cloudRevision?: number): Promise<SyncResult> {
+async function publishPlan(store: AppStore, state: HostState, cloudRevision: number): Promise<SyncResult> {
   const { dinner, plan, live } = state;
+  skipPastRevision(store, dinner.id, cloudRevision);
   const outgoingPlan = prepareOutgoingPlan(store, dinner.id);
   if (!outgoingPlan || outgoingPlan.revision === cloudRevision) return SYNC_SUCCEEDED;
   const encoded = outgoingPlan.encodePayload();
   if (encoded.status === 'failed') return encoded;
 
-  const helperIds = dinner.helpers.map(({ id }) => id);
-  const scheduleChecksum = getHelperScheduleChecksum(plan, helperIds);
+  const scheduleChecksum = getHelperScheduleChecksum(plan);
   const hasHelperPhone = live.participants.some(({ hasLeft }) => !hasLeft);
   // A helper discards the changes that this plan acknowledges, so they must be on disk first.
-  await flushWrites(store);
+  if (!(await flushWrites(store))) return SYNC_DEFERRED;
   const result = await store.get(servicesAtom).planShare.publish({
     inviteId: live.inviteId,
     revision: outgoingPlan.revision,
@@ -91,5 +84,5 @@ export async function syncHostedShare(store: AppStore, dinnerId: string, inviteI
   if (merged) applyLiveShare(store, merged.dinner);
 
   const state = readHostState(store, dinnerId, inviteId);
-  return state ? publishPlan(store, state, fetched.value.plan?.revision) : SYNC_SUCCEEDED;
+  return state ? publishPlan(store, state, fetched.value.plan?.revision ?? 0) : SYNC_SUCCEEDED;
 }

@@ -2,7 +2,8 @@ import type { Dinner } from '@/lib/model';
 import { formatCopyMessage, getCopyChecksum, markJoinedHelpers } from '@/lib/sharing';
 
 import { servicesAtom, type AppStore } from '../app-store';
-import { getDinnerAtom, saveDinner } from '../dinners';
+import { saveSyncedDinner } from '../dinner-actions';
+import { getDinnerAtom } from '../dinners';
 import { getPlanAtom } from '../plans';
 import { getHostedShare, prepareOutgoingPlan, updateHostedShare } from './outgoing-plan';
 import { hostedSharesAtom, queueClosing, setEntry, syncStatusesAtom, type SyncResult } from './state';
@@ -16,9 +17,13 @@ export type SendCopyResult = { status: 'presented' } | { status: 'failed' | 'too
 /** Copies the live share's state into the dinner, where it decides which steps ring for the host. */
 export function applyLiveShare(store: AppStore, dinner: Dinner): void {
   const { live } = getHostedShare(store, dinner.id);
-  const marked = markJoinedHelpers(dinner, live?.participants ?? []);
   const sharedZoneId = live?.inviteId;
-  saveDinner(store, marked.sharedZoneId === sharedZoneId ? marked : { ...marked, sharedZoneId });
+
+  function markShare(unmarked: Dinner): Dinner {
+    const marked = markJoinedHelpers(unmarked, live?.participants ?? []);
+    return marked.sharedZoneId === sharedZoneId ? marked : { ...marked, sharedZoneId };
+  }
+  saveSyncedDinner(store, markShare(dinner), markShare);
 }
 
 export async function createInvite(store: AppStore, dinner: Dinner): Promise<SyncResult> {

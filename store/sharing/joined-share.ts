@@ -1,9 +1,14 @@
-import { dinnerSchema, type Dinner } from '@/lib/model';
-import { createFinalProgress, recordLocalChanges, silenceDinner, type ReplicaUpdate } from '@/lib/sharing';
+import {
+  createFinalProgress,
+  recordLocalChanges,
+  reopenStepsDoneBetween,
+  silenceDinner,
+  type ReplicaUpdate,
+} from '@/lib/sharing';
 
 import type { AppStore } from '../app-store';
+import { saveSyncedDinner } from '../dinner-actions';
 import { getDinnerAtom, saveDinner } from '../dinners';
-import { getPlanAtom } from '../plans';
 import type { SaveResult } from '../storage/persistence';
 import { joinedSharesAtom, queueClosing, setEntry, syncStatusesAtom, type JoinedShare } from './state';
 
@@ -11,24 +16,18 @@ import { joinedSharesAtom, queueClosing, setEntry, syncStatusesAtom, type Joined
 export function refreshJoinedShare(store: AppStore, dinnerId: string): JoinedShare | undefined {
   const share = store.get(joinedSharesAtom)[dinnerId];
   const dinner = store.get(getDinnerAtom(dinnerId));
-  const plan = store.get(getPlanAtom(dinnerId));
-  if (!share || share.endReason || !dinner || !plan) return share;
+  if (!share || share.endReason || !dinner) return share;
 
-  const replica = recordLocalChanges(share.replica, dinner, plan);
+  const replica = recordLocalChanges(share.replica, dinner);
   const refreshed = replica === share.replica ? share : { ...share, replica };
   setEntry(store, joinedSharesAtom, dinnerId, refreshed);
   return refreshed;
 }
 
-/** Parsing puts the keys in one order. */
-function isSameDinner(first: Dinner, second: Dinner): boolean {
-  return JSON.stringify(dinnerSchema.parse(first)) === JSON.stringify(dinnerSchema.parse(second));
-}
-
-/** An equal dinner is not replaced, because that would end the helper's Undo as soon as the host confirms a Done. */
+/** The helper's Undo outlasts the new plan: it then removes that helper's Done marks from it. */
 export function saveReplica(store: AppStore, { dinner, replica }: ReplicaUpdate, inviteId: string | null): SaveResult {
-  const stored = store.get(getDinnerAtom(dinner.id));
-  const result = saveDinner(store, stored && isSameDinner(stored, dinner) ? stored : dinner);
+  const stored = store.get(getDinnerAtom(dinner.id)) ?? dinner;
+  const result = saveSyncedDinner(store, dinner, (earlier) => reopenStepsDoneBetween(dinner, earlier, stored));
   if (result.status === 'saved') setEntry(store, joinedSharesAtom, dinner.id, { replica, inviteId, endReason: null });
   return result;
 }

@@ -1,4 +1,4 @@
-import { pushBackDinner } from '@/lib/cooking';
+import { pushBackDinner, reopenStep } from '@/lib/cooking';
 import { removeHelper } from '@/lib/editing';
 import { DEFAULT_OVEN } from '@/lib/model';
 import { MINUTE_MS } from '@/lib/time';
@@ -116,11 +116,11 @@ describe('a helper’s Done', () => {
     expect(readDoneAt(host, MAYA_STEP_ID)).toBeDefined();
   });
 
-  it('is not applied again after the host undoes it', async () => {
+  it('is not applied again after the host reopens the step', async () => {
     const { host, helper } = await startHostAndHelper();
     await markDone(helper, MAYA_STEP_ID);
     await pollPhones(host);
-    undoLastChange(host.store, HOST_DINNER.id);
+    changeDinner(host.store, HOST_DINNER.id, (dinner) => reopenStep(dinner, MAYA_STEP_ID));
     await pollPhones(helper, host, helper, host);
     expect([readDoneAt(host, MAYA_STEP_ID), readDoneAt(helper, MAYA_STEP_ID)]).toEqual([undefined, undefined]);
   });

@@ -6,6 +6,7 @@ import {
   getChecksum,
   getNextRevision,
   listAcknowledgements,
+  updateStepRevisions,
   type EncodeResult,
 } from '@/lib/sharing';
 
@@ -13,21 +14,23 @@ import { servicesAtom, type AppStore } from '../app-store';
 import { getDinnerAtom } from '../dinners';
 import { timeZoneAtom } from '../locale';
 import { memoizeById } from '../memoize-by-id';
+import { getPlanAtom } from '../plans';
 import { appliancesAtom } from '../settings';
 import { hostedSharesAtom, setEntry, type HostedShare } from './state';
 
-const NEW_SHARE: HostedShare = { revision: 0, contentChecksum: '', copyChecksum: null, live: null };
+const NEW_SHARE: HostedShare = { revision: 0, contentChecksum: '', stepRevisions: {}, copyChecksum: null, live: null };
 
 export type OutgoingPlan = { revision: number; encodePayload(): EncodeResult };
 
 const getContentAtom = memoizeById((dinnerId) =>
   atom((get) => {
     const dinner = get(getDinnerAtom(dinnerId));
-    if (!dinner) return undefined;
+    const plan = get(getPlanAtom(dinnerId));
+    if (!dinner || !plan) return undefined;
     // `dayBeforeEnd` is a local time.
     get(timeZoneAtom);
     const content = createPlanContent(dinner, get(appliancesAtom));
-    return { content, checksum: getChecksum(JSON.stringify(content)) };
+    return { dinner, plan, content, checksum: getChecksum(JSON.stringify(content)) };
   })
 );
 
@@ -37,6 +40,12 @@ export function getHostedShare(store: AppStore, dinnerId: string): HostedShare {
 
 export function updateHostedShare(store: AppStore, dinnerId: string, changes: Partial<HostedShare>): void {
   setEntry(store, hostedSharesAtom, dinnerId, { ...getHostedShare(store, dinnerId), ...changes });
+}
+
+/** Helpers adopt only a higher revision, so a phone that was restored from a backup continues after `cloudRevision`. */
+export function skipPastRevision(store: AppStore, dinnerId: string, cloudRevision: number): void {
+  if (cloudRevision <= getHostedShare(store, dinnerId).revision) return;
+  updateHostedShare(store, dinnerId, { revision: cloudRevision, contentChecksum: '', stepRevisions: {} });
 }
 
 /** The dinner's current state, with a new revision if it has changed; `null` when the dinner has been deleted. */
@@ -50,6 +59,9 @@ export function prepareOutgoingPlan(store: AppStore, dinnerId: string): Outgoing
   const contentChecksum = current.checksum + getChecksum(JSON.stringify(acknowledgements));
   const isCurrent = contentChecksum === share.contentChecksum;
   const revision = isCurrent ? share.revision : getNextRevision(share.revision, sentAt);
-  if (!isCurrent) updateHostedShare(store, dinnerId, { revision, contentChecksum });
+  if (!isCurrent) {
+    const stepRevisions = updateStepRevisions(share.stepRevisions, current.dinner, current.plan, revision);
+    updateHostedShare(store, dinnerId, { revision, contentChecksum, stepRevisions });
+  }
   return { revision, encodePayload: () => encodePlan({ ...current.content, revision, sentAt, acknowledgements }) };
 }

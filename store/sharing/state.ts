@@ -11,6 +11,8 @@ const hostedShareSchema = z.object({
   revision: z.number(),
   /** Of the content that `revision` stands for. */
   contentChecksum: z.string(),
+  /** The `StepRevisions` as of `revision`. */
+  stepRevisions: z.record(z.string(), z.number()),
   /** The `getCopyChecksum` of the last copy that was sent. */
   copyChecksum: z.nullable(z.string()),
   live: z.nullable(
@@ -53,6 +55,9 @@ export type SyncResult =
   { status: 'succeeded' } | { status: 'failed'; reason: SyncFailureReason; retryAfterMs?: number };
 
 export const SYNC_SUCCEEDED: SyncResult = { status: 'succeeded' };
+
+/** The result of a sync that sends nothing, because the state that it would send is not in storage yet. */
+export const SYNC_DEFERRED: SyncResult = { status: 'failed', reason: 'unavailable' };
 
 // These three are keyed by dinner id.
 export const hostedSharesAtom = createStoredAtom('hosted-shares', z.record(z.string(), hostedShareSchema), {});

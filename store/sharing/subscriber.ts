@@ -4,7 +4,7 @@ import { SECOND_MS } from '@/lib/time';
 import type { Unsubscribe } from '@/services/listeners';
 
 import { servicesAtom, type AppStore } from '../app-store';
-import { dinnersAtom, getDinnerAtom } from '../dinners';
+import { dinnersAtom, getDinnerAtom, isDinnerDeleted } from '../dinners';
 import { appliancesAtom } from '../settings';
 import { receivePlan } from './helper-sync';
 import { applyLiveShare, forgetHostedShare } from './hosting';
@@ -17,10 +17,10 @@ export const POLL_INTERVAL_MS = 10 * SECOND_MS;
 /** The part of syncing that needs no network. */
 function reconcileLocalState(store: AppStore): void {
   for (const dinnerId of Object.keys(store.get(hostedSharesAtom))) {
-    if (!store.get(getDinnerAtom(dinnerId))) forgetHostedShare(store, dinnerId);
+    if (isDinnerDeleted(store, dinnerId)) forgetHostedShare(store, dinnerId);
   }
   for (const dinnerId of Object.keys(store.get(joinedSharesAtom))) {
-    if (!store.get(getDinnerAtom(dinnerId))) forgetJoinedShare(store, dinnerId);
+    if (isDinnerDeleted(store, dinnerId)) forgetJoinedShare(store, dinnerId);
   }
   // A dinner that is restored after its share was closed must ring all its steps again.
   for (const dinner of store.get(dinnersAtom)) {
@@ -61,7 +61,12 @@ export function startSharing(store: AppStore): () => void {
   let previousDinners = new Set(store.get(dinnersAtom));
   let polledAt = clock.now();
 
-  function syncShares(shouldSync: (dinner: Dinner) => boolean = () => true): void {
+  /** Only the host can move a past dinner to a later date, so only a helper has to check it. */
+  function canChange(dinner: Dinner): boolean {
+    return dinner.membership !== undefined || !isDinnerExpired(dinner, clock.now());
+  }
+
+  function syncShares(shouldSync: (dinner: Dinner) => boolean = canChange): void {
     polledAt = clock.now();
     void syncClosingShares(store);
     for (const dinnerId of store.get(liveInviteIdsAtom).keys()) {

@@ -11,8 +11,8 @@ const CLOSING_TASK_KEY = 'closing';
 /** By task key, the end of the last run, and whether that run is still waiting to start. */
 const taskQueuesAtom = atom(() => new Map<string, { lastRun: Promise<void>; isWaiting: boolean }>());
 
-/** The cloud asked for no request before this time. */
-const retryAtAtom = atom(0);
+/** The period in which the cloud asked for no request. It has a start, because the device's clock can be set back. */
+const pauseAtom = atom({ start: 0, end: 0 });
 
 /** The invite id of each live share, by dinner id. */
 export const liveInviteIdsAtom = atom((get) => {
@@ -41,9 +41,12 @@ function enqueueTask(store: AppStore, key: string, task: () => Promise<void>): P
 async function sendRequests(store: AppStore, send: () => Promise<SyncResult>): Promise<SyncResult | null> {
   const { clock, network } = store.get(servicesAtom);
   if (!(await network.isOnline())) return { status: 'failed', reason: 'offline' };
-  if (clock.now() < store.get(retryAtAtom)) return null;
+  const pause = store.get(pauseAtom);
+  if (clock.now() >= pause.start && clock.now() < pause.end) return null;
   const result = await send();
-  if (result.status === 'failed' && result.retryAfterMs) store.set(retryAtAtom, clock.now() + result.retryAfterMs);
+  if (result.status === 'failed' && result.retryAfterMs) {
+    store.set(pauseAtom, { start: clock.now(), end: clock.now() + result.retryAfterMs });
+  }
   return result;
 }
 

@@ -39,6 +39,12 @@ describe('publishing', () => {
     expect(getPublishedCard(await startCookingApp())?.title).toBe('Prepare the turkey');
   });
 
+  it('publishes again when the clock is set back', async () => {
+    const app = await startCookingApp({ now: at(15) });
+    await runAndSettle(() => app.services.clock.setTime(PREPARE_AT));
+    expect(getPublishedCard(app)?.title).toBe('Prepare the turkey');
+  });
+
   it('publishes a change', async () => {
     const app = await startCookingApp({ now: at(9) });
     await runAndSettle(() =>

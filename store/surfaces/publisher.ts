@@ -15,12 +15,14 @@ const RETRY_DELAY_MS = MINUTE_MS;
 export function startSurfacePublisher(store: AppStore): () => void {
   const { clock, lifecycle, surfaces } = store.get(servicesAtom);
   let publishedJson = '';
+  let builtAt = clock.now();
   let nextPassAt = Infinity;
   let lastPass = Promise.resolve();
   let isPassQueued = false;
 
   async function publishSnapshot(): Promise<void> {
     const snapshot = buildCurrentSnapshot(store);
+    builtAt = clock.now();
     const json = JSON.stringify(snapshot);
     nextPassAt = snapshot.frames[1]?.startAt ?? Infinity;
     if (json === publishedJson) return;
@@ -58,7 +60,9 @@ export function startSurfacePublisher(store: AppStore): () => void {
       requestPass();
     }),
     clock.subscribe(() => {
-      if (clock.now() >= nextPassAt && lifecycle.isActive()) requestPass();
+      // A snapshot has no frame for the time before it was built, which a clock that is set back reaches.
+      const isOutdated = clock.now() >= nextPassAt || clock.now() < builtAt;
+      if (isOutdated && lifecycle.isActive()) requestPass();
     }),
   ];
   requestPass();

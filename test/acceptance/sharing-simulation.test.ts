@@ -10,6 +10,7 @@ import {
   HOST_DINNER,
   joinAsHelper,
   listRingingSteps,
+  listSilentSteps,
   listUpcomingSteps,
   markDone,
   pollPhones,
@@ -35,6 +36,7 @@ const EVENT_KINDS = [
   'wait',
   'offline',
   'online',
+  'suspend',
   'restart',
   'deliver',
   'repeat',
@@ -47,10 +49,15 @@ const eventArbitrary = fc.record({
 });
 
 type SimulationEvent = { kind: (typeof EVENT_KINDS)[number]; phoneIndex: number; choice: number };
-type Simulation = { phones: RunningApp[]; messages: (() => void)[]; doneStepIds: Set<string> };
+type Simulation = {
+  phones: RunningApp[];
+  messages: (() => void)[];
+  doneStepIds: Set<string>;
+  suspendedPhones: Set<RunningApp>;
+};
 
 async function applyEvent(
-  { phones, messages, doneStepIds }: Simulation,
+  { phones, messages, doneStepIds, suspendedPhones }: Simulation,
   { kind, phoneIndex, choice }: SimulationEvent
 ) {
   const [{ store: hostStore }] = phones;
@@ -59,6 +66,7 @@ async function applyEvent(
   const messageIndex = choice % Math.max(1, messages.length);
   switch (kind) {
     case 'done': {
+      if (suspendedPhones.has(phone)) return;
       const ownSteps = readPlan(phone).steps.filter(
         (step) => step.kind === 'recipe' && step.assigneeId === assigneeId && step.dishId !== REASSIGNED_DISH_ID
       );
@@ -82,6 +90,11 @@ async function applyEvent(
     case 'offline':
     case 'online':
       return setOnline(phone, kind === 'online');
+    case 'suspend':
+      // Its alarms stay, and it takes no further part until it is restarted.
+      if (phoneIndex === 0) return;
+      suspendedPhones.add(phone);
+      return phone.stop();
     case 'restart':
       phones[phoneIndex] = await restartApp(phone);
       return;
@@ -94,10 +107,18 @@ async function applyEvent(
   }
 }
 
-/** Holds every write and push until an event delivers, repeats or drops it; then heals the network. */
+/** Leaves out a step that a helper has completed without the host knowing yet. */
+function listSilentOpenSteps({ phones: [host, ...helpers], doneStepIds }: Simulation): string[] {
+  return listSilentSteps(host, ...helpers).filter((step) => !doneStepIds.has(step.slice(0, step.lastIndexOf('@'))));
+}
+
+/**
+ * Holds every write and push until an event delivers, repeats or drops it; then heals the network. After every event,
+ * each open step must ring at its current time on at least one phone.
+ */
 async function runSimulation(events: SimulationEvent[]): Promise<Simulation> {
   const { cloud, host, url } = await startHost();
-  const simulation: Simulation = { phones: [host], messages: [], doneStepIds: new Set() };
+  const simulation: Simulation = { phones: [host], messages: [], doneStepIds: new Set(), suspendedPhones: new Set() };
   const { phones, messages } = simulation;
   cloud.transmit = (deliver) => messages.push(deliver);
   for (const helperId of HELPER_IDS) phones.push(await joinAsHelper(await startPhone(cloud), url, helperId));
@@ -105,10 +126,14 @@ async function runSimulation(events: SimulationEvent[]): Promise<Simulation> {
   for (const event of events) {
     await applyEvent(simulation, event);
     await flushPromises();
+    expect(listSilentOpenSteps(simulation)).toEqual([]);
   }
 
   cloud.transmit = (deliver) => deliver();
-  for (const phone of phones) await setOnline(phone, true);
+  for (const [index, phone] of phones.entries()) {
+    if (simulation.suspendedPhones.has(phone)) phones[index] = await restartApp(phone);
+    await setOnline(phones[index], true);
+  }
   // The oldest messages arrive last, and overwrite newer records.
   for (const deliver of messages.reverse()) deliver();
   for (let round = 0; round < 3; round += 1) await pollPhones(...phones);
@@ -124,7 +149,7 @@ function listStepStates(app: RunningApp) {
   }));
 }
 
-it('converges a host and three helpers through dropped, repeated and reordered messages and restarts', async () => {
+it('rings every step, and converges a host and three helpers, through dropped, repeated and reordered messages and restarts', async () => {
   const property = fc.asyncProperty(fc.array(eventArbitrary, { minLength: 60, maxLength: 60 }), async (events) => {
     const { phones, doneStepIds } = await runSimulation(events);
     const [host] = phones;

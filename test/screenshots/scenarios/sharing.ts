@@ -5,10 +5,13 @@ import { DEFAULT_OVEN } from '@/lib/model';
 import { buildPlan } from '@/lib/scheduling';
 import {
   adoptPlan,
+  createConfirmation,
   createProgress,
+  EMPTY_CONFIRMATION,
   formatCopyLink,
-  getHelperScheduleChecksum,
   silenceDinner,
+  toHelperDinner,
+  updateStepRevisions,
   type Participant,
 } from '@/lib/sharing';
 import type { ShareFailureReason } from '@/services/plan-share/plan-share';
@@ -18,6 +21,7 @@ import { DEFAULT_NOW, getThanksgivingTime } from '../../times';
 import type { Scenario } from '../scenario';
 
 const dinner = createDinnerWithHelpers();
+const plan = buildPlan(dinner, [DEFAULT_OVEN]);
 const inviteId = '0aB3dE5fG7hJ9kL1';
 const inviteUrl = `https://www.icloud.com/share/${inviteId}`;
 const plans = { [inviteId]: { revision: 1, payload: getPlanPayload() } };
@@ -37,15 +41,22 @@ function createPlanShareSetup(reason?: ShareFailureReason): AppSetup {
 }
 
 function createParticipant(helperId: string, isOutdated = false): Participant {
-  const scheduleChecksum = isOutdated
-    ? 'old'
-    : getHelperScheduleChecksum(buildPlan(dinner, [DEFAULT_OVEN]), [helperId]);
-  return { recordId: `${helperId}-phone`, helperId, sequence: 1, scheduleChecksum, hasLeft: false };
+  const copy = toHelperDinner(createSharedPlan(), helperId);
+  const confirmation = isOutdated ? EMPTY_CONFIRMATION : createConfirmation(copy, plan, 1);
+  return {
+    recordId: `${helperId}-phone`,
+    helperId,
+    sequence: 1,
+    acknowledgedSequence: 0,
+    confirmation,
+    hasLeft: false,
+  };
 }
 
 function createHostSetup(participants: Participant[] | null, reason?: ShareFailureReason): AppSetup {
   const live = participants && { inviteId, url: inviteUrl, participants, publishedScheduleChecksum: null };
-  const share = { revision: 1, contentChecksum: '', copyChecksum: live ? null : 'old', live };
+  const stepRevisions = updateStepRevisions({}, dinner, plan, 1);
+  const share = { revision: 1, contentChecksum: '', stepRevisions, copyChecksum: live ? null : 'old', live };
   return {
     ...hostSetup,
     ...createPlanShareSetup(reason),
