@@ -11,11 +11,11 @@ import { encodeRecord, type RecordFormat } from './storage/record';
 
 const KEY_PREFIX = 'dinner:';
 
+/** Compiled, because validating every dinner is most of the work of a launch. */
+const storedDinnerSchema = z.compile(dinnerSchema.check(z.refine(isWithinPlanningBounds)));
+
 /** A change to `dinnerSchema` that a stored dinner would fail needs a new migration here. */
-const DINNER_FORMAT: RecordFormat<Dinner> = {
-  schema: dinnerSchema.check(z.refine(isWithinPlanningBounds)),
-  migrations: [],
-};
+const DINNER_FORMAT: RecordFormat<Dinner> = { schema: storedDinnerSchema, migrations: [] };
 
 const dinnersByIdAtom = atom<ReadonlyMap<string, Dinner>>(new Map());
 
