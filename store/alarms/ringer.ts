@@ -6,6 +6,7 @@ import { servicesAtom, type AppStore } from '../app-store';
 import { dinnersAtom } from '../dinners';
 import { listPlannedAlarms } from './planned-alarms';
 import { alarmCapabilityAtom } from './reconciler';
+import { listScheduledOrNone } from './scheduled-alarms';
 
 export type RingingAlarm = { alarm: Alarm; source: 'system' | 'app' };
 
@@ -14,14 +15,6 @@ export const ringingAlarmsAtom = atom<RingingAlarm[]>([]);
 
 /** The alarms that have rung in the app or were dismissed since launch. */
 const handledIdsAtom = atom(() => new Set<string>());
-
-/** An unreadable list counts as empty, so that the app rings: a second sound is safer than none. */
-function listScheduledOrNone(store: AppStore): Promise<ScheduledAlarm[]> {
-  return store
-    .get(servicesAtom)
-    .alarmScheduler.listScheduled()
-    .catch(() => []);
-}
 
 /** After a failure the reconciler cancels the alarm once it has expired. */
 function cancelAlarm(store: AppStore, alarmId: string): void {

@@ -148,3 +148,10 @@ it('rings the steps that a helper’s phone would lose in a restart, because it 
   await pollPhones(helper, host);
   expect(listSilentSteps(host)).toEqual([]);
 });
+
+it('keeps a helper’s step confirmed after its alarm has fired', async () => {
+  const { host, helper } = await startHostAndHelper();
+  for (const { services } of [host, helper]) services.clock.setTime(HOST_DINNER.serveAt);
+  await pollPhones(helper, host);
+  expect(listOutdatedHelperIds(host)).toEqual([]);
+});

@@ -1,10 +1,8 @@
-import { selectAlarmPath } from '@/lib/alarms';
 import {
   adoptPlan,
   createConfirmation,
   decodePlan,
   decodeProgressRecords,
-  EMPTY_CONFIRMATION,
   encodeProgress,
   getJoinedDinnerId,
   recordConfirmation,
@@ -12,7 +10,8 @@ import {
 } from '@/lib/sharing';
 import type { PlanRecord } from '@/services/plan-share/plan-share';
 
-import { alarmCapabilityAtom, hasAlarmFailureAtom, reconcileAlarms } from '../alarms/reconciler';
+import { reconcileAlarms } from '../alarms/reconciler';
+import { findUnscheduledStepIds, listScheduledOrNone } from '../alarms/scheduled-alarms';
 import { servicesAtom, type AppStore } from '../app-store';
 import { getDinnerAtom } from '../dinners';
 import { getPlanAtom } from '../plans';
@@ -47,22 +46,18 @@ export function receivePlan(store: AppStore, dinnerId: string, inviteId: string,
     : { status: 'failed', reason: 'tooLarge' };
 }
 
-function canRingSteps(store: AppStore): boolean {
-  const capability = store.get(alarmCapabilityAtom);
-  return capability !== null && selectAlarmPath(capability, true) !== null && !store.get(hasAlarmFailureAtom);
-}
-
-/** The host stops ringing the steps that this phone confirms, so it confirms them only once they are scheduled. */
+/** The host stops ringing the steps that this phone confirms, so it confirms only those that the system has scheduled. */
 async function confirmAlarms(store: AppStore, dinnerId: string, inviteId: string): Promise<void> {
-  const revision = readLiveShare(store, dinnerId, inviteId)?.replica.revision;
+  await reconcileAlarms(store);
+  const scheduled = await listScheduledOrNone(store);
+  const share = readLiveShare(store, dinnerId, inviteId);
   const dinner = store.get(getDinnerAtom(dinnerId));
   const plan = store.get(getPlanAtom(dinnerId));
-  if (revision === undefined || !dinner || !plan) return;
+  if (!share || !dinner || !plan) return;
 
-  await reconcileAlarms(store);
-  const share = readLiveShare(store, dinnerId, inviteId);
-  if (!share) return;
-  const confirmation = canRingSteps(store) ? createConfirmation(dinner, plan, revision) : EMPTY_CONFIRMATION;
+  const unscheduledIds = findUnscheduledStepIds(store, dinnerId, scheduled);
+  const steps = plan.steps.filter(({ id }) => !unscheduledIds.has(id));
+  const confirmation = createConfirmation(dinner, { ...plan, steps }, share.replica.revision);
   const replica = recordConfirmation(share.replica, confirmation);
   if (replica !== share.replica) setEntry(store, joinedSharesAtom, dinnerId, { ...share, replica });
 }
