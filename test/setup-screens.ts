@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // The first test of a file transpiles every route that it renders.
@@ -18,3 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The mocked ScrollView has no native tag, which makes Reanimated warn on every render of a sortable list.
 jest.requireActual('react-native').ScrollView.prototype.getScrollableNode = () => 1;
+
+// React Native's mocked window is 750 points wide with a font scale of 2, which selects the tablet layout.
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));

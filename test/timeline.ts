@@ -8,17 +8,13 @@ import { getDinnerAtom } from '@/store/dinners';
 import { renderApp, type RenderedApp, settleApp } from './render-app';
 import type { TestSetup } from './start-app';
 
-const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
-type TimelineSetup = TestSetup & { url?: string; windowSize?: typeof PHONE_SIZE };
+type TimelineSetup = TestSetup & { url?: string; windowSize?: typeof TABLET_SIZE };
 
 /** Opens the Timeline of `dinner`, unlocked and on a phone unless `setup` says otherwise. */
-export function renderTimeline(
-  dinner: Dinner,
-  { windowSize = PHONE_SIZE, ...setup }: TimelineSetup = {}
-): Promise<RenderedApp> {
-  Dimensions.set({ window: { ...windowSize, scale: 2, fontScale: 1 } });
+export function renderTimeline(dinner: Dinner, { windowSize, ...setup }: TimelineSetup = {}): Promise<RenderedApp> {
+  if (windowSize) Dimensions.set({ window: { ...windowSize, scale: 2, fontScale: 1 } });
   return renderApp({ url: `/dinner/${dinner.id}/timeline`, dinners: [dinner], isUnlocked: true, ...setup });
 }
 
