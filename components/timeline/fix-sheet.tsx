@@ -1,5 +1,5 @@
 import plur from 'plur';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -8,14 +8,12 @@ import { RowGroup } from '@/components/row-group';
 import { Sheet } from '@/components/sheets';
 import { VStack } from '@/components/stack';
 import { Overline } from '@/components/text';
-import { useDinnerAppliances } from '@/hooks/use-dinner-appliances';
 import { useFixActions } from '@/hooks/use-fix-actions';
+import { type FixPreview, useFixPreview } from '@/hooks/use-fix-preview';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
-import { useResolveOptions } from '@/hooks/use-resolve-options';
 import type { ValueSheetController } from '@/hooks/use-sheet';
-import { describeChanges, describeUnplacedDishes, type DishChange, findHelp } from '@/lib/fixes';
+import { describeUnplacedDishes, type DishChange } from '@/lib/fixes';
 import type { Dinner } from '@/lib/model';
-import { resolveAllClashes } from '@/lib/scheduling';
 import { formatTime } from '@/lib/time';
 
 import { FixHelp } from './fix-help';
@@ -41,26 +39,44 @@ type FixSheetProps = {
   onContinue?: () => void;
 };
 
+function FixOutcome({ controller, dinner, preview }: FixSheetProps & { preview: FixPreview }): ReactElement {
+  const hourCycle = useHourCycle();
+  const { resolution, changes, helps } = preview;
+  const remainingCount = resolution.unresolvedClashes.length;
+  const remainingPrefix = resolution.dinner === dinner ? 'Moving steps still leaves' : 'The best plan still has';
+  return (
+    <>
+      {remainingCount === 0 ? (
+        <Banner
+          tone="success"
+          title="Everything fits"
+          message={`Dinner stays at ${formatTime(dinner.serveAt, hourCycle)}, with no clashes left.`}
+        />
+      ) : (
+        <Banner
+          tone="warning"
+          title={describeUnplacedDishes(resolution).replace(/\.$/, '')}
+          message={`${remainingPrefix} ${remainingCount} ${plur('clash', remainingCount)}.`}
+        />
+      )}
+      <FixHelp helps={helps} dinner={dinner} controller={controller} />
+      <DishChanges
+        title={`${changes.length} ${plur('dish changes', 'dishes change', changes.length)}`}
+        changes={changes}
+      />
+    </>
+  );
+}
+
 /** The preview of Fix everything. It runs the solver, so mount it only while `controller.isVisible`. */
 export function FixSheet({ controller, dinner, onContinue }: FixSheetProps): ReactElement {
-  const appliances = useDinnerAppliances(dinner);
-  const options = useResolveOptions();
-  const hourCycle = useHourCycle();
   const { applyResolution } = useFixActions(dinner);
-  const { resolution, changes, helps } = useMemo(() => {
-    const solved = resolveAllClashes(dinner, appliances, options);
-    return {
-      resolution: solved,
-      changes: describeChanges(dinner, solved.dinner, appliances, hourCycle),
-      helps: findHelp(solved, appliances, options),
-    };
-  }, [dinner, appliances, options, hourCycle]);
-  const remainingCount = resolution.unresolvedClashes.length;
-  const hasChanges = resolution.dinner !== dinner;
+  const preview = useFixPreview(dinner);
+  const isUnchanged = preview?.resolution.dinner === dinner;
 
   function confirmFix(): void {
     controller.close(() => {
-      applyResolution(resolution);
+      if (preview) applyResolution(preview.resolution);
       onContinue?.();
     });
   }
@@ -72,33 +88,27 @@ export function FixSheet({ controller, dinner, onContinue }: FixSheetProps): Rea
       footer={
         <>
           <Button
-            label={onContinue || !hasChanges ? 'Keep as is' : 'Cancel'}
+            label={onContinue || isUnchanged ? 'Keep as is' : 'Cancel'}
             variant="outline"
             isFlexible
             onPress={() => controller.close(onContinue)}
           />
-          {hasChanges && <Button label={onContinue ? 'Fix and continue' : 'Confirm'} isFlexible onPress={confirmFix} />}
+          {!isUnchanged && (
+            <Button
+              label={onContinue ? 'Fix and continue' : 'Confirm'}
+              isFlexible
+              isLoading={!preview}
+              onPress={confirmFix}
+            />
+          )}
         </>
       }
     >
-      {remainingCount === 0 ? (
-        <Banner
-          tone="success"
-          title="Everything fits"
-          message={`Dinner stays at ${formatTime(dinner.serveAt, hourCycle)}, with no clashes left.`}
-        />
+      {preview ? (
+        <FixOutcome controller={controller} dinner={dinner} preview={preview} />
       ) : (
-        <Banner
-          tone="warning"
-          title={describeUnplacedDishes(resolution).replace(/\.$/, '')}
-          message={`${hasChanges ? 'The best plan still has' : 'Moving steps still leaves'} ${remainingCount} ${plur('clash', remainingCount)}.`}
-        />
+        <Banner tone="info" icon="hourglass" title="Working it out" message="Finding a time for every dish." />
       )}
-      <FixHelp helps={helps} dinner={dinner} controller={controller} />
-      <DishChanges
-        title={`${changes.length} ${plur('dish changes', 'dishes change', changes.length)}`}
-        changes={changes}
-      />
     </Sheet>
   );
 }
