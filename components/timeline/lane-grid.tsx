@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Badge } from '@/components/badge';
 import type { DinnerScreenProps } from '@/components/dinner-route';
@@ -66,9 +67,16 @@ function TimeGutter({
   );
 }
 
-function LaneHeadings({ lanes }: Pick<LaneLayout, 'lanes'>): ReactElement {
+type LaneHeadingsProps = Pick<LaneLayout, 'lanes'> & { scrollY: SharedValue<number>; stickyScrollY: number };
+
+/** From `stickyScrollY` on, the headings move with the scroll, so that they stay below the screen's header. */
+function LaneHeadings({ lanes, scrollY, stickyScrollY }: LaneHeadingsProps): ReactElement {
+  const { colors } = useTheme();
+  const stickyStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, scrollY.get() - stickyScrollY) }],
+  }));
   return (
-    <View style={styles.headings}>
+    <Animated.View style={[styles.headings, { backgroundColor: colors.canvas }, stickyStyle]}>
       {lanes.map(({ id, name, location, x, width }) => (
         <HStack key={id} gap="xs" style={[styles.heading, { left: x, width }]}>
           <Icon name={LOCATION_ICONS[location]} size={22} />
@@ -83,20 +91,23 @@ function LaneHeadings({ lanes }: Pick<LaneLayout, 'lanes'>): ReactElement {
           </Text>
         </HStack>
       ))}
-    </View>
+    </Animated.View>
   );
 }
 
 type LaneGridProps = DinnerScreenProps & {
   steps: PlanStep[];
   startAt: number | undefined;
+  /** The offset of the enclosing vertical scroller. */
+  scrollY: SharedValue<number>;
   onStepPress: (stepId: string) => void;
 };
 
 /** `steps` in side-by-side lanes on a vertical time axis. It scrolls sideways when the lanes do not fit. */
-export function LaneGrid({ dinner, plan, steps, startAt, onStepPress }: LaneGridProps): ReactElement {
+export function LaneGrid({ dinner, plan, steps, startAt, scrollY, onStepPress }: LaneGridProps): ReactElement {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const { paddingLeft, paddingRight } = useScreenPadding();
+  const { paddingLeft, paddingRight, paddingTop } = useScreenPadding();
+  const [gridY, setGridY] = useState(paddingTop);
   const statuses = useStepStatuses(dinner, plan);
   const { clashes } = useOpenClashes(dinner, plan);
   const now = useNow('minute');
@@ -109,11 +120,15 @@ export function LaneGrid({ dinner, plan, steps, startAt, onStepPress }: LaneGrid
   const servings = listServings(dinner, steps).filter(({ plannedStart }) => plannedStart >= (startAt ?? -Infinity));
 
   return (
-    <HStack align="stretch" style={[styles.grid, { marginRight: -paddingRight }]}>
+    <HStack
+      align="stretch"
+      onLayout={(event) => setGridY(event.nativeEvent.layout.y)}
+      style={[styles.grid, { marginRight: -paddingRight }]}
+    >
       <TimeGutter ticks={layout.ticks} nowY={nowY} textScale={textScale} />
       <ScrollView horizontal bounces={false} contentContainerStyle={{ paddingRight }}>
         <View style={{ width: Math.max(layout.width, availableWidth) }}>
-          <LaneHeadings lanes={layout.lanes} />
+          <LaneHeadings lanes={layout.lanes} scrollY={scrollY} stickyScrollY={gridY - paddingTop + SPACING.lg} />
           <View style={{ height: layout.height + FOOTER_HEIGHT * textScale }}>
             {layout.ticks.map(({ time, y }) => (
               <Rule key={time} y={y} color="divider" />
@@ -152,7 +167,7 @@ const styles = StyleSheet.create({
   rule: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   nowBadge: { position: 'absolute', right: 0, marginTop: -13 },
   tick: { position: 'absolute', left: 0 },
-  headings: { height: HEADER_HEIGHT },
+  headings: { height: HEADER_HEIGHT, zIndex: 1 },
   heading: { position: 'absolute', top: 0, bottom: SPACING.xs },
   headingText: { flexShrink: 1 },
   servedLabel: { position: 'absolute', left: 0 },

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { ChoiceChips, type ChoiceOption } from '@/components/chip';
 import type { DinnerScreenProps } from '@/components/dinner-route';
@@ -39,6 +40,8 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
   const stepSheet = useSheet<string>();
   const [chosenPhase, setChosenPhase] = useState<StepPhase>();
   const [chosenRange, setChosenRange] = useState<'all' | 'part'>();
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
   const now = useNow('minute');
   const options = listPhaseOptions(filter.steps, dinner.serveAt);
   const phase = (options.find(({ value }) => value === chosenPhase) ?? options.at(-1))?.value;
@@ -48,7 +51,7 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
 
   return (
     <>
-      <ScrollView contentContainerStyle={[styles.content, padding]}>
+      <Animated.ScrollView onScroll={handleScroll} contentContainerStyle={[styles.content, padding]}>
         {header}
         <HStack isWrapping justify="space-between" style={styles.toolbar}>
           <ChoiceChips
@@ -79,12 +82,13 @@ export function LaneView({ dinner, plan, header, viewSwitch }: LaneViewProps): R
             plan={plan}
             steps={steps}
             startAt={rangeValue === 'part' ? range?.startAt : undefined}
+            scrollY={scrollY}
             onStepPress={stepSheet.open}
           />
         ) : (
           <NoStepsView filter={filter} />
         )}
-      </ScrollView>
+      </Animated.ScrollView>
       <StepSheet controller={stepSheet} dinner={dinner} plan={plan} />
     </>
   );

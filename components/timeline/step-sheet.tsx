@@ -65,7 +65,7 @@ export function StepSheet({ controller, dinner, plan, isReadOnly }: StepSheetPro
   const assigneeName = findAssigneeName(dinner, step);
 
   function openDishEditor(): void {
-    controller.close(() => router.push(`/dinner/${dinner.id}/dish/${dishId}`));
+    controller.close(() => router.navigate(`/dinner/${dinner.id}/dish/${dishId}`));
   }
 
   return (

@@ -21,14 +21,18 @@ export function HeaderActions({ dinner }: { dinner: Dinner }): ReactElement {
           <IconButton
             icon="basket"
             accessibilityLabel={isLocked('shoppingList') ? 'Shopping list, locked' : 'Shopping list'}
-            onPress={() => runIfUnlocked('shoppingList', () => router.push(`/dinner/${dinner.id}/shopping`))}
+            onPress={() => runIfUnlocked('shoppingList', () => router.navigate(`/dinner/${dinner.id}/shopping`))}
           />
           <View style={styles.lock}>
             <LockBadge feature="shoppingList" isCompact />
           </View>
         </View>
       )}
-      <IconButton icon="share" accessibilityLabel="Share" onPress={() => router.push(`/dinner/${dinner.id}/share`)} />
+      <IconButton
+        icon="share"
+        accessibilityLabel="Share"
+        onPress={() => router.navigate(`/dinner/${dinner.id}/share`)}
+      />
     </>
   );
 }
@@ -53,7 +57,7 @@ export function MainActions({ dinner, isInHeader, onCook }: MainActionsProps): R
         icon={showsIcons ? 'moon' : undefined}
         variant="outline"
         style={styles.button}
-        onPress={() => router.push(`/dinner/${dinner.id}/day-before`)}
+        onPress={() => router.navigate(`/dinner/${dinner.id}/day-before`)}
       />
       <Button
         {...buttonProps}
