@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, RAISED_BORDER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
-import { Icon, type IconName } from './icon';
+import { type IconName, InlineIcon } from './icon';
 import { Text } from './text';
 import { type Tone, TONE_COLORS } from './tones';
 
-type BadgeProps = { label: string; icon?: IconName; tone?: Tone };
+export type BadgeProps = { label: string; icon?: IconName; tone?: Tone };
 
 /** A status pill that cannot be pressed. */
 export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactElement {
@@ -22,7 +22,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactEleme
         tone === 'heat' && { ...RAISED_BORDER, borderColor: colors.heatBorder },
       ]}
     >
-      {icon && <Icon name={icon} size={14} color={content} />}
+      {icon && <InlineIcon name={icon} size={14} color={content} />}
       <Text variant="caption" weight="bold" color={content} style={styles.label}>
         {label}
       </Text>

@@ -1,20 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 
+import { Badge, type BadgeProps } from './badge';
 import { Icon } from './icon';
 import { IconTile, type IconTileProps } from './icon-tile';
 import { SpringPressable, type SpringPressableProps } from './spring-pressable';
 import { VStack } from './stack';
 import { Text } from './text';
 
+/** Below this window width, divided by the text scale, the icon tile gives its space to the text. */
+const MIN_TILE_LAYOUT_WIDTH = 220;
+
 export type ListRowProps = Pick<IconTileProps, 'icon' | 'dishIcon' | 'tone'> & {
   title: string;
   subtitle?: string;
   /** Replaces the icon tile. */
   leading?: ReactNode;
-  /** A value or badge that is part of the row's press target. */
+  /** At the end of the row, or below the subtitle in the compact layout. */
+  badge?: BadgeProps;
+  /** A value or icon that is part of the row's press target. */
   trailing?: ReactNode;
   /** A control with its own press target, such as a menu button or a drag handle. */
   action?: ReactNode;
@@ -25,7 +32,7 @@ export type ListRowProps = Pick<IconTileProps, 'icon' | 'dishIcon' | 'tone'> & {
   showsChevron?: boolean;
   isStruck?: boolean;
   isDisabled?: boolean;
-  /** Defaults to the title and the subtitle. */
+  /** Defaults to the title, the subtitle and the badge. */
   accessibilityLabel?: string;
   /** Role, state and further handlers of the press target. */
   pressableProps?: Partial<SpringPressableProps>;
@@ -38,6 +45,7 @@ export function ListRow({
   dishIcon,
   tone,
   leading,
+  badge,
   trailing,
   action,
   children,
@@ -45,14 +53,17 @@ export function ListRow({
   showsChevron = Boolean(onPress) && !action,
   isStruck,
   isDisabled,
-  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
+  accessibilityLabel = [title, subtitle, badge?.label].filter(Boolean).join(', '),
   pressableProps,
 }: ListRowProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const showsTile = Boolean(icon ?? dishIcon) && width / fontScale >= MIN_TILE_LAYOUT_WIDTH;
   const titleColor = tone === 'danger' ? 'danger' : 'text';
   const contentStyle = [styles.content, Boolean(action) && styles.contentBeforeAction];
   const content = (
     <>
-      {leading ?? ((icon || dishIcon) && <IconTile icon={icon} dishIcon={dishIcon} tone={tone} />)}
+      {leading ?? (showsTile && <IconTile icon={icon} dishIcon={dishIcon} tone={tone} />)}
       <VStack isFlexible>
         <Text weight="bold" color={isStruck ? 'textSecondary' : titleColor} isStruck={isStruck}>
           {title}
@@ -63,7 +74,17 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {badge && isCompact && (
+          <View style={styles.stackedBadge}>
+            <Badge {...badge} />
+          </View>
+        )}
       </VStack>
+      {badge && !isCompact && (
+        <View style={styles.trailing}>
+          <Badge {...badge} />
+        </View>
+      )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {showsChevron && <Icon name="chevronRight" size={20} />}
     </>
@@ -101,6 +122,7 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   contentBeforeAction: { paddingRight: 0 },
+  stackedBadge: { alignItems: 'flex-start', marginTop: SPACING.xs },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
 });

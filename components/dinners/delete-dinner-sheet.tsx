@@ -9,7 +9,7 @@ type DeleteDinnerSheetProps = { controller: SheetController; dinner: Dinner; onC
 function describeDeletion({ membership, sharedZoneId }: Dinner): string {
   if (membership) return 'It leaves this phone and your alarms for it are turned off. Your host keeps the dinner.';
   const sharingText = sharedZoneId ? ' Sharing with your helpers ends.' : '';
-  return `Its menu and timeline go, and its alarms are turned off.${sharingText} This can’t be undone.`;
+  return `This deletes its menu and timeline and turns off its alarms.${sharingText} This can’t be undone.`;
 }
 
 export function DeleteDinnerSheet({ controller, dinner, onConfirm }: DeleteDinnerSheetProps): ReactElement {

@@ -29,7 +29,7 @@ export function DinnerOptions({ controller, dinner }: DinnerOptionsProps): React
   const timelineAction: MenuAction = {
     label: 'See timeline',
     icon: 'timeline',
-    onPress: () => router.push(`/dinner/${dinner.id}/timeline`),
+    onPress: () => router.navigate(`/dinner/${dinner.id}/timeline`),
   };
   const hostActions: MenuAction[] = [
     {

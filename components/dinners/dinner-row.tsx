@@ -29,7 +29,7 @@ function DinnerRow({ dinner, subtitle, isLate, onOpenOptions }: DinnerRowProps):
       subtitle={dinner.membership ? `Helping · ${subtitle}` : subtitle}
       dishIcon={mainDish?.icon ?? 'plate'}
       tone={isLate ? 'warning' : 'neutral'}
-      onPress={() => router.push(getDinnerHref(dinner))}
+      onPress={() => router.navigate(getDinnerHref(dinner))}
       action={<OptionsButton dinner={dinner} onOpenOptions={onOpenOptions} />}
     />
   );

@@ -21,7 +21,7 @@ export function DinnersScreen(): ReactElement {
   const blankSheet = useSheet();
 
   const openTemplates = (): void => router.navigate('/templates');
-  const openJoin = (): void => router.push('/join');
+  const openJoin = (): void => router.navigate('/join');
   const emptyActions: ButtonProps[] = [
     { label: 'From template', icon: 'templates', onPress: openTemplates },
     { label: 'New dinner', icon: 'plus', onPress: () => blankSheet.open() },

@@ -60,7 +60,7 @@ export function NextDinnerCard({ dinner, now, onOpenOptions }: DinnerItemProps):
         label={`Serving at ${formatTime(dinner.serveAt, hourCycle)}`}
         title={dinner.name}
         subtitle={describeMenuSize(dinner.guests, dinner.dishes.length)}
-        onPress={() => router.push(getDinnerHref(dinner))}
+        onPress={() => router.navigate(getDinnerHref(dinner))}
       />
       <View style={{ height: RAISED_BORDER.borderWidth, backgroundColor: colors.outline }} />
       <NextStepPanel dinner={dinner} state={state} now={now} />

@@ -47,7 +47,7 @@ export function NextStepPanel({ dinner, state, now }: NextStepPanelProps): React
   return (
     <SpringPressable
       accessibilityLabel={`${label} ${headline}, ${title}, ${fullDetail}`}
-      onPress={() => router.push(getPanelHref(dinner, state))}
+      onPress={() => router.navigate(getPanelHref(dinner, state))}
       style={styles.panel}
     >
       <HStack gap="md">

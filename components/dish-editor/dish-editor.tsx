@@ -5,6 +5,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
+import { RemoveStartedDishSheet } from '@/components/editing/remove-started-dish-sheet';
 import { StartTime } from '@/components/editing/start-time';
 import { FORM_DEFAULTS, useAppForm } from '@/components/form';
 import { IconButton } from '@/components/icon-button';
@@ -17,6 +18,7 @@ import { useDishDraft } from '@/hooks/use-dish-draft';
 import { useDishExit } from '@/hooks/use-dish-exit';
 import { useSavedDishes } from '@/hooks/use-saved-dishes';
 import { useServices } from '@/hooks/use-services';
+import { useSheet } from '@/hooks/use-sheet';
 import { configureDish, getDishCapabilities } from '@/lib/catalog';
 import { findSavedDish, hasDishStarted, isCustomDish, isMenuEditable, layOutDraft, setDishName } from '@/lib/editing';
 import { createNumberSchema, createTextSchema } from '@/lib/input';
@@ -39,6 +41,7 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
   const { createId } = useServices();
   const { savedDishes } = useSavedDishes();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const removeSheet = useSheet();
   const draft = useDishDraft(dinner, plan, initialDish);
   const { dish } = draft;
   const timedSteps = layOutDraft(dinner, dish, useDinnerAppliances(dinner));
@@ -82,7 +85,7 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
       {(field) => <field.NumberField label={(dish.roastCount ?? 1) > 1 ? 'Weight of each' : 'Weight'} unit="lb" />}
     </form.AppField>
   );
-  const canDelete = isEditable && !isNew && !hasDishStarted(dish, draft.startedStepIds);
+  const handleRemove = hasDishStarted(dish, draft.startedStepIds) ? () => removeSheet.open() : deleteDish;
   const footer = isEditable && (
     <>
       {firstStep && <StartTime label="This dish starts" time={firstStep.start} serveAt={dinner.serveAt} />}
@@ -95,7 +98,9 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
       title={getDishName(dish) || 'New dish'}
       backHref={`/dinner/${dinner.id}`}
       scrollRef={scrollRef}
-      actions={canDelete && <IconButton icon="trash" accessibilityLabel="Remove from menu" onPress={deleteDish} />}
+      actions={
+        isEditable && !isNew && <IconButton icon="trash" accessibilityLabel="Remove from menu" onPress={handleRemove} />
+      }
       footer={footer}
     >
       {isEditable && (
@@ -129,6 +134,7 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
           />
         </RowGroup>
       )}
+      <RemoveStartedDishSheet controller={removeSheet} dish={dish} onConfirm={deleteDish} />
       <DiscardEditsSheet guard={guard} />
     </Screen>
   );

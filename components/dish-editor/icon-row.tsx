@@ -17,7 +17,7 @@ export function IconRow({ draft: { dish, applyEdit } }: { draft: DishDraft }): R
     <>
       <ListRow dishIcon={dish.icon} title="Picture" subtitle="Shown on the menu" onPress={() => sheet.open()} />
       <Sheet controller={sheet} title="Picture">
-        <HStack isWrapping role="radiogroup" aria-label="Picture">
+        <HStack isWrapping justify="center" role="radiogroup" aria-label="Picture">
           {DISH_ICONS.map((icon) => (
             <SpringPressable
               key={icon}

@@ -1,9 +1,8 @@
 import plur from 'plur';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/badge';
-import { Button } from '@/components/button';
-import { ListRow } from '@/components/list-row';
+import { AddButton } from '@/components/editing/add-button';
+import { IngredientRow, NoIngredientsRow } from '@/components/editing/ingredient-row';
 import { Note } from '@/components/note';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section-heading';
@@ -20,7 +19,7 @@ import {
   type IngredientValues,
 } from '@/lib/editing';
 import type { Dinner, Dish, Ingredient } from '@/lib/model';
-import { formatQuantity, getScaledQty } from '@/lib/shopping';
+import { getScaledQty } from '@/lib/shopping';
 
 import { IngredientSheet } from './ingredient-sheet';
 
@@ -42,14 +41,10 @@ export function IngredientsSection({ dinner, draft }: { dinner: Dinner; draft: D
 
   function renderIngredient(ingredient: Ingredient): ReactElement {
     const scaledIngredient = { ...ingredient, qty: getScaledQty(ingredient, dish, guests) };
-    const quantityText = formatQuantity(scaledIngredient);
     return (
-      <ListRow
+      <IngredientRow
         key={ingredient.id}
-        title={ingredient.name.charAt(0).toUpperCase() + ingredient.name.slice(1)}
-        accessibilityLabel={`${quantityText} ${ingredient.name}`.trim()}
-        trailing={quantityText && <Badge label={quantityText} />}
-        showsChevron={false}
+        ingredient={scaledIngredient}
         onPress={isEditable ? () => sheet.open(scaledIngredient) : undefined}
       />
     );
@@ -60,26 +55,13 @@ export function IngredientsSection({ dinner, draft }: { dinner: Dinner; draft: D
       title="Ingredients"
       action={
         isEditable && (
-          <Button
-            label="Add"
-            accessibilityLabel="Add ingredients"
-            icon="plus"
-            variant="outline"
-            size="small"
-            onPress={() => sheet.open(undefined)}
-          />
+          <AddButton label="Add" accessibilityLabel="Add ingredients" onPress={() => sheet.open(undefined)} />
         )
       }
     >
       <RowGroup>
         {dish.ingredients.map(renderIngredient)}
-        {dish.ingredients.length === 0 && (
-          <ListRow
-            icon="basket"
-            title="No ingredients yet"
-            subtitle="They go on the shopping list, scaled to your guests."
-          />
-        )}
+        {dish.ingredients.length === 0 && <NoIngredientsRow />}
       </RowGroup>
       {dish.ingredients.length > 0 && <Note icon="users">{guestsText}</Note>}
       {sheet.isVisible && (

@@ -105,7 +105,7 @@ export function RoastSection({
         <SwitchRow
           icon="snowflake"
           title="Frozen"
-          subtitle="Plans the thaw"
+          subtitle="We’ll plan the thaw"
           value={dish.frozen}
           onChange={(frozen) => changeDish({ frozen })}
         />

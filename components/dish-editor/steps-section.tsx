@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { AddButton } from '@/components/editing/add-button';
+import { PhaseGroups } from '@/components/editing/phase-groups';
 import { SortableRows, type ScrollRef } from '@/components/editing/sortable-rows';
-import { ListRow } from '@/components/list-row';
-import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section-heading';
-import { VStack } from '@/components/stack';
-import { Overline } from '@/components/text';
 import type { DishDraft } from '@/hooks/use-dish-draft';
 import { useServices } from '@/hooks/use-services';
 import { useSheet } from '@/hooks/use-sheet';
@@ -27,7 +25,6 @@ import type { TimedStep } from '@/lib/scheduling';
 
 import { LowOvenBanner } from './low-oven-banner';
 import { EditStepSheet, NewStepSheet, StepActionsSheet } from './step-editors';
-import { PHASE_LABELS } from './step-labels';
 import { StepRow } from './step-row';
 
 type StepsSectionProps = { dinner: Dinner; draft: DishDraft; timedSteps: TimedStep[]; scrollRef: ScrollRef };
@@ -42,7 +39,6 @@ export function StepsSection({ dinner, draft, timedSteps, scrollRef }: StepsSect
   const { helpers } = dinner;
   const isEditable = isMenuEditable(dinner);
   const phases = STEP_PHASES.filter((phase) => dish.steps.some((step) => step.phase === phase));
-  const hasEarlyPhase = phases.some((phase) => phase !== 'servingDay');
   const hasCoolOven =
     dish.method === 'standard' && dish.steps.some((step) => isMeatRaw(dish, step.id) && isBelowMeatMinimum(step.tempF));
   const removedCount = dish.removedStepKeys?.length ?? 0;
@@ -61,51 +57,34 @@ export function StepsSection({ dinner, draft, timedSteps, scrollRef }: StepsSect
     return result.status === 'edited' && result.value.steps.every((step, index) => step.id === stepIds[index]);
   }
 
-  function renderPhase(phase: StepPhase): ReactElement {
+  function renderSteps(phase: StepPhase): ReactElement {
     const items = timedSteps
       .filter(({ step }) => step.phase === phase)
       .map((timedStep) => ({ id: timedStep.step.id, timedStep }));
     return (
-      <VStack key={phase} gap="sm">
-        {hasEarlyPhase && <Overline role="heading">{PHASE_LABELS[phase]}</Overline>}
-        <Card isFlush>
-          <SortableRows
-            items={items}
-            scrollRef={scrollRef}
-            onReorder={(stepIds) => handleReorder(phase, stepIds)}
-            renderRow={({ id, timedStep }) => (
-              <StepRow
-                timedStep={timedStep}
-                helpers={helpers}
-                hasStarted={isEditable && draft.startedStepIds.has(id)}
-                onEdit={isEditable ? () => editSheet.open(timedStep) : undefined}
-                onShowActions={isEditable ? () => actionsSheet.open(timedStep.step) : undefined}
-              />
-            )}
-          />
-        </Card>
-      </VStack>
+      <Card isFlush>
+        <SortableRows
+          items={items}
+          scrollRef={scrollRef}
+          onReorder={(stepIds) => handleReorder(phase, stepIds)}
+          renderRow={({ id, timedStep }) => (
+            <StepRow
+              timedStep={timedStep}
+              helpers={helpers}
+              hasStarted={isEditable && draft.startedStepIds.has(id)}
+              onEdit={isEditable ? () => editSheet.open(timedStep) : undefined}
+              onShowActions={isEditable ? () => actionsSheet.open(timedStep.step) : undefined}
+            />
+          )}
+        />
+      </Card>
     );
   }
 
   return (
-    <Section
-      title="Steps"
-      action={
-        isEditable && <Button label="Add step" icon="plus" variant="outline" size="small" onPress={openNewStep} />
-      }
-    >
+    <Section title="Steps" action={isEditable && <AddButton label="Add step" onPress={openNewStep} />}>
       {hasCoolOven && <LowOvenBanner />}
-      {phases.map(renderPhase)}
-      {dish.steps.length === 0 && (
-        <RowGroup>
-          <ListRow
-            icon="list"
-            title="No steps yet"
-            subtitle="Add them in order, each with its time. Every step gets an alarm."
-          />
-        </RowGroup>
-      )}
+      <PhaseGroups phases={phases} renderSteps={renderSteps} />
       {isEditable && removedCount > 0 && (
         <Button
           label={`Restore ${removedCount} removed ${plur('step', removedCount)}`}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { VStack } from '@/components/stack';
 import { Overline, Text } from '@/components/text';
+import { CHROME_MAX_SCALE } from '@/constants/fonts';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { countCalendarDays, formatTime, formatWeekday } from '@/lib/time';
 
@@ -14,8 +15,8 @@ export function StartTime({ label, time, serveAt }: StartTimeProps): ReactElemen
   const isServingDay = countCalendarDays(time, serveAt) === 0;
   return (
     <VStack accessible style={styles.container}>
-      <Overline>{label}</Overline>
-      <Text variant="subheading" isTabular>
+      <Overline maxFontSizeMultiplier={CHROME_MAX_SCALE}>{label}</Overline>
+      <Text variant="subheading" isTabular maxFontSizeMultiplier={CHROME_MAX_SCALE}>
         {isServingDay ? clockTime : `${formatWeekday(time).slice(0, 3)} ${clockTime}`}
       </Text>
     </VStack>

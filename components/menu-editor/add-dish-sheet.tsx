@@ -16,6 +16,7 @@ import { Overline } from '@/components/text';
 import { SPACING } from '@/constants/layout';
 import { useAddDishes } from '@/hooks/use-add-dishes';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
 import { useNewDishOptions } from '@/hooks/use-new-dish-options';
 import { useSavedDishes } from '@/hooks/use-saved-dishes';
 import { useSheet, type SheetController } from '@/hooks/use-sheet';
@@ -49,6 +50,7 @@ function isOnMenu(choice: CatalogChoice, { dishes }: Dinner): boolean {
 /** Mount it only while `controller.isVisible`. */
 export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps): ReactElement {
   const listRef = useRef<FlashListRef<CatalogRow>>(null);
+  const isShort = useIsShortLayout();
   const deleteSheet = useSheet<Dish>();
   const newDishOptions = useNewDishOptions(dinner);
   const { savedDishes } = useSavedDishes();
@@ -132,11 +134,14 @@ export function AddDishSheet({ controller, dinner, course }: AddDishSheetProps):
         </>
       }
       footer={
-        <Button
-          label={addedCount > 0 ? `Done, ${addedCount} ${plur('dish', addedCount)} added` : 'Done'}
-          isFlexible
-          onPress={() => controller.close()}
-        />
+        // In landscape the list needs the height, and the close button does the same.
+        !isShort && (
+          <Button
+            label={addedCount > 0 ? `Done, ${addedCount} ${plur('dish', addedCount)} added` : 'Done'}
+            isFlexible
+            onPress={() => controller.close()}
+          />
+        )
       }
     >
       <FlashList

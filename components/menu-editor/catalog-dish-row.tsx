@@ -35,7 +35,6 @@ export function CatalogDishRow({ dish, state, feature, onPress, onDelete }: Cata
       subtitle={subtitle}
       accessibilityLabel={getRowLabel({ title, subtitle }, isLocked)}
       pressableProps={{ role: 'checkbox', 'aria-checked': !isAvailable }}
-      isDisabled={state === 'onMenu'}
       showsChevron={false}
       trailing={isLocked ? <LockBadge feature={feature} isCompact /> : stateIcon}
       action={
@@ -49,7 +48,7 @@ export function CatalogDishRow({ dish, state, feature, onPress, onDelete }: Cata
           />
         )
       }
-      onPress={onPress}
+      onPress={state === 'onMenu' ? undefined : onPress}
     />
   );
 }

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import plur from 'plur';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { AddButton } from '@/components/editing/add-button';
 import { DragHandle } from '@/components/editing/drag-handle';
 import { SortableRows, type ScrollRef } from '@/components/editing/sortable-rows';
 import { Icon } from '@/components/icon';
@@ -65,12 +65,10 @@ export function CourseSection({
   }
 
   const addButton = (
-    <Button
+    <AddButton
       label="Add dish"
       accessibilityLabel={`Add dish${hasCourses ? ` to ${course.name}` : ''}${isAddLocked ? ', locked' : ''}`}
       icon={isAddLocked ? 'lock' : 'plus'}
-      variant="outline"
-      size="small"
       onPress={() => onAddDish(course)}
     />
   );
@@ -100,7 +98,7 @@ export function CourseSection({
               dishIcon={dish.icon}
               title={getDishName(dish)}
               subtitle={describeDishRow(dish, dinner, appliances)}
-              onPress={() => router.push(`/dinner/${dinner.id}/dish/${dish.id}`)}
+              onPress={() => router.navigate(`/dinner/${dinner.id}/dish/${dish.id}`)}
               action={
                 isEditable && (
                   <DragHandle

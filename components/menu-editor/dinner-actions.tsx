@@ -48,18 +48,18 @@ export function DinnerActions({ controller, dinner, onRename }: DinnerActionsPro
     {
       label: 'Shopping list',
       icon: 'basket',
-      ...gateAction('shoppingList', () => router.push(`/dinner/${dinner.id}/shopping`)),
+      ...gateAction('shoppingList', () => router.navigate(`/dinner/${dinner.id}/shopping`)),
     },
     {
       label: 'Share the timings',
       icon: 'share',
       isDisabled: !hasDishes,
-      onPress: () => router.push(`/dinner/${dinner.id}/share`),
+      onPress: () => router.navigate(`/dinner/${dinner.id}/share`),
     },
     {
       label: 'Cook together',
       icon: 'users',
-      ...gateAction('cookTogether', () => router.push(`/dinner/${dinner.id}/together`)),
+      ...gateAction('cookTogether', () => router.navigate(`/dinner/${dinner.id}/together`)),
     },
     {
       label: isHost ? 'Delete dinner' : 'Leave dinner',

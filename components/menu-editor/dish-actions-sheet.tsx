@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { RemoveStartedDishSheet } from '@/components/editing/remove-started-dish-sheet';
 import { ActionMenuSheet, type MenuAction } from '@/components/sheets';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
 import { useMenuEdits } from '@/hooks/use-menu-edits';
 import { useServices } from '@/hooks/use-services';
-import type { SheetController } from '@/hooks/use-sheet';
+import { useSheet, type SheetController } from '@/hooks/use-sheet';
 import { useStartedStepIds } from '@/hooks/use-started-step-ids';
 import { useToast } from '@/hooks/use-toast';
 import {
@@ -30,6 +31,7 @@ export function DishActionsSheet({ controller, dinner, plan, dish }: DishActions
   const { showToast } = useToast();
   const { runIfUnlocked } = useFeatureGate();
   const { editMenu, tryMenuEdit } = useMenuEdits(dinner.id);
+  const removeSheet = useSheet();
   const hasStarted = hasDishStarted(dish, useStartedStepIds(dinner, plan));
   const name = getDishName(dish);
   const courseDishes = getCourseDishes(dinner, dish.courseId);
@@ -45,6 +47,10 @@ export function DishActionsSheet({ controller, dinner, plan, dish }: DishActions
     if (result.status === 'refused') showToast({ message: result.message });
   }
 
+  function removeFromMenu(): void {
+    editMenu((current) => removeDish(current, dish.id), `Removed ${name}`);
+  }
+
   const courseActions = sortCourses(dinner)
     .filter((course) => course.id !== dish.courseId)
     .map((course): MenuAction => ({
@@ -55,38 +61,39 @@ export function DishActionsSheet({ controller, dinner, plan, dish }: DishActions
     }));
 
   return (
-    <ActionMenuSheet
-      controller={controller}
-      title={name}
-      actions={[
-        {
-          label: 'Move up',
-          icon: 'arrowUp',
-          isDisabled: courseDishes[0]?.id === dish.id,
-          onPress: () => shiftDish(-1),
-        },
-        {
-          label: 'Move down',
-          icon: 'arrowDown',
-          isDisabled: courseDishes.at(-1)?.id === dish.id,
-          onPress: () => shiftDish(1),
-        },
-        ...courseActions,
-        {
-          label: 'Add another',
-          icon: 'copy',
-          trailing: <LockBadge feature={copyFeature} />,
-          onPress: () => runIfUnlocked(copyFeature, addCopy),
-        },
-        {
-          label: 'Remove from menu',
-          subtitle: hasStarted ? 'Not once it has started' : undefined,
-          icon: 'trash',
-          isDestructive: true,
-          isDisabled: hasStarted,
-          onPress: () => editMenu((current) => removeDish(current, dish.id), `Removed ${name}`),
-        },
-      ]}
-    />
+    <>
+      <ActionMenuSheet
+        controller={controller}
+        title={name}
+        actions={[
+          {
+            label: 'Move up',
+            icon: 'arrowUp',
+            isDisabled: courseDishes[0]?.id === dish.id,
+            onPress: () => shiftDish(-1),
+          },
+          {
+            label: 'Move down',
+            icon: 'arrowDown',
+            isDisabled: courseDishes.at(-1)?.id === dish.id,
+            onPress: () => shiftDish(1),
+          },
+          ...courseActions,
+          {
+            label: 'Add another',
+            icon: 'copy',
+            trailing: <LockBadge feature={copyFeature} />,
+            onPress: () => runIfUnlocked(copyFeature, addCopy),
+          },
+          {
+            label: 'Remove from menu',
+            icon: 'trash',
+            isDestructive: true,
+            onPress: hasStarted ? () => removeSheet.open() : removeFromMenu,
+          },
+        ]}
+      />
+      <RemoveStartedDishSheet controller={removeSheet} dish={dish} onConfirm={removeFromMenu} />
+    </>
   );
 }

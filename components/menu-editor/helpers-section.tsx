@@ -1,7 +1,6 @@
 import plur from 'plur';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/badge';
 import { HelperSheet } from '@/components/editing/helper-sheet';
 import { PaidRow } from '@/components/editing/paid-row';
 import { ListRow } from '@/components/list-row';
@@ -29,7 +28,7 @@ export function HelpersSection({ dinner }: { dinner: Dinner }): ReactElement {
             icon="user"
             title={helper.displayName}
             subtitle={describeWorkload(dinner, helper)}
-            trailing={helper.deviceRecordId && <Badge icon="phone" tone="success" label="Joined" />}
+            badge={helper.deviceRecordId ? { icon: 'phone', tone: 'success', label: 'Joined' } : undefined}
             onPress={() => helperSheet.open(helper)}
           />
         ))}

@@ -24,6 +24,7 @@ import { CourseSection } from './course-section';
 import { DinnerActions } from './dinner-actions';
 import { DishActionsSheet } from './dish-actions-sheet';
 import { HelpersSection } from './helpers-section';
+import { LateStartNotice } from './late-start-notice';
 import { MenuFooter } from './menu-footer';
 import { PlanSummary } from './plan-summary';
 import { RoastChoiceBanner } from './roast-choice-banner';
@@ -62,6 +63,7 @@ export function MenuEditorScreen({ dinner, plan }: DinnerScreenProps): ReactElem
       <SyncStatus dinner={dinner} />
       <StatusBanner dinner={dinner} />
       <ServingCards dinner={dinner} plan={plan} onGuestCountChange={scaling.setGuestCount} />
+      {isEditable && hasDishes && <LateStartNotice dinner={dinner} plan={plan} />}
       {scaling.roastChoices.map((choice) => (
         <RoastChoiceBanner key={choice.dish.id} choice={choice} guests={dinner.guests} scaling={scaling} />
       ))}
@@ -118,7 +120,7 @@ export function MenuEditorScreen({ dinner, plan }: DinnerScreenProps): ReactElem
         <AddDishSheet controller={addDishSheet} dinner={dinner} course={addDishSheet.value} />
       )}
       {courseSheet.isVisible && <CourseSheet controller={courseSheet} dinner={dinner} course={courseSheet.value} />}
-      {dishSheet.isVisible && dishSheet.value && (
+      {dishSheet.value && (
         <DishActionsSheet controller={dishSheet} dinner={dinner} plan={plan} dish={dishSheet.value} />
       )}
     </Screen>

@@ -16,7 +16,7 @@ export function MenuFooter({ dinner, plan }: DinnerScreenProps): ReactElement {
         label="See timeline"
         icon="timeline"
         isFlexible
-        onPress={() => router.push(`/dinner/${dinner.id}/timeline`)}
+        onPress={() => router.navigate(`/dinner/${dinner.id}/timeline`)}
       />
     </>
   );

@@ -19,7 +19,7 @@ export function OwnRecipeRows({ controller, dinner, courseId }: OwnRecipeRowsPro
 
   function openEditor(feature: PaidFeature, href: Href): void {
     const refusal = findDishLimitRefusal(dinner);
-    controller.close(() => (refusal ? showToast(refusal) : runIfUnlocked(feature, () => router.push(href))));
+    controller.close(() => (refusal ? showToast(refusal) : runIfUnlocked(feature, () => router.navigate(href))));
   }
 
   return (

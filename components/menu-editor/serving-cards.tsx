@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { ShiftSheet } from '@/components/cook/shift-sheet';
 import type { DinnerScreenProps } from '@/components/dinner-route';
+import { InlineIcon } from '@/components/icon';
 import { DateTimeSheet } from '@/components/sheets';
 import { HStack } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
@@ -39,7 +40,10 @@ function ServingTimeCard({ dinner, plan }: DinnerScreenProps): ReactElement {
   return (
     <>
       <Card {...pressProps} style={styles.card}>
-        <Overline>Serving</Overline>
+        <HStack justify="space-between">
+          <Overline>Serving</Overline>
+          {isMenuEditable(dinner) && <InlineIcon name="edit" size={16} color="accent" />}
+        </HStack>
         <Text variant="subheading" isTabular>
           {time}
         </Text>

@@ -37,7 +37,7 @@ export function StatusBanner({ dinner }: { dinner: Dinner }): ReactElement | nul
       icon="flame"
       title="You’re cooking this dinner"
       message="Steps that have started stay put. You can still change the rest."
-      actions={[{ label: 'Open Cook Mode', onPress: () => router.push(`/dinner/${dinner.id}/cook`) }]}
+      actions={[{ label: 'Open Cook Mode', onPress: () => router.navigate(`/dinner/${dinner.id}/cook`) }]}
     />
   );
 }

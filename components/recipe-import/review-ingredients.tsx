@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/badge';
-import { Button } from '@/components/button';
 import { IngredientSheet } from '@/components/dish-editor/ingredient-sheet';
-import { ListRow } from '@/components/list-row';
+import { AddButton } from '@/components/editing/add-button';
+import { IngredientRow, NoIngredientsRow } from '@/components/editing/ingredient-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section-heading';
 import type { RecipeReview } from '@/hooks/use-recipe-review';
 import { useServices } from '@/hooks/use-services';
 import { useSheet } from '@/hooks/use-sheet';
 import { acceptEdit, type EditResult, type IngredientValues } from '@/lib/editing';
-import { capitalizeText, removeDraftIngredient, saveDraftIngredient, type DraftIngredient } from '@/lib/recipe-import';
-import { formatQuantity } from '@/lib/shopping';
+import { removeDraftIngredient, saveDraftIngredient, type DraftIngredient } from '@/lib/recipe-import';
 
 export function ReviewIngredients({ review: { draft, editDraft } }: { review: RecipeReview }): ReactElement {
   const { createId } = useServices();
@@ -33,15 +31,11 @@ export function ReviewIngredients({ review: { draft, editDraft } }: { review: Re
   }
 
   function renderIngredient(ingredient: DraftIngredient): ReactElement {
-    const quantityText = formatQuantity(ingredient);
     return (
-      <ListRow
+      <IngredientRow
         key={ingredient.id}
-        title={capitalizeText(ingredient.name)}
+        ingredient={ingredient}
         subtitle={ingredient.sourceText && `“${ingredient.sourceText}”`}
-        accessibilityLabel={`${quantityText} ${ingredient.name}`.trim()}
-        trailing={quantityText && <Badge label={quantityText} />}
-        showsChevron={false}
         onPress={() => sheet.open(ingredient)}
       />
     );
@@ -50,22 +44,11 @@ export function ReviewIngredients({ review: { draft, editDraft } }: { review: Re
   return (
     <Section
       title="Ingredients"
-      action={
-        <Button
-          label="Add"
-          accessibilityLabel="Add ingredients"
-          icon="plus"
-          variant="outline"
-          size="small"
-          onPress={() => sheet.open(undefined)}
-        />
-      }
+      action={<AddButton label="Add" accessibilityLabel="Add ingredients" onPress={() => sheet.open(undefined)} />}
     >
       <RowGroup>
         {draft.ingredients.map(renderIngredient)}
-        {draft.ingredients.length === 0 && (
-          <ListRow icon="basket" title="No ingredients" subtitle="Add them to put this dish on the shopping list." />
-        )}
+        {draft.ingredients.length === 0 && <NoIngredientsRow />}
       </RowGroup>
       {sheet.isVisible && (
         <IngredientSheet

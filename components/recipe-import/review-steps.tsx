@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { LowOvenBanner } from '@/components/dish-editor/low-oven-banner';
-import { PHASE_LABELS } from '@/components/dish-editor/step-labels';
 import { StepSheet } from '@/components/dish-editor/step-sheet';
+import { AddButton } from '@/components/editing/add-button';
+import { PhaseGroups } from '@/components/editing/phase-groups';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section-heading';
-import { VStack } from '@/components/stack';
-import { Overline } from '@/components/text';
 import type { RecipeReview } from '@/hooks/use-recipe-review';
 import { useServices } from '@/hooks/use-services';
 import { acceptEdit, isBelowMeatMinimum, STEP_PHASES } from '@/lib/editing';
@@ -75,36 +74,17 @@ export function ReviewSteps({ review }: { review: RecipeReview }): ReactElement 
     ];
   }
 
-  function renderPhase(phase: StepPhase): ReactElement {
-    return (
-      <VStack key={phase} gap="sm">
-        {phases.includes('dayBefore') && <Overline role="heading">{PHASE_LABELS[phase]}</Overline>}
-        <RowGroup>{draft.steps.filter((step) => step.phase === phase).flatMap(renderStep)}</RowGroup>
-      </VStack>
-    );
+  function renderSteps(phase: StepPhase): ReactElement {
+    return <RowGroup>{draft.steps.filter((step) => step.phase === phase).flatMap(renderStep)}</RowGroup>;
   }
 
   return (
     <Section
       title="Steps"
-      action={
-        <Button
-          label="Add"
-          accessibilityLabel="Add a step"
-          icon="plus"
-          variant="outline"
-          size="small"
-          onPress={() => stepSheet.open(createBlankStep(createId()))}
-        />
-      }
+      action={<AddButton label="Add step" onPress={() => stepSheet.open(createBlankStep(createId()))} />}
     >
       {hasCoolOven && <LowOvenBanner />}
-      {phases.map(renderPhase)}
-      {phases.length === 0 && (
-        <RowGroup>
-          <ListRow icon="list" title="No steps left" subtitle="Add at least one, with its time." />
-        </RowGroup>
-      )}
+      <PhaseGroups phases={phases} renderSteps={renderSteps} />
       {stepSheet.isVisible && stepSheet.value && <DraftStepSheet review={review} step={stepSheet.value} />}
     </Section>
   );

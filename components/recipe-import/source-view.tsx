@@ -11,6 +11,7 @@ import { Screen } from '@/components/screen';
 import { VStack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
 import type { RecipeSourceForm } from '@/hooks/use-recipe-source';
 
 import { describeFailure, FAILURE_TITLE } from './failure-text';
@@ -24,9 +25,10 @@ const TEXT_PLACEHOLDER = 'Corn pudding\n4 cups corn\n3 eggs\nStir together. Bake
 
 function Introduction(): ReactElement {
   const isCompact = useIsCompactLayout();
+  const isShort = useIsShortLayout();
   return (
     <VStack gap="sm" align="center">
-      {!isCompact && <Illustration name="recipe" width={200} />}
+      {!isCompact && !isShort && <Illustration name="recipe" width={200} />}
       <Text variant="heading" align="center" role="heading">
         Bring a family favorite
       </Text>

@@ -20,7 +20,7 @@ export function TemplateCard({ template }: { template: Template }): ReactElement
   const router = useRouter();
   const serveAt = getTemplateServeAt(template.id, useSettings().appliances, useNow('minute'));
   const dateText = formatShortDate(serveAt);
-  const openPreview = (): void => router.push(`/template/${template.id}`);
+  const openPreview = (): void => router.navigate(`/template/${template.id}`);
 
   return (
     <Card isFlush style={styles.card}>

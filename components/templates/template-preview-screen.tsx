@@ -44,7 +44,9 @@ function TemplatePreview({ template }: { template: Template }): ReactElement {
         </RowGroup>
       </Section>
       <Section title="Timeline">
-        <Note icon="sparkles">Shown with its clashes sorted out. Fix everything does the same for your dinner.</Note>
+        <Note icon="sparkles">
+          Shown with its oven clashes sorted out. On your own timeline, tap “Fix everything” to do the same.
+        </Note>
         <OvenCharts dinner={dinner} plan={plan} />
       </Section>
     </VStack>
@@ -65,7 +67,7 @@ function TemplatePreview({ template }: { template: Template }): ReactElement {
 export function TemplatePreviewScreen({ templateId }: { templateId: string }): ReactElement {
   const template = TEMPLATES.find(({ id }) => id === templateId);
   if (!template) {
-    return <MissingScreen title="We don’t have that menu" message="All of our menus are on the Templates tab." />;
+    return <MissingScreen title="We don’t have that menu" message="The link may be out of date." />;
   }
   return <TemplatePreview key={template.id} template={template} />;
 }

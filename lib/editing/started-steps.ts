@@ -1,7 +1,7 @@
 import { getStepStatuses } from '../cooking';
 import type { Dinner, Dish, Plan } from '../model';
 
-/** The steps that no edit may move or remove: those that are pinned, and while cooking those that are due. */
+/** The steps that no edit of their dish may move or remove: those that are pinned, and while cooking those that are due. */
 export function getStartedStepIds(dinner: Dinner, plan: Plan, now: number): Set<string> {
   const statuses = dinner.status === 'cooking' ? getStepStatuses(plan, now) : undefined;
   const startedSteps = plan.steps.filter(

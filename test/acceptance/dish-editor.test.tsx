@@ -136,6 +136,15 @@ describe('steps', () => {
   });
 });
 
+test('a dish that has started is removed only after a confirmation', async () => {
+  const cooking = startCooking(thanksgiving, [DEFAULT_OVEN], { now: getThanksgivingTime(11) });
+  const app = await openDishEditor(cooking, 'whole-turkey', { ...UNLOCKED, now: getThanksgivingTime(12) });
+  await pressButtons('Remove from menu');
+  expect(getStoredDish(app, 'whole-turkey')).toBeDefined();
+  await pressButtons('Remove');
+  expect(getStoredDish(app, 'whole-turkey')).toBeUndefined();
+});
+
 describe('leaving with unsaved edits', () => {
   test.each([
     ['Keep editing', /\/dish\//],

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { startCooking } from '@/lib/cooking';
 import { copyDish } from '@/lib/editing';
 import { DEFAULT_OVEN, MAX_DISH_COUNT } from '@/lib/model';
 import { HOUR_MS } from '@/lib/time';
 import { dinnersAtom } from '@/store/dinners';
+import { getPlanAtom } from '@/store/plans';
 
 import { createEmptyDinner, createId, createTestDinner, createTestDish } from '../editing';
 import {
@@ -16,7 +17,7 @@ import {
   pressControl,
   typeText,
 } from '../editor-actions';
-import { renderApp } from '../render-app';
+import { renderApp, settleApp } from '../render-app';
 import { getThanksgivingTime } from '../times';
 
 const UNLOCKED = { isUnlocked: true };
@@ -170,14 +171,44 @@ describe('dinner options', () => {
   });
 });
 
+test('a first step in the past is flagged, with a way to push dinner back', async () => {
+  await openMenuEditor(sundayRoast, { now: sundayRoast.serveAt - HOUR_MS });
+  await pressButtons('Push back or catch up');
+  expect(screen.getByRole('button', { name: 'Push back' })).toBeOnTheScreen();
+});
+
+test('a double tap on a dish opens one editor', async () => {
+  const app = await openMenuEditor(sundayRoast);
+  const row = screen.getByRole('button', { name: /^Whole chicken/ });
+  await settleApp(() => fireEvent.press(row));
+  await settleApp(() => fireEvent.press(row));
+  await pressButtons('Back');
+  expect(app.getPathname()).toBe(`/dinner/${sundayRoast.id}`);
+});
+
 describe('a menu that is not a draft', () => {
   const cooking = startCooking(thanksgiving, [DEFAULT_OVEN], { now: getThanksgivingTime(11) });
   const atNoon = { ...UNLOCKED, now: getThanksgivingTime(12) };
 
-  test('a dish that has started cannot be removed', async () => {
-    await openMenuEditor(cooking, atNoon);
-    await pressButtons('Move or remove Whole turkey');
-    expect(screen.getByRole('button', { name: /^Remove from menu/ })).toBeDisabled();
+  test.each([
+    ['Keep it', true],
+    ['Remove', false],
+  ])('removing a dish that has started asks first, and %s is honored', async (choice, isKept) => {
+    const app = await openMenuEditor(cooking, atNoon);
+    await pressButtons('Move or remove Whole turkey', 'Remove from menu', choice);
+    expect(listDishKeys(app).includes('whole-turkey')).toBe(isKept);
+  });
+
+  test('Undo returns a removed dish that had started at its original times', async () => {
+    const app = await openMenuEditor(cooking, atNoon);
+    const listStarts = () =>
+      app.store
+        .get(getPlanAtom(cooking.id))
+        .steps.filter((step) => step.kind === 'recipe')
+        .map((step) => step.plannedStart);
+    const expectedStarts = listStarts();
+    await pressButtons('Move or remove Whole turkey', 'Remove from menu', 'Remove', 'Undo');
+    expect(listStarts()).toEqual(expectedStarts);
   });
 
   test('the serving time opens the Shift Preview while cooking', async () => {

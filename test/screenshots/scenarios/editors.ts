@@ -26,6 +26,7 @@ function createFullDinner(): Dinner {
   dinner = expectEdited(addCourse(dinner, { name: 'Dessert', serveAt: dinner.serveAt + HOUR_MS }, createId));
   dinner = expectEdited(addCourse(dinner, { name: 'Appetizers', serveAt: dinner.serveAt - HOUR_MS }, createId));
   dinner = expectEdited(addHelper(dinner, 'Sam', createId));
+  dinner = { ...dinner, helpers: dinner.helpers.map((helper) => ({ ...helper, deviceRecordId: 'phone' })) };
   dinner = moveDishToCourse(dinner, findDish(dinner, 'pecan-pie').id, dinner.courses[1]!.id);
   const potatoes = renameDish(findDish(dinner, 'roast-potatoes'), 'Grandpa’s extra-crunchy goose-fat roast potatoes');
   return replaceDish(dinner, assignDish(configureDish(potatoes, { alternateTempF: 425 }), dinner.helpers[0]!.id));
@@ -79,6 +80,7 @@ export const scenarios: Scenario[] = [
   showMenu('free', sundayRoast, undefined, freeSetup),
   showMenu('courses', fullDinner),
   showMenu('cooking', cooking, undefined, cookingSetup),
+  showMenu('late-start', thanksgiving, undefined, { now: getThanksgivingTime(-60) }),
   showMenu('served', { ...sundayRoast, status: 'done' }),
   showMenu('helper-copy', helperCopy),
   showMenu('two-roasts', { ...thanksgiving, guests: 21 }, tapButtons('Increase guests')),
@@ -101,6 +103,7 @@ export const scenarios: Scenario[] = [
   showDish('free', sundayRoast, 'roast-potatoes', undefined, freeSetup),
   showDish('fixed', fullDinner, 'roast-potatoes'),
   showDish('cooking', cooking, 'whole-turkey', undefined, cookingSetup),
+  showDish('sheet-remove', cooking, 'whole-turkey', tapButtons('Remove from menu'), cookingSetup),
   showDish('helper-copy', helperCopy, 'roast-potatoes'),
   showDish('new', sundayRoast, 'new'),
   showDish('missing', sundayRoast, 'removed'),
