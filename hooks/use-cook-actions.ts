@@ -1,11 +1,8 @@
 import { completeStep, extendStep, finishDinner, pushBackDinner, stopCooking } from '@/lib/cooking';
 import type { PlanStep } from '@/lib/model';
-import { formatTime } from '@/lib/time';
 import type { DinnerChange } from '@/store/dinner-actions';
 
 import { useDinnerActions } from './use-dinner-actions';
-import { useHourCycle } from './use-hour-cycle';
-import { useToast } from './use-toast';
 
 export type CookActions = {
   markDone(step: PlanStep, movesFollowing?: boolean): void;
@@ -15,26 +12,12 @@ export type CookActions = {
   closeDinner(): void;
 };
 
-/** The live changes of Cook Mode. Each can be undone, and the cook is told when one moves the serving time. */
+/** The live changes of Cook Mode. Each can be undone. */
 export function useCookActions(dinnerId: string): CookActions {
   const { changeDinner } = useDinnerActions();
-  const { showToast } = useToast();
-  const hourCycle = useHourCycle();
 
   function applyChange(undoLabel: string, change: DinnerChange): void {
-    let movedServeAt: number | undefined;
-    const result = changeDinner(
-      dinnerId,
-      (dinner, appliances, now) => {
-        const changed = change(dinner, appliances, now);
-        if (changed.serveAt !== dinner.serveAt) movedServeAt = changed.serveAt;
-        return changed;
-      },
-      { undoLabel }
-    );
-    if (result.status === 'saved' && movedServeAt !== undefined) {
-      showToast({ message: `Dinner is now at ${formatTime(movedServeAt, hourCycle)}.` });
-    }
+    changeDinner(dinnerId, change, { undoLabel });
   }
 
   return {

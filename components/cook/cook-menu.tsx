@@ -25,7 +25,7 @@ export function CookMenu({ dinner }: { dinner: Dinner }): ReactElement {
         controller={menuSheet}
         title={dinner.name}
         actions={[
-          { label: 'Timeline', icon: 'timeline', onPress: () => router.navigate(`/dinner/${dinner.id}/timeline`) },
+          { label: 'Timeline', icon: 'timeline', onPress: () => router.dismissTo(`/dinner/${dinner.id}/timeline`) },
           { label: 'Day before', icon: 'moon', onPress: () => router.navigate(`/dinner/${dinner.id}/day-before`) },
           { label: 'All dinners', icon: 'dinner', onPress: () => router.dismissTo('/') },
           ...(dinner.membership ? [] : [stopAction]),

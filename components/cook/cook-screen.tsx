@@ -5,6 +5,7 @@ import type { DinnerScreenProps } from '@/components/dinner-route';
 import { EmptyView } from '@/components/empty-view';
 import { Screen } from '@/components/screen';
 import { useCookState } from '@/hooks/use-cook-state';
+import { useHasJustChanged } from '@/hooks/use-has-just-changed';
 
 import { LiveCookScreen } from './live-cook-screen';
 import { ServedScreen } from './served-screen';
@@ -29,8 +30,11 @@ function NotCookingScreen({ dinner }: Pick<DinnerScreenProps, 'dinner'>): ReactE
 
 export function CookScreen({ dinner, plan }: DinnerScreenProps): ReactElement {
   const { now, ...state } = useCookState(dinner, plan);
+  const hasJustBeenServed = useHasJustChanged(state.isServed);
   // A copy that was sent as a file never learns that the host has started, so a helper can always cook.
   if (dinner.status === 'draft' && !dinner.membership) return <NotCookingScreen dinner={dinner} />;
-  if (dinner.status === 'done' || state.isServed) return <ServedScreen dinner={dinner} plan={plan} now={now} />;
+  if (dinner.status === 'done' || state.isServed) {
+    return <ServedScreen dinner={dinner} plan={plan} now={now} isFooterDisabled={hasJustBeenServed} />;
+  }
   return <LiveCookScreen dinner={dinner} plan={plan} state={state} now={now} />;
 }

@@ -28,7 +28,7 @@ function DinnerBar({ dinner, plan }: { dinner: Dinner; plan: Plan }): ReactEleme
   return (
     <Card
       accessibilityLabel={`Back to cooking ${dinner.name}, ${text}`}
-      onPress={() => router.push(`/dinner/${dinner.id}/cook`)}
+      onPress={() => router.navigate(`/dinner/${dinner.id}/cook`)}
       style={[styles.bar, { backgroundColor: colors.hero }]}
     >
       <HStack gap="md">

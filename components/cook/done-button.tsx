@@ -1,26 +1,29 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
-import { ActionMenuSheet } from '@/components/sheets';
+import { ActionMenuSheet, ConfirmSheet } from '@/components/sheets';
 import { useCookActions } from '@/hooks/use-cook-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { getLatenessMin, opensCheckEarly } from '@/lib/cooking';
 import type { Dinner, Plan, PlanStep } from '@/lib/model';
-import { formatDuration } from '@/lib/time';
+import { formatDuration, getElapsedMin } from '@/lib/time';
 
-type DoneButtonProps = { dinner: Dinner; plan: Plan; step: PlanStep; now: number };
+type DoneButtonProps = { dinner: Dinner; plan: Plan; step: PlanStep; now: number; isDisabled: boolean };
 
-/** Done for the large step. A host who is late is first asked whether the steps after it should move. */
-export function DoneButton({ dinner, plan, step, now }: DoneButtonProps): ReactElement {
+/** Done for the large step. It asks first before cutting a roast short, and whether a late step moves what follows. */
+export function DoneButton({ dinner, plan, step, now, isDisabled }: DoneButtonProps): ReactElement {
   const { markDone } = useCookActions(dinner.id);
   const lateSheet = useSheet<PlanStep>();
+  const earlySheet = useSheet<PlanStep>();
+  const earlyStep = earlySheet.value ?? step;
   const lateStep = lateSheet.value ?? step;
   const lateness = formatDuration(getLatenessMin(lateStep, now));
   const opensCheck = opensCheckEarly(plan, step, now);
   const doneLabel = step.targetTempF === null ? 'Done' : `Done, it’s ${step.targetTempF}°F`;
 
   function handleDone(): void {
-    if (getLatenessMin(step, now) > 0 && !dinner.membership) lateSheet.open(step);
+    if (opensCheck) earlySheet.open(step);
+    else if (getLatenessMin(step, now) > 0 && !dinner.membership) lateSheet.open(step);
     else markDone(step);
   }
 
@@ -31,7 +34,16 @@ export function DoneButton({ dinner, plan, step, now }: DoneButtonProps): ReactE
         icon={opensCheck ? 'thermometer' : 'check'}
         variant={opensCheck ? 'outline' : 'primary'}
         size="large"
+        isDisabled={isDisabled}
         onPress={handleDone}
+      />
+      <ConfirmSheet
+        controller={earlySheet}
+        title="Check it now?"
+        message={`There’s still ${formatDuration(Math.max(0, getElapsedMin(now, earlyStep.plannedEnd)))} on the timer, and Ovenbell rings when it’s time. Check now only if it looks done already.`}
+        confirmLabel="Check now"
+        cancelLabel="Keep cooking"
+        onConfirm={() => markDone(earlyStep)}
       />
       <ActionMenuSheet
         controller={lateSheet}

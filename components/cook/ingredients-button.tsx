@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { useSheet } from '@/hooks/use-sheet';
@@ -14,9 +15,18 @@ export function IngredientsButton({ dinner, step }: { dinner: Dinner; step: Plan
   return (
     <>
       {dish && dish.ingredients.length > 0 && (
-        <Button label="Ingredients" icon="list" variant="plain" size="small" onPress={() => sheet.open(dish)} />
+        <Button
+          label="Ingredients"
+          icon="list"
+          variant="outline"
+          size="small"
+          style={styles.button}
+          onPress={() => sheet.open(dish)}
+        />
       )}
       <IngredientsSheet controller={sheet} dinner={dinner} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });

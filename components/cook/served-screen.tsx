@@ -13,7 +13,13 @@ import { formatTime } from '@/lib/time';
 
 import { UndoButton } from './undo-button';
 
-export function ServedScreen({ dinner, plan, now }: DinnerScreenProps & { now: number }): ReactElement {
+type ServedScreenProps = DinnerScreenProps & {
+  now: number;
+  /** Keeps a double tap on the last Done from pressing Undo or Finish. */
+  isFooterDisabled: boolean;
+};
+
+export function ServedScreen({ dinner, plan, now, isFooterDisabled }: ServedScreenProps): ReactElement {
   const router = useRouter();
   const hourCycle = useHourCycle();
   const { closeDinner } = useCookActions(dinner.id);
@@ -30,8 +36,8 @@ export function ServedScreen({ dinner, plan, now }: DinnerScreenProps & { now: n
       backHref="/"
       footer={
         <>
-          <UndoButton dinnerId={dinner.id} />
-          <Button label="Finish" icon="check" isFlexible onPress={handleFinish} />
+          <UndoButton dinnerId={dinner.id} isDisabled={isFooterDisabled} />
+          <Button label="Finish" icon="check" isFlexible isDisabled={isFooterDisabled} onPress={handleFinish} />
         </>
       }
     >

@@ -1,7 +1,6 @@
 import plur from 'plur';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Note } from '@/components/note';
@@ -29,9 +28,7 @@ function WaitingDishRow({ waitingDish, dishes }: { waitingDish: WaitingDish; dis
       dishIcon={dishes.find((dish) => dish.id === wait.dishId)?.icon}
       title={wait.dishName ?? wait.title}
       subtitle={subtitle}
-      trailing={
-        <Badge label="Waits" icon={isPastLimit ? 'error' : 'pause'} tone={isPastLimit ? 'warning' : 'neutral'} />
-      }
+      badge={{ label: 'Waits', icon: isPastLimit ? 'error' : 'pause', tone: isPastLimit ? 'warning' : 'neutral' }}
     />
   );
 }

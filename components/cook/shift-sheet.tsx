@@ -15,7 +15,7 @@ import { useSheet, type SheetController } from '@/hooks/use-sheet';
 import { buildShiftPreview, getEarliestServeAt, pushBackDinner } from '@/lib/cooking';
 import type { Dinner, Plan } from '@/lib/model';
 import { buildPlan } from '@/lib/scheduling';
-import { formatShortTime, formatTime, MINUTE_MS } from '@/lib/time';
+import { findNearestClockTime, formatShortTime, formatTime, MINUTE_MS } from '@/lib/time';
 
 import { ShiftChanges } from './shift-changes';
 
@@ -94,7 +94,7 @@ export function ShiftSheet({ controller, dinner, plan, initialServeAt }: ShiftSh
         title="New serving time"
         mode="time"
         value={serveAt}
-        onConfirm={setRequestedServeAt}
+        onConfirm={(pickedTime) => setRequestedServeAt(findNearestClockTime(pickedTime, dinner.serveAt))}
       />
     </Sheet>
   );

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/badge';
 import { LOCATION_ICONS } from '@/components/icon';
-import { Text } from '@/components/text';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { isCheckDue } from '@/lib/cooking';
 import type { Plan, PlanStep } from '@/lib/model';
@@ -12,7 +10,7 @@ import { formatTime } from '@/lib/time';
 import { CountdownRing } from './countdown-ring';
 import { ReadingCard } from './reading-card';
 
-type StepGaugeProps = { step: PlanStep; plan: Plan; now: number; ringDiameter: number };
+type StepGaugeProps = { step: PlanStep; plan: Plan; now: number };
 
 function getEndLabel(step: PlanStep, plan: Plan): string {
   if (step.isThermometerCheck) return 'check again at';
@@ -22,7 +20,7 @@ function getEndLabel(step: PlanStep, plan: Plan): string {
 }
 
 /** The large figure of a step: its thermometer target, its dial setting, or its countdown. */
-export function StepGauge({ step, plan, now, ringDiameter }: StepGaugeProps): ReactElement {
+export function StepGauge({ step, plan, now }: StepGaugeProps): ReactElement {
   const hourCycle = useHourCycle();
   if (isCheckDue(step, now) && step.targetTempF !== null) {
     return <ReadingCard icon="thermometer" value={`${step.targetTempF}°F`} caption={step.probeLocation} />;
@@ -41,12 +39,6 @@ export function StepGauge({ step, plan, now, ringDiameter }: StepGaugeProps): Re
   // The setting of a shared oven can change during a step, so the dial comes from the oven and not from the step.
   const dialTempF =
     step.location === 'oven' ? findOvenBand(plan.ovenBands, step.applianceId, now)?.dialTempF : step.dialTempF;
-  return (
-    <CountdownRing start={step.plannedStart} end={end} diameter={ringDiameter}>
-      <Text variant="bodySmall" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-        {now >= end ? 'was due at' : getEndLabel(step, plan)} {formatTime(end, hourCycle)}
-      </Text>
-      {typeof dialTempF === 'number' && <Badge icon="flame" tone="heat" label={`Dial ${dialTempF}°F`} />}
-    </CountdownRing>
-  );
+  const caption = `${now >= end ? 'was due at' : getEndLabel(step, plan)} ${formatTime(end, hourCycle)}`;
+  return <CountdownRing start={step.plannedStart} end={end} caption={caption} dialTempF={dialTempF} />;
 }

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
 import { useToast } from '@/hooks/use-toast';
 import { useUndo } from '@/hooks/use-undo';
 
-export function UndoButton({ dinnerId }: { dinnerId: string }): ReactElement | null {
+type UndoButtonProps = { dinnerId: string; isDisabled?: boolean; isIconOnly?: boolean };
+
+export function UndoButton({ dinnerId, isDisabled, isIconOnly }: UndoButtonProps): ReactElement | null {
   const { undoLabel, undoLastChange } = useUndo(dinnerId);
   const { showToast } = useToast();
   if (undoLabel === null) return null;
@@ -14,7 +17,11 @@ export function UndoButton({ dinnerId }: { dinnerId: string }): ReactElement | n
     showToast({ message: `Undid “${undoLabel}”` });
   }
 
-  return (
-    <Button label="Undo" accessibilityLabel={`Undo, ${undoLabel}`} icon="undo" variant="outline" onPress={handleUndo} />
-  );
+  const buttonProps = {
+    icon: 'undo',
+    accessibilityLabel: `Undo, ${undoLabel}`,
+    isDisabled,
+    onPress: handleUndo,
+  } as const;
+  return isIconOnly ? <IconButton {...buttonProps} /> : <Button {...buttonProps} label="Undo" variant="outline" />;
 }

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ReminderPermissionPrompt } from '@/components/alarms/reminder-permission-prompt';
+import { CookModeButton } from '@/components/cook/cook-mode-button';
 import { IngredientsSheet } from '@/components/cook/ingredients-sheet';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { EmptyView } from '@/components/empty-view';
@@ -36,7 +37,7 @@ export function DayBeforeScreen({ dinner, plan }: DinnerScreenProps): ReactEleme
   }
 
   return (
-    <Screen title="Day before" backHref={timelineHref}>
+    <Screen title="Day before" backHref={timelineHref} actions={<CookModeButton dinner={dinner} />}>
       {days.length === 0 && (
         <EmptyView
           illustration="dayBefore"

@@ -19,7 +19,7 @@ export function CookTogetherRow({ dinnerId }: { dinnerId: string }): ReactElemen
         subtitle={SUBTITLE}
         trailing={isLocked('cookTogether') && <LockBadge feature="cookTogether" isCompact />}
         accessibilityLabel={`Cook together${isLocked('cookTogether') ? ', locked' : ''}. ${SUBTITLE}`}
-        onPress={() => runIfUnlocked('cookTogether', () => router.push(`/dinner/${dinnerId}/together`))}
+        onPress={() => runIfUnlocked('cookTogether', () => router.navigate(`/dinner/${dinnerId}/together`))}
       />
     </RowGroup>
   );

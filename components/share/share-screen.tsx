@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ChoiceChips, type ChoiceOption } from '@/components/chip';
+import { CookModeButton } from '@/components/cook/cook-mode-button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { EmptyView } from '@/components/empty-view';
 import { Screen } from '@/components/screen';
@@ -87,7 +88,12 @@ export function ShareScreen({ dinner, plan }: DinnerScreenProps): ReactElement {
   if (plan.steps.length === 0) return <EmptyShare dinner={dinner} />;
   const { format, status, model, selectFormat } = planExport;
   return (
-    <Screen title="Share" backHref={`/dinner/${dinner.id}/timeline`} footer={<ShareFooter planExport={planExport} />}>
+    <Screen
+      title="Share"
+      backHref={`/dinner/${dinner.id}/timeline`}
+      actions={<CookModeButton dinner={dinner} />}
+      footer={<ShareFooter planExport={planExport} />}
+    >
       {model.clashCount > 0 && <ClashBanner dinnerId={dinner.id} clashCount={model.clashCount} />}
       {!dinner.membership && <CookTogetherRow dinnerId={dinner.id} />}
       <VStack gap="sm">

@@ -20,7 +20,7 @@ function LiveStatus({ dinner, share }: { dinner: Dinner; share: HostedShareView 
   const { stopSharing } = useLiveInvite(dinner);
   const { syncedAt = null, failureReason } = share.syncStatus ?? {};
   const lastSync = describeLastSync(syncedAt, useNow('minute'), useHourCycle());
-  const openTogether = (): void => router.push(`/dinner/${dinner.id}/together`);
+  const openTogether = (): void => router.navigate(`/dinner/${dinner.id}/together`);
   const togetherAction = { label: 'Cook together', onPress: openTogether };
 
   if (failureReason === 'ended') {

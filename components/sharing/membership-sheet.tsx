@@ -47,7 +47,7 @@ export function MembershipSheet({ controller, dinner, isLive, lastSync }: Member
             icon="import"
             title={isLive ? 'Open a copy' : 'Open an update'}
             subtitle="A link or file from the host"
-            onPress={() => controller.close(() => router.push('/join'))}
+            onPress={() => controller.close(() => router.navigate('/join'))}
           />
           <ListRow
             icon="leave"

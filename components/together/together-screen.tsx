@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CookModeButton } from '@/components/cook/cook-mode-button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { EmptyView } from '@/components/empty-view';
 import { HelpersSection } from '@/components/menu-editor/helpers-section';
@@ -70,7 +71,7 @@ function HostView({ dinner }: { dinner: Dinner }): ReactElement {
 export function TogetherScreen({ dinner }: DinnerScreenProps): ReactElement {
   return (
     <PaidRoute feature="cookTogether" dinner={dinner}>
-      <Screen title="Cook together" backHref={`/dinner/${dinner.id}`}>
+      <Screen title="Cook together" backHref={`/dinner/${dinner.id}`} actions={<CookModeButton dinner={dinner} />}>
         {dinner.membership ? <HelperView dinner={dinner} /> : <HostView dinner={dinner} />}
       </Screen>
     </PaidRoute>

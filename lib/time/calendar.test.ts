@@ -1,4 +1,4 @@
-import { addCalendarDays, getMinuteOfDay, groupByDay, setMinuteOfDay } from './calendar';
+import { addCalendarDays, findNearestClockTime, getMinuteOfDay, groupByDay, setMinuteOfDay } from './calendar';
 import { getElapsedMin } from './units';
 
 // Jest runs in America/New_York, where clocks go forward on March 14, 2027.
@@ -15,4 +15,12 @@ test('a minute of the day is a clock time, also on the day of a change', () => {
 test('steps are grouped at local midnight', () => {
   const steps = [23, 24, 25].map((hour) => ({ plannedStart: new Date(2027, 10, 24, hour).getTime() }));
   expect(groupByDay(steps).map((group) => group.steps.length)).toEqual([1, 2]);
+});
+
+test.each([
+  ['after midnight', new Date(2027, 11, 31, 0, 30), new Date(2027, 11, 31, 23), new Date(2028, 0, 1, 0, 30)],
+  ['before midnight', new Date(2028, 0, 1, 23, 45), new Date(2028, 0, 1, 0, 30), new Date(2027, 11, 31, 23, 45)],
+  ['on the same day', new Date(2027, 11, 31, 15), new Date(2027, 11, 31, 16), new Date(2027, 11, 31, 15)],
+])('the nearest clock time can be %s', (_name, time, reference, expected) => {
+  expect(findNearestClockTime(time.getTime(), reference.getTime())).toBe(expected.getTime());
 });

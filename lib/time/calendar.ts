@@ -28,6 +28,16 @@ export function setMinuteOfDay(time: number, minuteOfDay: number): number {
   return new Date(time).setHours(0, minuteOfDay, 0, 0);
 }
 
+/** The instant nearest to `reference` at which the clock shows the same time as at `time`. */
+export function findNearestClockTime(time: number, reference: number): number {
+  const candidates = [-1, 0, 1].map((dayCount) =>
+    setMinuteOfDay(addCalendarDays(reference, dayCount), getMinuteOfDay(time))
+  );
+  return candidates.reduce((nearest, candidate) =>
+    Math.abs(candidate - reference) < Math.abs(nearest - reference) ? candidate : nearest
+  );
+}
+
 export type DayGroup<Step> = { dayStart: number; steps: Step[] };
 
 /** Splits steps that are in time order by the local day on which they start. */

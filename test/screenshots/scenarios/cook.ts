@@ -1,11 +1,16 @@
-import { extendStep } from '@/lib/cooking';
+import type { Page } from '@playwright/test';
+
+import { extendStep, pushBackDinner, startCooking } from '@/lib/cooking';
 import type { Dinner } from '@/lib/model';
-import { createCookingThanksgiving, createTemplateDinner, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { resolveAllClashes } from '@/lib/scheduling';
+import { createCookingThanksgiving, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
+import { createHelperCopy, createSolvedThanksgiving } from '@/test/fixtures/timeline';
 import { DEFAULT_NOW, getThanksgivingTime as getTime } from '@/test/times';
 
 import type { Scenario } from '../scenario';
 
-const cooking = createCookingThanksgiving();
+const cooking = startCooking(createSolvedThanksgiving(), OVENS, { now: getTime(9) });
 const checked = markDone(cooking, 'Check the turkey', getTime(15, 2));
 const served = markDone(checked, 'Check the dressing', getTime(15, 42));
 const extended = extendStep(cooking, OVENS, {
@@ -13,32 +18,49 @@ const extended = extendStep(cooking, OVENS, {
   minutes: 10,
   now: getTime(15),
 });
+const longDelayed = pushBackDinner(checked, OVENS, { serveAt: getTime(18), now: getTime(15, 30) });
 const draft = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
+const cookingRoast = startCooking(resolveAllClashes(sundayRoast, OVENS).dinner, OVENS, { now: getTime(9) });
+const earlyRoast = markDone(markDone(cookingRoast, 'Roast the chicken', getTime(14)), 'Check the', getTime(14, 2));
 
-function createScenario(name: string, dinner: Dinner, now: number, buttonName?: RegExp): Scenario {
+function createScenario(name: string, dinner: Dinner, now: number, ...buttonNames: RegExp[]): Scenario {
+  async function pressButtons(page: Page): Promise<void> {
+    for (const buttonName of buttonNames) await page.getByRole('button', { name: buttonName }).click();
+  }
+
   return {
     name,
     url: `/dinner/${dinner.id}/${name.startsWith('day-before') ? 'day-before' : 'cook'}`,
     setup: { dinners: [dinner], now, isUnlocked: true },
-    prepare: buttonName && ((page) => page.getByRole('button', { name: buttonName }).click()),
+    prepare: pressButtons,
   };
 }
 
 export const scenarios: Scenario[] = [
   createScenario('cook-idle', cooking, getTime(10, 40)),
-  createScenario('cook-preheat', cooking, getTime(11, 20)),
+  createScenario('cook-preheat', cooking, getTime(11, 21) + 30_000),
   createScenario('cook-roast', cooking, getTime(12, 30) + 12_000),
-  createScenario('cook-check', cooking, getTime(15, 1)),
+  createScenario('cook-check', cooking, getTime(15, 3)),
   createScenario('cook-extended', extended, getTime(15, 4)),
-  createScenario('cook-take-out', checked, getTime(15, 5)),
-  createScenario('cook-rolls', checked, getTime(15, 22) + 12_000),
-  createScenario('cook-late', cooking, getTime(15, 17), /^Done/),
-  createScenario('cook-shift', cooking, getTime(12, 30), /Push dinner back/),
-  createScenario('cook-ingredients', cooking, getTime(11, 15), /Ingredients/),
+  createScenario('cook-moved', cooking, getTime(15, 3), /^\+15/),
+  createScenario('cook-take-out', checked, getTime(15, 7) + 30_000),
+  createScenario('cook-gravy', checked, getTime(15, 22) + 12_000),
+  createScenario('cook-overdue', cooking, getTime(11, 44), /^Prepare the turkey/),
+  createScenario('cook-clash', createCookingThanksgiving(), getTime(14, 12)),
+  createScenario('cook-helper', createHelperCopy(cooking), getTime(14, 40)),
+  createScenario('cook-long-wait', longDelayed, getTime(16, 10)),
+  createScenario('cook-early-roast', earlyRoast, getTime(14, 12)),
+  createScenario('cook-sheet-check-early', cooking, getTime(12, 30), /^Check it early/),
+  createScenario('cook-sheet-late', cooking, getTime(15, 19), /^Done/),
+  createScenario('cook-sheet-shift', cooking, getTime(12, 30), /Push dinner back/),
+  createScenario('cook-sheet-long-wait', checked, getTime(15, 30), /Push dinner back/, /^60 minutes/),
+  createScenario('cook-sheet-earlier', earlyRoast, getTime(14, 12), /Serve earlier/),
+  createScenario('cook-sheet-ingredients', cooking, getTime(11, 17), /Ingredients/),
   createScenario('cook-served', served, getTime(16, 5)),
   createScenario('cook-stopped', draft, getTime(10)),
   { name: 'cook-bar', url: '/', setup: { dinners: [cooking], now: getTime(12, 30), isUnlocked: true } },
   createScenario('day-before', markDone(draft, 'Move the turkey', DEFAULT_NOW), DEFAULT_NOW),
+  createScenario('day-before-cooking', cooking, getTime(10)),
   createScenario('day-before-empty', sundayRoast, DEFAULT_NOW),
 ];
