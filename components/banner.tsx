@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
-import { Icon, type IconName } from './icon';
+import { type IconName, InlineIcon } from './icon';
 import { HStack, VStack } from './stack';
 import { Text } from './text';
 import { TONE_COLORS } from './tones';
@@ -31,7 +31,7 @@ export function Banner({ tone, title, message, icon, actions = [], children }: B
     <Card style={[styles.banner, { backgroundColor: colors[fill], borderColor: colors[content] }]}>
       <VStack accessible gap="xs" role={tone === 'danger' ? 'alert' : undefined}>
         <HStack align="flex-start">
-          <Icon name={icon ?? DEFAULT_ICONS[tone]} size={22} color={content} />
+          <InlineIcon name={icon ?? DEFAULT_ICONS[tone]} size={22} color={content} />
           <Text weight="bold" color={content} style={styles.title}>
             {title}
           </Text>

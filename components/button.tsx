@@ -6,7 +6,7 @@ import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, RAISED_BORDER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
-import { Icon, type IconName } from './icon';
+import { type IconName, InlineIcon } from './icon';
 import { SpringPressable } from './spring-pressable';
 import { Text } from './text';
 
@@ -69,7 +69,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator size={iconSize} color={colors[content]} />}
-      {!isLoading && icon && <Icon name={icon} size={iconSize} color={content} />}
+      {!isLoading && icon && <InlineIcon name={icon} size={iconSize} color={content} />}
       <Text variant={textVariant} weight="bold" color={content} align="center" style={styles.label}>
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, RAISED_BORDER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
-import { Icon, type IconName } from './icon';
+import { type IconName, InlineIcon } from './icon';
 import { SpringPressable } from './spring-pressable';
 import { HStack } from './stack';
 import { Text } from './text';
@@ -53,7 +53,7 @@ export function Chip({
           isSelected ? { backgroundColor: colors.primary, borderColor: colors.primaryBorder } : unselectedColors[size],
         ]}
       >
-        {visibleIcon && <Icon name={visibleIcon} size={size === 'small' ? 14 : 18} color={contentColor} />}
+        {visibleIcon && <InlineIcon name={visibleIcon} size={size === 'small' ? 14 : 18} color={contentColor} />}
         <Text variant="bodySmall" weight="bold" color={contentColor} style={styles.label}>
           {label}
         </Text>

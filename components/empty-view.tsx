@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
 
 import { Button, type ButtonProps } from './button';
 import { FadeInView } from './fade-in-view';
@@ -10,7 +11,7 @@ import { VStack } from './stack';
 import { Text } from './text';
 
 /** Below this window height the illustration shrinks, so that the actions stay in view. */
-const SHORT_WINDOW_HEIGHT = 740;
+const MIN_LARGE_ILLUSTRATION_HEIGHT = 740;
 
 type EmptyViewProps = {
   illustration: IllustrationName;
@@ -23,10 +24,11 @@ type EmptyViewProps = {
 
 /** An empty, finished or failed state that says what to do next. It centers itself in the available height. */
 export function EmptyView({ illustration, title, message, actions = [], children }: EmptyViewProps): ReactElement {
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortLayout();
+  const illustrationWidth = useWindowDimensions().height < MIN_LARGE_ILLUSTRATION_HEIGHT ? 140 : 240;
   return (
-    <FadeInView style={styles.container}>
-      <Illustration name={illustration} width={isWindowShort ? 140 : 240} />
+    <FadeInView style={[styles.container, isShort && styles.shortContainer]}>
+      {!isShort && <Illustration name={illustration} width={illustrationWidth} />}
       <VStack gap="sm">
         <Text variant="heading" role="heading" align="center">
           {title}
@@ -37,7 +39,7 @@ export function EmptyView({ illustration, title, message, actions = [], children
       </VStack>
       {children}
       {actions.length > 0 && (
-        <VStack gap="md" style={styles.actions}>
+        <VStack gap="md" style={isShort ? styles.actionRow : styles.actions}>
           {actions.map((action, index) => (
             <Button key={action.label} variant={index === 0 ? 'primary' : 'outline'} {...action} />
           ))}
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
     maxWidth: 340,
     paddingVertical: SPACING.lg,
   },
+  shortContainer: { maxWidth: '100%', paddingVertical: 0 },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   actions: { width: '100%', maxWidth: 280 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 
-import { Icon, type IconName } from './icon';
+import { type IconName, InlineIcon } from './icon';
 import { HStack } from './stack';
 import { Text } from './text';
 
@@ -13,7 +13,7 @@ type NoteProps = { children: ReactNode; icon?: IconName; color?: ColorName };
 export function Note({ children, icon = 'tip', color = 'textSecondary' }: NoteProps): ReactElement {
   return (
     <HStack align="flex-start">
-      <Icon name={icon} size={18} color={color} />
+      <InlineIcon name={icon} size={18} color={color} />
       <Text variant="bodySmall" color={color} style={styles.text}>
         {children}
       </Text>

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useAppFonts } from '@/hooks/use-app-fonts';
 
+import { ToastTimer } from '../screen/toast-timer';
 import { ThemeProvider } from '../theme-provider';
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement | null {
@@ -14,6 +15,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
       <KeyboardProvider>
         <ThemeProvider>
           <TrueSheetProvider>{children}</TrueSheetProvider>
+          <ToastTimer />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

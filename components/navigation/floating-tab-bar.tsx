@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
 import { CHROME_MAX_SCALE } from '@/constants/fonts';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from '../icon';
@@ -26,6 +27,7 @@ type FloatingTabBarProps = BottomTabBarProps & {
 /** Reports its height, with the accessory's, so that `Screen` keeps content clear of it. */
 export function FloatingTabBar({ state, navigation, insets, accessory }: FloatingTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const isShort = useIsShortLayout();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const selectedIndex = TABS.findIndex((tab) => tab.routeName === state.routes[state.index]?.name);
 
@@ -39,7 +41,7 @@ export function FloatingTabBar({ state, navigation, insets, accessory }: Floatin
     >
       <View style={styles.column}>
         {accessory}
-        <View style={[styles.bar, { backgroundColor: colors.inverse }]}>
+        <View style={[styles.bar, isShort && styles.shortBar, { backgroundColor: colors.inverse }]}>
           <View role="tablist" style={styles.tabs}>
             <Animated.View style={[styles.indicator, { backgroundColor: colors.primary }, indicatorStyle]} />
             {TABS.map(({ routeName, label, icon }, index) => {
@@ -51,7 +53,7 @@ export function FloatingTabBar({ state, navigation, insets, accessory }: Floatin
                   accessibilityLabel={label}
                   aria-selected={index === selectedIndex}
                   onPress={() => navigation.navigate(routeName)}
-                  style={styles.tab}
+                  style={[styles.tab, isShort && styles.shortTab]}
                 >
                   <Icon name={icon} color={color} />
                   <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={CHROME_MAX_SCALE}>
@@ -79,7 +81,9 @@ const styles = StyleSheet.create({
   },
   column: { width: '100%', maxWidth: 440, gap: SPACING.sm, pointerEvents: 'box-none' },
   bar: { padding: SPACING.sm, borderRadius: RADIUS.pill },
+  shortBar: { padding: SPACING.xs },
   tabs: { flexDirection: 'row' },
   indicator: { position: 'absolute', top: 0, bottom: 0, width: `${100 / TABS.length}%`, borderRadius: RADIUS.pill },
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  shortTab: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, gap: SPACING.sm },
 });

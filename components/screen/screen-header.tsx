@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode, RefObject } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CHROME_MAX_SCALE } from '@/constants/fonts';
@@ -34,6 +34,8 @@ export type HeaderProps = {
 };
 
 type ScreenHeaderProps = HeaderProps & {
+  /** Aligns the title with the content below it. */
+  sidePadding: ViewStyle;
   blurTarget: RefObject<View | null>;
   onLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
@@ -46,6 +48,7 @@ export function ScreenHeader({
   isModal,
   titleAccessory,
   actions,
+  sidePadding,
   blurTarget,
   onLayout,
   children,
@@ -53,19 +56,30 @@ export function ScreenHeader({
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack(backHref);
-  const safeAreaPadding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  // On Android, BlurView reads `blurTarget.current` once, when it mounts, and the target mounts after the header.
+  const [isLaidOut, setIsLaidOut] = useState(false);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    setIsLaidOut(true);
+    onLayout(event);
+  }
 
   return (
-    <View onLayout={onLayout} style={[styles.header, safeAreaPadding, { borderBottomColor: colors.outline }]}>
-      <BlurView
-        blurTarget={blurTarget}
-        blurMethod="dimezisBlurViewSdk31Plus"
-        intensity={40}
-        tint={scheme}
-        style={StyleSheet.absoluteFill}
-      />
+    <View
+      onLayout={handleLayout}
+      style={[styles.header, { paddingTop: insets.top, borderBottomColor: colors.outline }]}
+    >
+      {isLaidOut && (
+        <BlurView
+          blurTarget={blurTarget}
+          blurMethod="dimezisBlurViewSdk31Plus"
+          intensity={40}
+          tint={scheme}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvasTranslucent }]} />
-      <HStack style={styles.row}>
+      <HStack style={[styles.row, sidePadding]}>
         {icon ? (
           <Icon name={icon} size={30} />
         ) : (
@@ -98,7 +112,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, borderBottomWidth: 1 },
-  row: { minHeight: HEADER_MIN_HEIGHT - 1, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
+  row: { minHeight: HEADER_MIN_HEIGHT - 1, paddingVertical: SPACING.xs },
   backButton: { marginLeft: -SPACING.lg, marginRight: -ICON_BUTTON_INSET },
   title: { flexShrink: 1 },
   actions: { marginRight: -SPACING.xs },

@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Button, type ButtonProps } from '../button';
@@ -22,6 +23,7 @@ type ScreenProps = HeaderProps & {
   children: ReactNode;
   /** Buttons in a row, pinned to the bottom and above the keyboard. */
   footer?: ReactNode;
+  /** Floats above the content on a phone, and takes the place of `actions` in the wide layout. */
   floatingAction?: ButtonProps;
   /** The body scrolls and pads itself, through `ScreenList` or `useScreenPadding`. */
   hasCustomBody?: boolean;
@@ -38,11 +40,13 @@ export function Screen({
   hasCustomBody,
   isFullWidth,
   scrollRef,
+  actions,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isWide = useIsWideLayout();
   const isFocused = useIsFocused();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const blurTarget = useRef<View>(null);
@@ -58,13 +62,15 @@ export function Screen({
   const padding = {
     ...sidePadding,
     paddingTop: headerHeight + SPACING.lg,
-    paddingBottom: bottomInset + SPACING.gutter + (floatingAction ? FLOATING_ACTION_CLEARANCE : 0),
+    paddingBottom: bottomInset + SPACING.gutter + (floatingAction && !isWide ? FLOATING_ACTION_CLEARANCE : 0),
   };
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.canvas }]}>
       <ScreenHeader
         {...headerProps}
+        actions={floatingAction && isWide ? <Button {...floatingAction} size="small" /> : actions}
+        sidePadding={sidePadding}
         blurTarget={blurTarget}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
@@ -89,7 +95,7 @@ export function Screen({
         </BlurTargetView>
         <View style={[styles.overlay, sidePadding, { bottom: bottomInset + SPACING.md }]}>
           {isFocused && <ToastBar />}
-          {floatingAction && <Button {...floatingAction} style={styles.floatingAction} />}
+          {floatingAction && !isWide && <Button {...floatingAction} style={styles.floatingAction} />}
         </View>
       </View>
       {footer ? (

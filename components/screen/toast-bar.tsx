@@ -1,6 +1,6 @@
 import { useAtom } from 'jotai';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/layout';
@@ -11,20 +11,9 @@ import { SpringPressable } from '../spring-pressable';
 import { HStack } from '../stack';
 import { Text } from '../text';
 
-const TOAST_DURATION_MS = 4000;
-const UNDO_TOAST_DURATION_MS = 8000;
-
 export function ToastBar(): ReactElement | null {
   const { colors } = useTheme();
   const [toast, setToast] = useAtom(toastAtom);
-
-  // Snackbar's own timer does not restart when one toast replaces another.
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.onUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, setToast]);
 
   if (!toast) return null;
 

@@ -107,7 +107,7 @@ function PresentedSheet({
       footerStyle={{ backgroundColor: colors.canvas }}
       footer={
         footer ? (
-          <HStack isWrapping style={styles.footer}>
+          <HStack isWrapping style={[styles.footer, isTall && { borderTopWidth: 1, borderTopColor: colors.divider }]}>
             {footer}
           </HStack>
         ) : undefined
@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.gutter },
   titleRow: { marginRight: -SPACING.md },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
-  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/badge';
-import { Icon } from '@/components/icon';
+import { InlineIcon } from '@/components/icon';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
 import type { PaidFeature } from '@/lib/entitlement';
 
@@ -15,5 +15,5 @@ type LockBadgeProps = {
 export function LockBadge({ feature, isCompact }: LockBadgeProps): ReactElement | null {
   const { isLocked } = useFeatureGate();
   if (!isLocked(feature)) return null;
-  return isCompact ? <Icon name="lock" size={16} color="accent" /> : <Badge icon="lock" label="Unlock" />;
+  return isCompact ? <InlineIcon name="lock" size={16} color="accent" /> : <Badge icon="lock" label="Unlock" />;
 }

@@ -12,7 +12,7 @@ type NumberRule = {
 
 /** Validates the text of a number field and parses it to a number. */
 export function createNumberSchema({ range, unit, isInteger = false }: NumberRule): z.ZodMiniType<number, string> {
-  const rangeText = `${range.min} to ${range.max}${unit ? ` ${unit}` : ''}`;
+  const rangeText = [`${range.min} to ${range.max}`, unit].filter(Boolean).join(unit?.startsWith('°') ? '' : ' ');
   const message = `Enter a ${isInteger ? 'whole number' : 'number'} from ${rangeText}.`;
 
   function isAllowed(value: number): boolean {

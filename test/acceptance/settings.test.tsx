@@ -45,7 +45,7 @@ describe('an oven', () => {
     await typeText('Offset', text);
     await pressButtons(/^Save$/);
 
-    expect(screen.getByText('Enter a whole number from -50 to 50 °F.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a whole number from -50 to 50°F.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Offset')).toHaveDisplayValue(text);
     expect(app.store.get(appliancesAtom)).toEqual([DEFAULT_OVEN]);
   });

@@ -13,6 +13,8 @@ const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const ANIMATION_TIMEOUT_MS = 600;
 const ACTION_TIMEOUT_MS = 20_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+/** react-native-paper's inputs always request the native animation driver, which a browser does not have. */
+const PAPER_WARNING = '`useNativeDriver` is not supported';
 const VIEWPORTS: Record<string, { width: number; height: number }> = {
   '320': { width: 320, height: 640 },
   '390': { width: 390, height: 844 },
@@ -52,6 +54,8 @@ async function saveScreenshots(page: Page, scenario: Scenario): Promise<void> {
   const textScale = options['text-scale'];
   for (const width of options.width.split(',')) {
     await page.setViewportSize(getViewport(width));
+    // Chromium drops the color scheme's change event if the page is still rendering the new size.
+    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     for (const theme of options.theme.split(',')) {
       await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' });
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
@@ -70,8 +74,8 @@ async function captureScenario(browser: Browser, baseURL: string, scenario: Scen
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type()))
-      console.warn(`${scenario.name}: ${message.text().slice(0, 400)}`);
+    const isProblem = ['error', 'warning'].includes(message.type()) && !message.text().includes(PAPER_WARNING);
+    if (isProblem) console.warn(`${scenario.name}: ${message.text().slice(0, 400)}`);
   });
   // An uncaught error or a failed bundle ends the scenario without waiting for a timeout.
   const pageFailure = new Promise<never>((_resolve, reject) => {
