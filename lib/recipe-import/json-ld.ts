@@ -16,14 +16,17 @@ function isJsonObject(value: unknown): value is JsonObject {
 function exceedsJsonDepth(json: string): boolean {
   let depth = 0;
   let isInString = false;
-  for (let index = 0; index < json.length && depth <= MAX_JSON_DEPTH; index += 1) {
+  for (let index = 0; index < json.length; index += 1) {
     const character = json[index];
     if (character === '\\') index += 1;
     else if (character === '"') isInString = !isInString;
-    else if (!isInString && (character === '{' || character === '[')) depth += 1;
     else if (!isInString && (character === '}' || character === ']')) depth -= 1;
+    else if (!isInString && (character === '{' || character === '[')) {
+      depth += 1;
+      if (depth > MAX_JSON_DEPTH) return true;
+    }
   }
-  return depth > MAX_JSON_DEPTH;
+  return false;
 }
 
 /** Accepts what sites put in a script besides JSON: a comment or CDATA wrapper, a semicolon, raw line breaks. */
