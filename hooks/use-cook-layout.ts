@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/layout';
+import { SPACING, WIDE_LAYOUT_MIN_WIDTH } from '@/constants/layout';
 import { clampToRange } from '@/lib/model';
 
 import { useIsCompactLayout } from './use-is-compact-layout';
@@ -36,7 +36,7 @@ export function useCookLayout(): CookLayout {
 
   return {
     hasTwoPanes: isWide || isShort,
-    hasSmallFooter: isCompact || isShort,
+    hasSmallFooter: isCompact || (isShort && width / fontScale < WIDE_LAYOUT_MIN_WIDTH),
     ringDiameter: Math.round(clampToRange(getRingDiameter(), RING_DIAMETER_RANGE)),
   };
 }

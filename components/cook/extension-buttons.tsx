@@ -7,7 +7,8 @@ import { Section } from '@/components/section-heading';
 import { HStack } from '@/components/stack';
 import { SPACING } from '@/constants/layout';
 import { useCookActions } from '@/hooks/use-cook-actions';
-import { useCookLayout } from '@/hooks/use-cook-layout';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
 import { isCheckDue } from '@/lib/cooking';
 import type { Dinner, PlanStep } from '@/lib/model';
 
@@ -18,7 +19,8 @@ type ExtensionButtonsProps = { dinner: Dinner; check: PlanStep; now: number };
 /** More time for a thermometer check. A helper is sent to the host, who alone changes the plan. */
 export function ExtensionButtons({ dinner, check, now }: ExtensionButtonsProps): ReactElement {
   const { addTime } = useCookActions(dinner.id);
-  const { hasSmallFooter } = useCookLayout();
+  const isCompact = useIsCompactLayout();
+  const isShort = useIsShortLayout();
   if (dinner.membership) return <Note icon="info">Not there yet? Keep cooking, and ask your host to add time.</Note>;
   return (
     <Section title={isCheckDue(check, now) ? 'Not there yet?' : 'Need even longer?'}>
@@ -28,7 +30,7 @@ export function ExtensionButtons({ dinner, check, now }: ExtensionButtonsProps):
             key={minutes}
             label={`+${minutes} min`}
             variant="outline"
-            size={hasSmallFooter ? 'medium' : 'large'}
+            size={isCompact || isShort ? 'medium' : 'large'}
             isFlexible
             style={styles.button}
             onPress={() => addTime(check, minutes)}

@@ -44,7 +44,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
   const isHost = !dinner.membership;
   const otherRunning = [...(current ? [current] : []), ...running].filter((other) => other.id !== step?.id);
   const otherOverdue = overdue.filter((other) => other.id !== step?.id);
-  const listProps = { helpers: isHost ? dinner.helpers : [], now, onSelect: focusStep };
+  const listProps = { dinner, now, onSelect: focusStep };
   const isPushBackInBody = hasSmallFooter && step !== null;
   const pushBackButton = isHost && (
     <Button
@@ -64,7 +64,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
   const details = (
     <>
       {step?.isThermometerCheck && <ExtensionButtons dinner={dinner} check={step} now={now} />}
-      {next && <NextStepCard step={next} isBlocked={blockingChecks.has(next.id)} now={now} />}
+      {next && <NextStepCard dinner={dinner} step={next} isBlocked={blockingChecks.has(next.id)} now={now} />}
       <AlarmStatusBanner />
       <SyncStatus dinner={dinner} />
       {isHost && <EarlyServingBanner dinner={dinner} plan={plan} now={now} onPreview={shiftSheet.open} />}

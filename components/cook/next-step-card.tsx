@@ -1,43 +1,51 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/card';
 import { LOCATION_ICONS } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { HStack, VStack } from '@/components/stack';
 import { Overline, Text } from '@/components/text';
+import { CHROME_MAX_SCALE } from '@/constants/fonts';
 import { SPACING } from '@/constants/layout';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
-import { getDialSetting, type PlanStep } from '@/lib/model';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { getDialSetting, type Dinner, type PlanStep } from '@/lib/model';
 import { formatDuration, formatTime, getElapsedMin } from '@/lib/time';
+import { findDishLabel } from '@/lib/timeline';
 
-type NextStepCardProps = { step: PlanStep; isBlocked: boolean; now: number };
+type NextStepCardProps = { dinner: Dinner; step: PlanStep; isBlocked: boolean; now: number };
 
-export function NextStepCard({ step, isBlocked, now }: NextStepCardProps): ReactElement {
+export function NextStepCard({ dinner, step, isBlocked, now }: NextStepCardProps): ReactElement {
   const hourCycle = useHourCycle();
-  const isWaitingForCheck = isBlocked && step.plannedStart <= now;
+  const isWide = useIsWideLayout();
+  const isLarge = !useIsShortLayout() && isWide;
+  const showsTile = useWindowDimensions().fontScale <= CHROME_MAX_SCALE;
   const dialTempF = getDialSetting(step);
-  const details = [step.kind === 'wait' && step.dishName, dialTempF === null ? null : `Dial ${dialTempF}°F`].filter(
-    Boolean
-  );
+  const detail = [findDishLabel(dinner, step), dialTempF !== null && `Dial ${dialTempF}°F`].filter(Boolean).join(' · ');
+  const timing = isBlocked
+    ? 'once the check passes'
+    : `${formatTime(step.plannedStart, hourCycle)} · in ${formatDuration(getElapsedMin(now, step.plannedStart))}`;
   return (
-    <Card style={{ paddingVertical: SPACING.md }}>
+    <Card style={{ paddingVertical: isLarge ? SPACING.lg : SPACING.md }}>
       <HStack accessible gap="md">
-        <IconTile icon={step.isThermometerCheck ? 'thermometer' : LOCATION_ICONS[step.location]} />
+        {showsTile && (
+          <IconTile
+            icon={step.isThermometerCheck ? 'thermometer' : LOCATION_ICONS[step.location]}
+            size={isLarge ? 56 : 40}
+          />
+        )}
         <VStack isFlexible>
-          <Overline>
-            Next ·{' '}
-            {isWaitingForCheck
-              ? 'after the check'
-              : `${formatTime(step.plannedStart, hourCycle)} · in ${formatDuration(getElapsedMin(now, step.plannedStart))}`}
-          </Overline>
-          <Text variant="bodyLarge" weight="black">
+          <Overline>{`Next · ${timing}`}</Overline>
+          <Text variant={isLarge ? 'heading' : 'bodyLarge'} weight="black">
             {step.title}
           </Text>
-          {details.length > 0 && (
+          {detail ? (
             <Text variant="bodySmall" color="textSecondary">
-              {details.join(' · ')}
+              {detail}
             </Text>
-          )}
+          ) : null}
         </VStack>
       </HStack>
     </Card>

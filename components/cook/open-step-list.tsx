@@ -8,13 +8,14 @@ import { VStack } from '@/components/stack';
 import { Overline, Text } from '@/components/text';
 import { SPACING } from '@/constants/layout';
 import { isCheckDue } from '@/lib/cooking';
-import type { Helper, PlanStep } from '@/lib/model';
+import type { Dinner, PlanStep } from '@/lib/model';
 import { formatDuration, getElapsedMin } from '@/lib/time';
+import { findAssigneeName, findDishLabel } from '@/lib/timeline';
 
 type OpenStepListProps = {
   title: string;
   steps: PlanStep[];
-  helpers: Helper[];
+  dinner: Dinner;
   now: number;
   onSelect: (stepId: string) => void;
 };
@@ -26,7 +27,7 @@ function describeTime(step: PlanStep, now: number): string {
 }
 
 /** The steps beside the large one. Tapping a row shows it large, with its method and Done. */
-export function OpenStepList({ title, steps, helpers, now, onSelect }: OpenStepListProps): ReactElement | null {
+export function OpenStepList({ title, steps, dinner, now, onSelect }: OpenStepListProps): ReactElement | null {
   if (steps.length === 0) return null;
   return (
     <VStack gap="sm">
@@ -35,10 +36,8 @@ export function OpenStepList({ title, steps, helpers, now, onSelect }: OpenStepL
       </Overline>
       <RowGroup>
         {steps.map((step) => {
-          const helperName = helpers.find((helper) => helper.id === step.assigneeId)?.displayName;
-          const subtitle = [step.kind === 'wait' && `${step.dishName} is waiting`, helperName]
-            .filter(Boolean)
-            .join(' · ');
+          const helperName = !dinner.membership && findAssigneeName(dinner, step);
+          const subtitle = [findDishLabel(dinner, step), helperName].filter(Boolean).join(' · ');
           const time = describeTime(step, now);
           return (
             <ListRow
@@ -47,7 +46,7 @@ export function OpenStepList({ title, steps, helpers, now, onSelect }: OpenStepL
               subtitle={subtitle}
               accessibilityLabel={[step.title, subtitle, time].filter(Boolean).join(', ')}
               trailing={
-                <Text weight="bold" isTabular align="right">
+                <Text weight="bold" isTabular align="right" style={styles.time}>
                   {time}
                 </Text>
               }
@@ -70,4 +69,4 @@ export function OpenStepList({ title, steps, helpers, now, onSelect }: OpenStepL
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({ progress: { paddingVertical: SPACING.xs }, time: { minWidth: 56 } });

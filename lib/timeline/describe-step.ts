@@ -25,7 +25,7 @@ export function findAssigneeName({ helpers }: Dinner, step: PlanStep): string | 
 }
 
 /** The dish's name where the title may not contain it: on waits, and on steps that the cook wrote or imported. */
-function findDishLabel({ dishes }: Dinner, step: PlanStep): string | null {
+export function findDishLabel({ dishes }: Dinner, step: PlanStep): string | null {
   const isCustom = dishes.find(({ id }) => id === step.dishId)?.catalogKey === CUSTOM_CATALOG_KEY;
   return step.kind === 'wait' || (step.kind === 'recipe' && isCustom) ? step.dishName : null;
 }
