@@ -1,6 +1,6 @@
 import plur from 'plur';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { FieldLayout } from '@/components/form';
@@ -25,6 +25,8 @@ import type { TimedStep } from '@/lib/scheduling';
 
 import { OptionRow, type Option } from './option-row';
 import { RoastTimeCard } from './roast-time-card';
+
+const WEIGHT_FIELD_MIN_WIDTH = 120;
 
 const ROAST_COUNT_RANGE: Range = { min: 1, max: 8 };
 
@@ -56,6 +58,7 @@ export function RoastSection({
   weightField,
   onReplaceDish,
 }: RoastSectionProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { dish } = draft;
   const { methods, thawMethods } = getDishCapabilities(dish);
   const suggestedSize = getSuggestedRoastSize(dish, guests);
@@ -80,7 +83,7 @@ export function RoastSection({
     <>
       <VStack gap="sm" align="flex-start">
         <HStack gap="lg" align="flex-start" isWrapping style={styles.sizeRow}>
-          <VStack style={styles.weightField}>{weightField}</VStack>
+          <VStack style={{ flexGrow: 1, flexBasis: WEIGHT_FIELD_MIN_WIDTH * fontScale }}>{weightField}</VStack>
           <FieldLayout label="How many">
             <VStack justify="center" style={styles.stepper}>
               <Stepper
@@ -121,6 +124,5 @@ export function RoastSection({
 
 const styles = StyleSheet.create({
   sizeRow: { alignSelf: 'stretch' },
-  weightField: { flexGrow: 1, flexBasis: 120 },
   stepper: { minHeight: 52 },
 });

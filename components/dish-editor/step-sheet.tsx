@@ -1,6 +1,6 @@
 import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ChoiceChips } from '@/components/chip';
 import { FormSheet } from '@/components/editing/form-sheet';
@@ -34,6 +34,7 @@ import {
 } from './step-form';
 import { LOCATION_LABELS, PHASE_LABELS } from './step-labels';
 
+const NUMBER_FIELD_MIN_WIDTH = 130;
 const FREE_LOCATIONS: StepLocation[] = ['counter', 'stovetop', 'oven', 'fridge'];
 const ALL_LOCATIONS: StepLocation[] = [...FREE_LOCATIONS, 'airFryer', 'microwave'];
 const PHASE_OPTIONS = (['servingDay', 'dayBefore'] as const).map((value) => ({ value, label: PHASE_LABELS[value] }));
@@ -83,6 +84,7 @@ export function StepSheet({
   const values = useStore(form.store, (state) => state.values);
   const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
   const canEdit = (field: keyof StepValues): boolean => editableFields?.includes(field) ?? true;
+  const numberFieldStyle = { flexGrow: 1, flexBasis: NUMBER_FIELD_MIN_WIDTH * useWindowDimensions().fontScale };
   const isThaw = values.phase === 'thaw';
   const showsTemperature = canEdit('tempF') && hasTemperature(values.location);
 
@@ -131,7 +133,7 @@ export function StepSheet({
                   ? describeRange(values.duration, THAW_RANGE_DAYS, ' days')
                   : describeRange(values.duration, STEP_DURATION_RANGE_MIN, ' min')
               }
-              style={styles.numberField}
+              style={numberFieldStyle}
             />
           )}
         </form.AppField>
@@ -143,7 +145,7 @@ export function StepSheet({
                 unit="°F"
                 keypad="integer"
                 hint={describeRange(values.temperature, STEP_TEMP_RANGE_F, '°F')}
-                style={styles.numberField}
+                style={numberFieldStyle}
               />
             )}
           </form.AppField>
@@ -204,5 +206,3 @@ export function StepSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ numberField: { flexGrow: 1, flexBasis: 130 } });

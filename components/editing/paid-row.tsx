@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '@/components/list-row';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
-import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import type { PaidFeature } from '@/lib/entitlement';
 
 /** The accessibility label of a row, which also says whether it is locked. */
@@ -14,9 +13,8 @@ export function getRowLabel({ title, subtitle }: Pick<ListRowProps, 'title' | 's
 /** A row that is marked while `feature` is locked. Its `onPress` is responsible for the gate. */
 export function PaidRow({ feature, ...rowProps }: ListRowProps & { feature: PaidFeature | null }): ReactElement {
   const isLocked = useFeatureGate().isLocked(feature);
-  const isCompact = useIsCompactLayout();
   const lockedProps = isLocked && {
-    trailing: <LockBadge feature={feature} isCompact={isCompact} />,
+    trailing: <LockBadge feature={feature} />,
     showsChevron: false,
   };
   return <ListRow accessibilityLabel={getRowLabel(rowProps, isLocked)} {...rowProps} {...lockedProps} />;

@@ -29,8 +29,6 @@ import CopyIcon from 'lucide-react-native/icons/copy';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import DropletIcon from 'lucide-react-native/icons/droplet';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
-import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
-import EyeIcon from 'lucide-react-native/icons/eye';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import FanIcon from 'lucide-react-native/icons/fan';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -42,28 +40,22 @@ import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import ImageIcon from 'lucide-react-native/icons/image';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LayersIcon from 'lucide-react-native/icons/layers';
-import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import LeafIcon from 'lucide-react-native/icons/leaf';
 import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
 import LinkIcon from 'lucide-react-native/icons/link';
 import ListIcon from 'lucide-react-native/icons/list';
-import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import LockIcon from 'lucide-react-native/icons/lock';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
-import MicIcon from 'lucide-react-native/icons/mic';
 import MicrowaveIcon from 'lucide-react-native/icons/microwave';
-import MinusIcon from 'lucide-react-native/icons/minus';
 import MoonIcon from 'lucide-react-native/icons/moon';
 import PackageIcon from 'lucide-react-native/icons/package';
-import PaletteIcon from 'lucide-react-native/icons/palette';
 import PauseIcon from 'lucide-react-native/icons/pause';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PlayIcon from 'lucide-react-native/icons/play';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import PowerIcon from 'lucide-react-native/icons/power';
 import RefrigeratorIcon from 'lucide-react-native/icons/refrigerator';
-import RepeatIcon from 'lucide-react-native/icons/repeat';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SettingsIcon from 'lucide-react-native/icons/settings';
@@ -80,7 +72,6 @@ import TextAlignStartIcon from 'lucide-react-native/icons/text-align-start';
 import ThermometerIcon from 'lucide-react-native/icons/thermometer';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import TreePineIcon from 'lucide-react-native/icons/tree-pine';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import Undo2Icon from 'lucide-react-native/icons/undo-2';
 import UserIcon from 'lucide-react-native/icons/user';
@@ -123,7 +114,6 @@ const LUCIDE_ICONS = {
   moon: MoonIcon,
   sun: SunIcon,
   appearance: SunMoonIcon,
-  palette: PaletteIcon,
   basket: ShoppingBasketIcon,
   share: ShareIcon,
   lock: LockIcon,
@@ -137,22 +127,17 @@ const LUCIDE_ICONS = {
   offline: WifiOffIcon,
   watch: WatchIcon,
   phone: SmartphoneIcon,
-  microphone: MicIcon,
-  widgets: LayoutGridIcon,
   image: ImageIcon,
   pdf: FileTextIcon,
   text: TextAlignStartIcon,
   list: ListIcon,
-  checklist: ListChecksIcon,
   undo: Undo2Icon,
   retry: RotateCwIcon,
-  repeat: RepeatIcon,
   pause: PauseIcon,
   play: PlayIcon,
   stop: SquareIcon,
   power: PowerIcon,
   plus: PlusIcon,
-  minus: MinusIcon,
   plusCircle: CirclePlusIcon,
   minusCircle: CircleMinusIcon,
   trash: TrashIcon,
@@ -181,13 +166,10 @@ const LUCIDE_ICONS = {
   leftovers: PackageIcon,
   courses: LayersIcon,
   bookmark: BookmarkIcon,
-  eye: EyeIcon,
   eyeOff: EyeOffIcon,
   leave: LogOutIcon,
-  external: ExternalLinkIcon,
   shield: ShieldCheckIcon,
   leaf: LeafIcon,
-  tree: TreePineIcon,
   flower: Flower2Icon,
 };
 

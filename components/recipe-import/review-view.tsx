@@ -58,7 +58,7 @@ export function ReviewView({ dinner, initialDraft, guard, onStartOver }: ReviewV
 
   const footer = (
     <>
-      <Button label="Start over" variant="outline" onPress={() => startOverSheet.open()} />
+      <Button label="Start over" isFlexible variant="outline" onPress={() => startOverSheet.open()} />
       <Button label="Confirm" icon="check" isFlexible onPress={() => void form.handleSubmit()} />
     </>
   );

@@ -28,7 +28,7 @@ export function ShoppingRow({ item, onChange }: ShoppingRowProps): ReactElement 
     title,
     subtitle,
     accessibilityLabel: [title, item.quantityText, subtitle, growthNotice].filter(Boolean).join(', '),
-    badge: item.quantityText ? { label: item.quantityText, tone: item.isChecked ? 'neutral' : 'heat' } : undefined,
+    badge: item.quantityText ? { label: item.quantityText, tone: item.isChecked ? 'neutral' : 'primary' } : undefined,
     children: growthNotice ? (
       <Text variant="bodySmall" weight="bold" color="accent">
         {growthNotice}

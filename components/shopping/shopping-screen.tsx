@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { CookModeButton } from '@/components/cook/cook-mode-button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
 import { EmptyView } from '@/components/empty-view';
 import { IconButton } from '@/components/icon-button';
@@ -73,7 +74,12 @@ function UnlockedShopping({ dinner }: { dinner: Dinner }): ReactElement {
     <Screen
       title="Shopping"
       backHref={`/dinner/${dinner.id}`}
-      actions={<IconButton icon="share" accessibilityLabel="Share the list" onPress={shareList} />}
+      actions={
+        <>
+          <CookModeButton dinner={dinner} />
+          <IconButton icon="share" accessibilityLabel="Share the list" onPress={shareList} />
+        </>
+      }
       hasCustomBody
     >
       <ScreenList

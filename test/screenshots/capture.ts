@@ -2,7 +2,7 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { type Browser, chromium, type Page } from '@playwright/test';
+import { type Browser, type CDPSession, chromium, type Page } from '@playwright/test';
 
 import { findChromium, openApp } from '../browser/open-app';
 import { servePreview } from '../browser/serve-preview';
@@ -12,7 +12,8 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const ANIMATION_TIMEOUT_MS = 600;
 const ACTION_TIMEOUT_MS = 20_000;
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const PORTRAIT_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const LANDSCAPE_INSETS = { top: 0, bottom: 21, left: 47, right: 47 };
 /** react-native-paper's inputs always request the native animation driver, which a browser does not have. */
 const PAPER_WARNING = '`useNativeDriver` is not supported';
 const VIEWPORTS: Record<string, { width: number; height: number }> = {
@@ -50,9 +51,15 @@ function loadScenarios(): Scenario[] {
   });
 }
 
-async function saveScreenshots(page: Page, scenario: Scenario): Promise<void> {
+async function setSafeAreaInsets(session: CDPSession, viewportName: string): Promise<void> {
+  const insets = viewportName === 'landscape' ? LANDSCAPE_INSETS : PORTRAIT_INSETS;
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+async function saveScreenshots(page: Page, session: CDPSession, scenario: Scenario): Promise<void> {
   const textScale = options['text-scale'];
   for (const width of options.width.split(',')) {
+    await setSafeAreaInsets(session, width);
     await page.setViewportSize(getViewport(width));
     // Chromium drops the color scheme's change event if the page is still rendering the new size.
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
@@ -89,10 +96,10 @@ async function captureScenario(browser: Browser, baseURL: string, scenario: Scen
     // Keeps a dev server's hot reloads from changing the page during the capture.
     await page.routeWebSocket(/.*/, () => undefined);
     const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await setSafeAreaInsets(session, options.width.split(',')[0] ?? '');
     await openApp(page, scenario.url, { ...scenario.setup, fontScale: Number(options['text-scale']) || undefined });
     await scenario.prepare?.(page);
-    await saveScreenshots(page, scenario);
+    await saveScreenshots(page, session, scenario);
   }
 
   try {
