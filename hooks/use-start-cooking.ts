@@ -1,5 +1,5 @@
 import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useStore } from 'jotai';
+import { useSetAtom, useStore } from 'jotai';
 import { useEffect, useRef } from 'react';
 
 import { startCooking } from '@/lib/cooking';
@@ -11,6 +11,7 @@ import { getPlanAtom } from '@/store/plans';
 import { useDinnerActions } from './use-dinner-actions';
 import { useServices } from './use-services';
 import { useSheet, type ValueSheetController } from './use-sheet';
+import { toastAtom } from './use-toast';
 
 export type StartCookingFlow = {
   lateStartSheet: ValueSheetController<void>;
@@ -30,6 +31,7 @@ export function useStartCooking(dinner: Dinner, plan: Plan): StartCookingFlow {
   const store = useStore();
   const { clock } = useServices();
   const { changeDinner } = useDinnerActions();
+  const setToast = useSetAtom(toastAtom);
   const { start } = useLocalSearchParams<{ start?: string }>();
   const hasHandledStart = useRef(false);
   const lateStartSheet = useSheet();
@@ -54,7 +56,10 @@ export function useStartCooking(dinner: Dinner, plan: Plan): StartCookingFlow {
 
   function confirmStart(): void {
     const result = changeDinner(dinner.id, (current, appliances, now) => startCooking(current, appliances, { now }));
-    if (result.status === 'saved') openCookMode();
+    if (result.status !== 'saved') return;
+    // Starting ends the undo history, so the Undo on a fix's toast would revert a later change instead.
+    setToast(null);
+    openCookMode();
   }
 
   // Unlike a plain effect, this waits for the navigator, which is not ready yet when the link launches the app.

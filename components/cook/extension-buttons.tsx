@@ -9,6 +9,7 @@ import { SPACING } from '@/constants/layout';
 import { useCookActions } from '@/hooks/use-cook-actions';
 import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useIsShortLayout } from '@/hooks/use-is-short-layout';
+import { useToast } from '@/hooks/use-toast';
 import { isCheckDue } from '@/lib/cooking';
 import type { Dinner, PlanStep } from '@/lib/model';
 
@@ -19,9 +20,16 @@ type ExtensionButtonsProps = { dinner: Dinner; check: PlanStep; now: number };
 /** More time for a thermometer check. A helper is sent to the host, who alone changes the plan. */
 export function ExtensionButtons({ dinner, check, now }: ExtensionButtonsProps): ReactElement {
   const { addTime } = useCookActions(dinner.id);
+  const { showToast } = useToast();
   const isCompact = useIsCompactLayout();
   const isShort = useIsShortLayout();
   if (dinner.membership) return <Note icon="info">Not there yet? Keep cooking, and ask your host to add time.</Note>;
+
+  function extendCheck(minutes: number): void {
+    addTime(check, minutes);
+    showToast({ message: `Added ${minutes} min. Ovenbell rings when it’s time to check again.` });
+  }
+
   return (
     <Section title={isCheckDue(check, now) ? 'Not there yet?' : 'Need even longer?'}>
       <HStack isWrapping>
@@ -33,7 +41,7 @@ export function ExtensionButtons({ dinner, check, now }: ExtensionButtonsProps):
             size={isCompact || isShort ? 'medium' : 'large'}
             isFlexible
             style={styles.button}
-            onPress={() => addTime(check, minutes)}
+            onPress={() => extendCheck(minutes)}
           />
         ))}
       </HStack>

@@ -16,6 +16,7 @@ import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { useSheet } from '@/hooks/use-sheet';
 import type { CookState } from '@/lib/cooking';
 import { formatShortTime } from '@/lib/time';
+import { listUnattendedSteps } from '@/lib/timeline';
 
 import { CookFooter } from './cook-footer';
 import { CookMenu } from './cook-menu';
@@ -72,6 +73,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
       {step && <StepMethod dinner={dinner} step={step} />}
       {isHost && isPushBackInBody && <HStack>{pushBackButton}</HStack>}
       <OpenStepList title="Also going" steps={otherRunning} {...listProps} />
+      <OpenStepList title="Still cooking" steps={listUnattendedSteps(dinner, plan, now)} dinner={dinner} now={now} />
       <OpenStepList title="Not marked done" steps={otherOverdue} {...listProps} />
     </>
   );

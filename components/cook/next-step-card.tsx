@@ -25,7 +25,7 @@ export function NextStepCard({ dinner, step, isBlocked, now }: NextStepCardProps
   const dialTempF = getDialSetting(step);
   const detail = [findDishLabel(dinner, step), dialTempF !== null && `Dial ${dialTempF}°F`].filter(Boolean).join(' · ');
   const timing = isBlocked
-    ? 'once the check passes'
+    ? 'after the check'
     : `${formatTime(step.plannedStart, hourCycle)} · in ${formatDuration(getElapsedMin(now, step.plannedStart))}`;
   return (
     <Card style={{ paddingVertical: isLarge ? SPACING.lg : SPACING.md }}>

@@ -17,12 +17,13 @@ type OpenStepListProps = {
   steps: PlanStep[];
   dinner: Dinner;
   now: number;
-  onSelect: (stepId: string) => void;
+  onSelect?: (stepId: string) => void;
 };
 
 function describeTime(step: PlanStep, now: number): string {
   const remainingMin = getElapsedMin(now, step.recheckAt ?? step.plannedEnd);
-  if (isCheckDue(step, now) || remainingMin === 0 || step.durationMin === 0) return 'Now';
+  if (isCheckDue(step, now) || step.durationMin === 0) return 'Now';
+  if (remainingMin === 0) return 'Time’s up';
   return remainingMin > 0 ? formatDuration(remainingMin) : `${formatDuration(-remainingMin)} over`;
 }
 
@@ -51,7 +52,7 @@ export function OpenStepList({ title, steps, dinner, now, onSelect }: OpenStepLi
                 </Text>
               }
               showsChevron={false}
-              onPress={() => onSelect(step.id)}
+              onPress={onSelect && (() => onSelect(step.id))}
             >
               {now < step.plannedEnd && !step.isThermometerCheck && (
                 <View aria-hidden style={styles.progress}>

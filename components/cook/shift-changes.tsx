@@ -6,7 +6,7 @@ import { ListRow } from '@/components/list-row';
 import { Note } from '@/components/note';
 import { RowGroup } from '@/components/row-group';
 import { HStack, VStack } from '@/components/stack';
-import { Overline, Text } from '@/components/text';
+import { Overline, Strong, Text } from '@/components/text';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import type { MovedStep, ShiftPreview, WaitingDish } from '@/lib/cooking';
 import type { Dish } from '@/lib/model';
@@ -60,11 +60,19 @@ function MovedStepRow({ step, previousStart }: MovedStep): ReactElement {
   );
 }
 
+function groupDishNamesByInstruction(waitingDishes: WaitingDish[]): Map<string, string[]> {
+  const dishNamesByInstruction = new Map<string, string[]>();
+  for (const { instruction, dishName } of waitingDishes.map(({ wait }) => wait)) {
+    if (!instruction || !dishName) continue;
+    dishNamesByInstruction.set(instruction, [...(dishNamesByInstruction.get(instruction) ?? []), dishName]);
+  }
+  return dishNamesByInstruction;
+}
+
 type ShiftChangesProps = { preview: ShiftPreview; dishes: Dish[]; direction: 'later' | 'earlier' };
 
 export function ShiftChanges({ preview, dishes, direction }: ShiftChangesProps): ReactElement {
   const { waitingDishes, movedSteps, newClashes } = preview;
-  const safeInstructions = new Set(waitingDishes.flatMap(({ wait }) => wait.instruction ?? []));
   const unlistedCount = movedSteps.length - MAX_LISTED_STEP_COUNT;
   return (
     <VStack gap="lg">
@@ -76,9 +84,9 @@ export function ShiftChanges({ preview, dishes, direction }: ShiftChangesProps):
               <WaitingDishRow key={waitingDish.wait.id} waitingDish={waitingDish} dishes={dishes} />
             ))}
           </RowGroup>
-          {[...safeInstructions].map((instruction) => (
+          {[...groupDishNamesByInstruction(waitingDishes)].map(([instruction, dishNames]) => (
             <Note key={instruction} icon="shield">
-              {instruction}
+              <Strong>{dishNames.join(', ')}:</Strong> {instruction}
             </Note>
           ))}
         </VStack>

@@ -9,6 +9,8 @@ import { getFailureCopy } from '@/components/sharing/failure-copy';
 import { VStack } from '@/components/stack';
 import { Text } from '@/components/text';
 import type { InviteState } from '@/hooks/use-invite-opener';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
+import { useIsShortLayout } from '@/hooks/use-is-short-layout';
 
 type InviteFormProps = {
   state: InviteState;
@@ -20,6 +22,8 @@ type InviteFormProps = {
 
 export function InviteForm({ state, text, onChangeText, onSubmit, onOpenFile }: InviteFormProps): ReactElement {
   const isOpening = state.status === 'opening';
+  const isCompact = useIsCompactLayout();
+  const isShort = useIsShortLayout();
   return (
     <Screen
       title="Join a dinner"
@@ -41,7 +45,7 @@ export function InviteForm({ state, text, onChangeText, onSubmit, onOpenFile }: 
         <Banner tone="danger" {...getFailureCopy(state.reason, 'helper')} />
       ) : (
         <VStack gap="sm" align="center">
-          <Illustration name="together" width={200} />
+          {!isShort && <Illustration name="together" width={isCompact ? 120 : 200} />}
           <Text variant="heading" role="heading" align="center">
             Lend a hand
           </Text>

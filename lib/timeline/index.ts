@@ -10,3 +10,4 @@ export { confirmPastSteps, listLateStartChoices, type LateStartChoice } from './
 export { buildOvenCharts, type OvenChart, type OvenUsage } from './oven-chart';
 export { buildTimelineRows, listServings, type Serving, type TimelineRow } from './rows';
 export { findAxisY } from './time-axis';
+export * from './unattended-steps';

@@ -1,7 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
+import { pushBackDinner } from '@/lib/cooking';
 import { getDinnerAtom } from '@/store/dinners';
-import { createCookingThanksgiving, getStart, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { pressButton } from '@/test/press-button';
 import { renderApp, settleApp } from '@/test/render-app';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -10,10 +13,6 @@ const url = `/dinner/${cooking.id}/cook`;
 
 function openCookMode(now, dinner = cooking, query = '') {
   return renderApp({ url: url + query, dinners: [dinner], now, isUnlocked: true });
-}
-
-function pressButton(name) {
-  return settleApp(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function getStoredDinner(app) {
@@ -58,10 +57,18 @@ describe('acceptance check 8: +10 at the turkey check', () => {
     expect(starts).toEqual([getTime(15, 40), getTime(15, 45)]);
   });
 
-  test('the cook is told that dinner has moved', async () => {
+  test('the notice that dinner has moved outlasts a toast', async () => {
     await openCookMode(getTime(15));
     await pressButton('+10 min');
-    expect(screen.getByText('Dinner is now at 4:10 PM.')).toBeOnTheScreen();
+    await settleApp(() => jest.advanceTimersByTime(60_000));
+    expect(screen.getByText('Dinner is now at 4:10 PM')).toBeOnTheScreen();
+  });
+
+  test('OK dismisses the notice', async () => {
+    await openCookMode(getTime(15));
+    await pressButton('+10 min');
+    await pressButton('OK');
+    expect(screen.queryByText(/^Dinner is now at/)).not.toBeOnTheScreen();
   });
 
   test('Undo restores the times', async () => {
@@ -90,6 +97,71 @@ test('a late check asks before it moves the plan', async () => {
   await pressButton('Done, it’s 165°F');
   await pressButton(/^I just finished/);
   expect(getStart(getStoredDinner(app), 'Rest the turkey')).toBe(getTime(15, 15));
+});
+
+describe('accidental taps', () => {
+  test('a double tap on Done completes one step', async () => {
+    const app = await openCookMode(getTime(11, 20));
+    await pressButton('Done');
+    await pressButton('Done');
+    expect(getStep(getStoredDinner(app), 'Prepare the turkey').doneAt).toBeNull();
+  });
+
+  test('a tap at the moment a check comes due does not pass it', async () => {
+    const app = await openCookMode(getTime(14, 59));
+    await app.setTime(getTime(15));
+    await pressButton('Done, it’s 165°F');
+    expect(getStep(getStoredDinner(app), 'Check the turkey').doneAt).toBeNull();
+  });
+
+  test('one tap does not cut the roast short', async () => {
+    const app = await openCookMode(getTime(12));
+    await pressButton('Check it early');
+    expect(getStoredDinner(app)).toEqual(cooking);
+  });
+
+  test('confirming the early check opens it', async () => {
+    await openCookMode(getTime(12));
+    await pressButton('Check it early');
+    await pressButton('Check now');
+    expect(screen.getByRole('heading', { name: 'Check the turkey' })).toBeOnTheScreen();
+  });
+});
+
+test('a picked time after midnight pushes a late dinner into the next day', async () => {
+  const lateDinner = pushBackDinner(cooking, OVENS, { serveAt: getTime(23), now: getTime(9) });
+  const app = await openCookMode(getTime(9), lateDinner);
+  await pressButton('Push dinner back');
+  await pressButton('Pick a time');
+  await settleApp(() => fireEvent(screen.getByTestId('date-time-picker'), 'change', getTime(0, 30)));
+  if (Platform.OS === 'ios') await pressButton('Done');
+  await pressButton('Confirm 12:30 AM');
+  expect(getStoredDinner(app).serveAt).toBe(getTime(24, 30));
+});
+
+test('the Timeline entry of the menu returns to the Timeline that opened Cook Mode', async () => {
+  const app = await renderApp({
+    url: `/dinner/${cooking.id}/timeline`,
+    dinners: [cooking],
+    now: getTime(12),
+    isUnlocked: true,
+  });
+  await pressButton('Back to cooking');
+  await pressButton('More');
+  await pressButton('Timeline');
+  await pressButton('Back');
+  expect(app.getPathname()).toBe('/');
+});
+
+test.each(['day-before', 'share', 'together'])('the %s screen leads back to Cook Mode', async (path) => {
+  const app = await renderApp({
+    url: `/dinner/${cooking.id}/${path}`,
+    dinners: [cooking],
+    now: getTime(12),
+    isUnlocked: true,
+  });
+  await pressButton('Back to cooking');
+  expect(app.getPathname()).toBe(url);
 });
 
 test('the link of an alarm shows its step large', async () => {

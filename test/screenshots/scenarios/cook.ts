@@ -22,7 +22,7 @@ const longDelayed = pushBackDinner(checked, OVENS, { serveAt: getTime(18), now: 
 const draft = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
 const cookingRoast = startCooking(resolveAllClashes(sundayRoast, OVENS).dinner, OVENS, { now: getTime(9) });
-const earlyRoast = markDone(markDone(cookingRoast, 'Roast the chicken', getTime(14)), 'Check the', getTime(14, 2));
+const earlyRoast = markDone(markDone(cookingRoast, 'Roast the chicken', getTime(13, 50)), 'Check the', getTime(13, 52));
 
 function createScenario(name: string, dinner: Dinner, now: number, ...buttonNames: RegExp[]): Scenario {
   async function pressButtons(page: Page): Promise<void> {
@@ -42,20 +42,25 @@ export const scenarios: Scenario[] = [
   createScenario('cook-preheat', cooking, getTime(11, 21) + 30_000),
   createScenario('cook-roast', cooking, getTime(12, 30) + 12_000),
   createScenario('cook-check', cooking, getTime(15, 3)),
-  createScenario('cook-extended', extended, getTime(15, 4)),
+  createScenario('cook-extended', extended, getTime(15, 4), /^Check the turkey/),
   createScenario('cook-moved', cooking, getTime(15, 3), /^\+15/),
   createScenario('cook-take-out', checked, getTime(15, 7) + 30_000),
   createScenario('cook-gravy', checked, getTime(15, 22) + 12_000),
   createScenario('cook-overdue', cooking, getTime(11, 44), /^Prepare the turkey/),
   createScenario('cook-clash', createCookingThanksgiving(), getTime(14, 12)),
   createScenario('cook-helper', createHelperCopy(cooking), getTime(14, 40)),
-  createScenario('cook-long-wait', longDelayed, getTime(16, 10)),
-  createScenario('cook-early-roast', earlyRoast, getTime(14, 12)),
+  createScenario(
+    'cook-long-wait',
+    markDone(longDelayed, 'Check the dressing', getTime(15, 42)),
+    getTime(16, 10),
+    /^Keep hot.*turkey/
+  ),
+  createScenario('cook-early-roast', earlyRoast, getTime(13, 59)),
   createScenario('cook-sheet-check-early', cooking, getTime(12, 30), /^Check it early/),
   createScenario('cook-sheet-late', cooking, getTime(15, 19), /^Done/),
   createScenario('cook-sheet-shift', cooking, getTime(12, 30), /Push dinner back/),
   createScenario('cook-sheet-long-wait', checked, getTime(15, 30), /Push dinner back/, /^60 minutes/),
-  createScenario('cook-sheet-earlier', earlyRoast, getTime(14, 12), /Serve earlier/),
+  createScenario('cook-sheet-earlier', earlyRoast, getTime(13, 59), /Serve earlier/),
   createScenario('cook-sheet-ingredients', cooking, getTime(11, 17), /Ingredients/),
   createScenario('cook-served', served, getTime(16, 5)),
   createScenario('cook-stopped', draft, getTime(10)),
