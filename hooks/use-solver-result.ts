@@ -8,7 +8,7 @@ import { useResolveOptions } from './use-resolve-options';
 /** Lets the caller's loading state reach the screen before the solver blocks the thread. */
 const PAINT_DELAY_MS = 50;
 
-/** `plans` are the current plan and the proposed one. The result is valid until a step of either starts. */
+/** `plans` are the current plan and the proposed ones. The result is valid until one of their steps starts. */
 export type Solve<Result> = (options: Required<ResolveOptions>) => { result: Result; plans: Plan[] };
 
 type Solution<Result> = { solve: Solve<Result>; remedyKey: string; result: Result; expiresAt: number };

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { extendStep, startCooking } from '@/lib/cooking';
 import { getStep, OVENS } from '@/test/fixtures/cooking';
 import { createTemplateDinner } from '@/test/fixtures/menus';
-import { createHelperCopy, createSolvedThanksgiving, createUnsolvableDinner } from '@/test/fixtures/timeline';
+import {
+  createLargeDinner,
+  createHelperCopy,
+  createSolvedThanksgiving,
+  createUnsolvableDinner,
+} from '@/test/fixtures/timeline';
 import { pressButton } from '@/test/press-button';
 import { getStoredDinner, listStepLabels, renderTimeline } from '@/test/timeline';
 import { getThanksgivingTime as at } from '@/test/times';
@@ -126,5 +131,20 @@ describe('in Cook Mode', () => {
     await pressButton(/^(Apply|Serve at)/);
 
     expect(screen.getByText(/^(Clash fixed|Dinner is now at)/)).toBeOnTheScreen();
+  });
+});
+
+describe('a menu of more than 20 dishes', () => {
+  it('shows the clash without running the solver', async () => {
+    await renderTimeline(createLargeDinner(3));
+
+    expect(screen.getByRole('button', { name: 'Find a fix' })).toBeEnabled();
+  });
+
+  it('looks for a fix on request', async () => {
+    await renderTimeline(createLargeDinner(3));
+    await pressButton('Find a fix');
+
+    expect(screen.getByRole('button', { name: /^(Apply|See options)$/ })).toBeEnabled();
   });
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
@@ -11,11 +11,12 @@ import { RadioRow } from '@/components/toggle-rows';
 import { useDinnerAppliances } from '@/hooks/use-dinner-appliances';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useLateStartActions } from '@/hooks/use-late-start-actions';
+import { useLateStartChoices } from '@/hooks/use-late-start-choices';
 import { useResolveOptions } from '@/hooks/use-resolve-options';
 import { type SheetController, useSheet } from '@/hooks/use-sheet';
 import { describeChanges, findLateStart } from '@/lib/fixes';
 import { moveServingTime } from '@/lib/model';
-import { describeLateStart, describeLateStartChoice, type LateStartChoice, listLateStartChoices } from '@/lib/timeline';
+import { describeLateStart, describeLateStartChoice, type LateStartChoice } from '@/lib/timeline';
 
 import { DishChanges } from './fix-sheet';
 
@@ -49,10 +50,10 @@ export function LateStartSheet({
   const { applyReplan } = useLateStartActions(dinner, plan);
   const pickerSheet = useSheet();
   const [selectedKind, setSelectedKind] = useState(initialKind);
-  const choices = useMemo(() => listLateStartChoices(dinner, appliances, options), [dinner, appliances, options]);
+  const choices = useLateStartChoices(dinner);
 
   const lateStart = findLateStart(dinner, plan, options.now);
-  const selected = choices.find(({ kind }) => kind === selectedKind) ?? choices[0];
+  const selected = choices?.find(({ kind }) => kind === selectedKind) ?? choices?.[0];
   const remedies = selected
     ? describeChanges(moveServingTime(dinner, selected.dinner.serveAt), selected.dinner, appliances, hourCycle).filter(
         (change) => change.isRemedy
@@ -81,7 +82,8 @@ export function LateStartSheet({
     >
       {lateStart && <Text>{describeLateStart(lateStart, dinner, options.now, hourCycle).message}</Text>}
       <RowGroup>
-        {choices.map((choice) => (
+        {!choices && <ListRow icon="hourglass" title="Working out your options" />}
+        {choices?.map((choice) => (
           <RadioRow
             key={choice.kind}
             {...CHOICE_LABELS[choice.kind]}
