@@ -1,4 +1,5 @@
-import { createId } from '@/services/create-id';
+import { nanoid } from 'nanoid/non-secure';
+
 import { createListeners, type Listeners } from '@/services/listeners';
 import type {
   PlanRecord,
@@ -76,7 +77,7 @@ export function createPlanShareStandIn(
     isLiveSupported,
     async createInvite() {
       if (failure) return failure;
-      const inviteId = createId();
+      const inviteId = nanoid();
       cloud.zones.set(inviteId, createZone(null));
       return { status: 'succeeded', value: { inviteId, url: getStandInInviteUrl(inviteId) } };
     },
