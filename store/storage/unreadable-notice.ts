@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import { unreadableRecordsAtom } from './persistence';
 import { createStoredAtom } from './stored-atom';
 
-const dismissedKeysAtom = createStoredAtom('dismissed-unreadable-keys', z.array(z.string()), []);
+export const dismissedKeysAtom = createStoredAtom('dismissed-unreadable-keys', z.array(z.string()), []);
 
 /** Reads as the unreadable records that the user has not dismissed. Writing dismisses all of them. */
 export const unreadableNoticeAtom = atom(
