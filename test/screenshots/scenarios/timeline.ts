@@ -48,6 +48,11 @@ async function showChartText(page: Page): Promise<void> {
   await page.getByRole('button', { name: /as text/ }).click();
 }
 
+async function scrollDown(page: Page): Promise<void> {
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, 700);
+}
+
 export const scenarios: Scenario[] = [
   createScenario('clashes', thanksgiving),
   createScenario('solved', solved),
@@ -63,6 +68,7 @@ export const scenarios: Scenario[] = [
   createScenario('late-thaw', thanksgiving, { now: at(-7) }),
   createScenario('late-start', sundayRoast, { now: at(15) }),
   { ...createScenario('chart-text', thanksgiving), prepare: showChartText },
+  { ...createScenario('scrolled', solved), prepare: scrollDown },
   createScenario('day-before', solved, { press: /^Wed/, role: 'radio' }),
   createScenario('list', thanksgiving, { press: /^(List|Oven)$/, role: 'radio' }),
   createScenario('final-stretch', solved, { press: /^(Last 90 min|Stovetop)$/, role: 'radio' }),
