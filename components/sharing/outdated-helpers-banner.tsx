@@ -12,7 +12,7 @@ export function OutdatedHelpersBanner({ helpers }: { helpers: Helper[] }): React
       tone="info"
       icon="phone"
       title={`Waiting for ${formatHelperNames(helpers)}`}
-      message="Their alarms don’t have your latest change yet. Ask them to open Ovenbell."
+      message="Their alarms are out of date, so changed steps ring on this phone too. Ask them to open Ovenbell."
     />
   );
 }

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { SpringPressable } from '@/components/spring-pressable';
 import { Strong, Text } from '@/components/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { useTheme } from '@/hooks/use-theme';
 
 type StatusLineProps = { icon: IconName; title: string; detail: string; onPress: () => void };
@@ -12,6 +13,7 @@ type StatusLineProps = { icon: IconName; title: string; detail: string; onPress:
 /** One quiet line, for a share that needs no attention. */
 export function StatusLine({ icon, title, detail, onPress }: StatusLineProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   return (
     <SpringPressable
       accessibilityLabel={`${title}, ${detail}`}
@@ -20,7 +22,9 @@ export function StatusLine({ icon, title, detail, onPress }: StatusLineProps): R
     >
       <Icon name={icon} size={20} color="accent" />
       <Text variant="bodySmall" style={styles.text}>
-        <Strong>{title}</Strong> · {detail}
+        <Strong>{title}</Strong>
+        {isCompact ? '\n' : ' · '}
+        {detail}
       </Text>
       <Icon name="chevronRight" size={18} color="textSecondary" />
     </SpringPressable>
