@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ActionMenuSheet, type MenuAction } from '@/components/sheets';
-import { LockBadge } from '@/components/unlock/lock-badge';
 import { useDinnerActions } from '@/hooks/use-dinner-actions';
 import { getDuplicateFeature, useDuplicateDinner } from '@/hooks/use-duplicate-dinner';
 import { useSheet, type SheetController } from '@/hooks/use-sheet';
@@ -35,7 +34,7 @@ export function DinnerOptions({ controller, dinner }: DinnerOptionsProps): React
     {
       label: 'Duplicate',
       icon: 'copy',
-      trailing: <LockBadge feature={getDuplicateFeature(dinner)} />,
+      feature: getDuplicateFeature(dinner),
       onPress: () => duplicateDinner(dinner),
     },
     { label: 'Delete dinner', icon: 'trash', isDestructive: true, onPress: () => deleteSheet.open() },

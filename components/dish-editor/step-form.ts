@@ -72,5 +72,5 @@ export function describeRange(text: string, range: Range, unit: string): string 
   const value = parseNumber(text) ?? range.min;
   const clampedValue = clampToRange(value, range);
   if (clampedValue === value) return `${range.min} to ${range.max}${unit}`;
-  return `The ${value > range.max ? 'most' : 'least'} is ${clampedValue}${unit}, so that will be saved.`;
+  return `The ${value > range.max ? 'maximum' : 'minimum'} is ${clampedValue}${unit}, so that will be saved.`;
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { DeleteDinnerSheet } from '@/components/dinners/delete-dinner-sheet';
 import { ActionMenuSheet, type MenuAction } from '@/components/sheets';
-import { LockBadge } from '@/components/unlock/lock-badge';
 import { useDinnerActions } from '@/hooks/use-dinner-actions';
 import { getDuplicateFeature, useDuplicateDinner } from '@/hooks/use-duplicate-dinner';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
@@ -24,9 +23,9 @@ export function DinnerActions({ controller, dinner, onRename }: DinnerActionsPro
   const hasDishes = dinner.dishes.length > 0;
 
   /** The host's unlock covers a helper's copy. */
-  function gateAction(paidFeature: PaidFeature, onPress: () => void): Pick<MenuAction, 'trailing' | 'onPress'> {
+  function gateAction(paidFeature: PaidFeature, onPress: () => void): Pick<MenuAction, 'feature' | 'onPress'> {
     const feature = isHost ? paidFeature : null;
-    return { trailing: <LockBadge feature={feature} />, onPress: () => runIfUnlocked(feature, onPress) };
+    return { feature, onPress: () => runIfUnlocked(feature, onPress) };
   }
 
   function handleDelete(): void {
@@ -39,7 +38,7 @@ export function DinnerActions({ controller, dinner, onRename }: DinnerActionsPro
     {
       label: 'Duplicate',
       icon: 'copy',
-      trailing: <LockBadge feature={getDuplicateFeature(dinner)} />,
+      feature: getDuplicateFeature(dinner),
       onPress: () => duplicateDinner(dinner),
     },
   ];

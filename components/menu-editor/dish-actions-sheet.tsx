@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { RemoveStartedDishSheet } from '@/components/editing/remove-started-dish-sheet';
 import { ActionMenuSheet, type MenuAction } from '@/components/sheets';
-import { LockBadge } from '@/components/unlock/lock-badge';
 import { useFeatureGate } from '@/hooks/use-feature-gate';
 import { useMenuEdits } from '@/hooks/use-menu-edits';
 import { useServices } from '@/hooks/use-services';
@@ -82,7 +81,7 @@ export function DishActionsSheet({ controller, dinner, plan, dish }: DishActions
           {
             label: 'Add another',
             icon: 'copy',
-            trailing: <LockBadge feature={copyFeature} />,
+            feature: copyFeature,
             onPress: () => runIfUnlocked(copyFeature, addCopy),
           },
           {

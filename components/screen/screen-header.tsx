@@ -65,10 +65,7 @@ export function ScreenHeader({
   }
 
   return (
-    <View
-      onLayout={handleLayout}
-      style={[styles.header, { paddingTop: insets.top, borderBottomColor: colors.outline }]}
-    >
+    <View onLayout={handleLayout} style={[styles.header, { borderBottomColor: colors.outline }]}>
       {isLaidOut && (
         <BlurView
           blurTarget={blurTarget}
@@ -79,7 +76,7 @@ export function ScreenHeader({
         />
       )}
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvasTranslucent }]} />
-      <HStack style={[styles.row, sidePadding]}>
+      <HStack style={[styles.row, sidePadding, { marginTop: insets.top }]}>
         {icon ? (
           <Icon name={icon} size={30} />
         ) : (

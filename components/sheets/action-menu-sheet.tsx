@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
 import type { SheetController } from '@/hooks/use-sheet';
+import type { PaidFeature } from '@/lib/entitlement';
 
-import { ListRow, type ListRowProps } from '../list-row';
+import { PaidRow } from '../editing/paid-row';
+import type { ListRowProps } from '../list-row';
 import { RowGroup } from '../row-group';
 import { Sheet } from './sheet';
 
-export type MenuAction = Pick<ListRowProps, 'icon' | 'subtitle' | 'trailing' | 'isDisabled'> & {
+export type MenuAction = Pick<ListRowProps, 'icon' | 'subtitle' | 'isDisabled'> & {
   label: string;
+  /** Marks the action while this feature is locked. `onPress` is responsible for the gate. */
+  feature?: PaidFeature | null;
   isDestructive?: boolean;
   /** Runs after the sheet has closed. */
   onPress: () => void;
@@ -19,8 +23,9 @@ export function ActionMenuSheet({ controller, title, actions }: ActionMenuSheetP
   return (
     <Sheet controller={controller} title={title}>
       <RowGroup>
-        {actions.map(({ label, isDestructive, onPress, ...rowProps }) => (
-          <ListRow
+        {actions.map(({ label, feature = null, isDestructive, onPress, ...rowProps }) => (
+          <PaidRow
+            feature={feature}
             key={label}
             title={label}
             tone={isDestructive ? 'danger' : 'neutral'}

@@ -118,7 +118,7 @@ describe('Duplicate', () => {
 
   it('copies a paid menu only after the purchase', async () => {
     const app = await renderApp({ dinners: [thanksgiving] });
-    await pressButtons('Options for Thanksgiving', 'Duplicate');
+    await pressButtons('Options for Thanksgiving', 'Duplicate, locked');
     expect(app.store.get(dinnersAtom)).toHaveLength(1);
     await buyUnlock();
     expect(app.store.get(dinnersAtom)).toHaveLength(2);

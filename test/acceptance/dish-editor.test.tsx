@@ -66,10 +66,10 @@ describe('weight', () => {
 
 describe('steps', () => {
   test.each([
-    ['Time', '2000', 'The most is 1440 min, so that will be saved.', { durationMin: 1440 }],
-    ['Time', '0', 'The least is 1 min, so that will be saved.', { durationMin: 1 }],
-    ['Temperature', '600', 'The most is 550°F, so that will be saved.', { tempF: 550 }],
-    ['Temperature', '100', 'The least is 150°F, so that will be saved.', { tempF: 150 }],
+    ['Time', '2000', 'The maximum is 1440 min, so that will be saved.', { durationMin: 1440 }],
+    ['Time', '0', 'The minimum is 1 min, so that will be saved.', { durationMin: 1 }],
+    ['Temperature', '600', 'The maximum is 550°F, so that will be saved.', { tempF: 550 }],
+    ['Temperature', '100', 'The minimum is 150°F, so that will be saved.', { tempF: 150 }],
   ])('%s %s is clamped, and the field says so', async (label, text, hint, expected) => {
     const app = await openTurkey();
     await pressButtons(/^Roast the turkey/);
