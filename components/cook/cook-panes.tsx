@@ -51,8 +51,8 @@ export function CookPanes({ notice, stage, details, scrollResetKey }: CookPanesP
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1 },
-  shortStagePane: { flex: 1.25 },
+  pane: { flexBasis: 0, flexGrow: 1 },
+  shortStagePane: { flexBasis: 0, flexGrow: 1.4 },
   stage: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.lg },
   details: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -20,7 +20,7 @@ export function EarlyServingBanner({ dinner, plan, now, onPreview }: EarlyServin
     <Banner
       tone="success"
       title={`The ${roast.shortName} is done early`}
-      message={`It can rest a little longer, or you can eat at ${formatTime(earliestServeAt, hourCycle)}.`}
+      message={`You can eat at ${formatTime(earliestServeAt, hourCycle)}, or keep it warm and eat as planned.`}
       actions={[{ label: 'Serve earlier', onPress: () => onPreview(earliestServeAt) }]}
     />
   );

@@ -27,7 +27,7 @@ export function ExtensionButtons({ dinner, check, now }: ExtensionButtonsProps):
 
   function extendCheck(minutes: number): void {
     addTime(check, minutes);
-    showToast({ message: `Added ${minutes} min. Ovenbell rings when it’s time to check again.` });
+    showToast({ message: `Added ${minutes} min. Check again at the alarm.` });
   }
 
   return (

@@ -5,6 +5,7 @@ import { Card } from '@/components/card';
 import { Icon, type IconName } from '@/components/icon';
 import { HStack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { CHROME_MAX_SCALE } from '@/constants/fonts';
 import { SPACING } from '@/constants/layout';
 import { useCookLayout } from '@/hooks/use-cook-layout';
 import { useIsShortLayout } from '@/hooks/use-is-short-layout';
@@ -25,7 +26,12 @@ export function ReadingCard({ icon, value, caption }: ReadingCardProps): ReactEl
         </Text>
       </HStack>
       {caption ? (
-        <Text variant={hasTwoPanes && !isShort ? 'subheading' : 'body'} weight="bold" align="center">
+        <Text
+          variant={hasTwoPanes && !isShort ? 'subheading' : 'body'}
+          weight="bold"
+          align="center"
+          {...(isShort && { maxFontSizeMultiplier: CHROME_MAX_SCALE })}
+        >
           {caption}
         </Text>
       ) : null}
@@ -35,5 +41,5 @@ export function ReadingCard({ icon, value, caption }: ReadingCardProps): ReactEl
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
-  shortCard: { width: '58%' },
+  shortCard: { width: '52%' },
 });

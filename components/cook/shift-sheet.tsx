@@ -49,7 +49,7 @@ export function ShiftSheet({ controller, dinner, plan, initialServeAt }: ShiftSh
       isTall
       footer={
         <>
-          <Button label="Cancel" variant="outline" onPress={() => controller.close()} />
+          <Button label="Cancel" variant="outline" isFlexible onPress={() => controller.close()} />
           <Button
             label={`Confirm ${time}`}
             isFlexible

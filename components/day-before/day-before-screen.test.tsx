@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTemplateDinner } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import { renderApp, settleApp } from '@/test/render-app';
+import { getThanksgivingTime } from '@/test/times';
 
 const dinner = createTemplateDinner('thanksgiving');
 const url = `/dinner/${dinner.id}/day-before`;
@@ -30,6 +31,16 @@ test('the picked time moves the Day before reminder', async () => {
   }
   const reminder = app.services.alarmScheduler.getPending().find((alarm) => alarm.kind === 'dayBefore');
   expect(reminder.fireAt).toBe(reminderAt);
+});
+
+test('the reminder is no longer offered on the serving day', async () => {
+  await renderApp({ url, dinners: [dinner], now: getThanksgivingTime(9) });
+  expect(screen.queryByRole('button', { name: /^Remind me at/ })).toBeNull();
+});
+
+test('a screen reader hears the instruction of a job', async () => {
+  await renderApp({ url, dinners: [dinner] });
+  expect(screen.getByLabelText(/^Move the turkey.*rimmed tray/)).toBeOnTheScreen();
 });
 
 test('a dinner with no advance work says so', async () => {

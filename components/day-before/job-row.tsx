@@ -26,9 +26,17 @@ export function JobRow({ step, helperName, onChange }: JobRowProps): ReactElemen
     dialTempF !== null && `Dial ${dialTempF}°F`,
     helperName,
   ];
+  const subtitle = details.filter(Boolean).join(' · ');
+  const method = isDone ? [] : [step.instruction, tip].filter(Boolean);
   return (
-    <CheckboxRow title={step.title} subtitle={details.filter(Boolean).join(' · ')} value={isDone} onChange={onChange}>
-      {!isDone && (step.instruction || tip) ? (
+    <CheckboxRow
+      title={step.title}
+      subtitle={subtitle}
+      accessibilityLabel={[step.title, subtitle, ...method].join(', ')}
+      value={isDone}
+      onChange={onChange}
+    >
+      {method.length > 0 ? (
         <VStack gap="xs" style={styles.method}>
           {step.instruction ? <Text variant="bodySmall">{step.instruction}</Text> : null}
           {tip ? <Note>{tip}</Note> : null}

@@ -6,16 +6,19 @@ import { RowGroup } from '@/components/row-group';
 import { DateTimeSheet } from '@/components/sheets';
 import { useDinnerActions } from '@/hooks/use-dinner-actions';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
+import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { getDayBeforeReminderAt } from '@/lib/alarms';
-import { formatDate, formatTime, getMinuteOfDay } from '@/lib/time';
+import { countCalendarDays, formatDate, formatTime, getMinuteOfDay } from '@/lib/time';
 
+/** Renders nothing on a helper's copy, or once the reminder's day is over. */
 export function ReminderRow({ dinner, plan }: DinnerScreenProps): ReactElement | null {
   const hourCycle = useHourCycle();
   const { editDinner } = useDinnerActions();
   const timeSheet = useSheet();
+  const now = useNow('minute');
   const reminderAt = getDayBeforeReminderAt(dinner, plan);
-  if (reminderAt === null || dinner.membership) return null;
+  if (reminderAt === null || dinner.membership || countCalendarDays(reminderAt, now) > 0) return null;
   return (
     <>
       <RowGroup>
