@@ -13,9 +13,9 @@ type RowProps = Omit<ListRowProps, 'onPress' | 'showsChevron' | 'pressableProps'
 type ToggleRowProps = RowProps & { value: boolean; onChange: (value: boolean) => void };
 
 /** The row owns the role and the press, so the control inside it only displays the state. */
-function StateIndicator({ children }: { children: ReactNode }): ReactElement {
+function StateIndicator({ children, isTopAligned }: { children: ReactNode; isTopAligned?: boolean }): ReactElement {
   return (
-    <View aria-hidden style={styles.indicator}>
+    <View aria-hidden style={[styles.indicator, isTopAligned && styles.topAligned]}>
       {children}
     </View>
   );
@@ -31,7 +31,7 @@ export function CheckboxRow({ value, onChange, ...rowProps }: ToggleRowProps): R
       onPress={() => onChange(!value)}
       pressableProps={{ role: 'checkbox', 'aria-checked': value }}
       leading={
-        <StateIndicator>
+        <StateIndicator isTopAligned={Boolean(rowProps.children)}>
           {value ? (
             <Checkbox value color={colors.primaryBorder} style={styles.checkbox} />
           ) : (
@@ -88,6 +88,7 @@ export function RadioRow({ isSelected, trailing, ...rowProps }: RadioRowProps): 
 
 const styles = StyleSheet.create({
   indicator: { pointerEvents: 'none' },
+  topAligned: { alignSelf: 'flex-start' },
   checkbox: { width: 24, height: 24, borderRadius: 6, overflow: 'hidden' },
   emptyCheckbox: { borderWidth: 2 },
 });

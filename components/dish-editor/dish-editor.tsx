@@ -5,14 +5,13 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/button';
 import type { DinnerScreenProps } from '@/components/dinner-route';
+import { KeepDishSwitch } from '@/components/editing/keep-dish-switch';
 import { RemoveStartedDishSheet } from '@/components/editing/remove-started-dish-sheet';
 import { StartTime } from '@/components/editing/start-time';
 import { FORM_DEFAULTS, useAppForm } from '@/components/form';
 import { IconButton } from '@/components/icon-button';
-import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { DiscardEditsSheet } from '@/components/sheets';
-import { SwitchRow } from '@/components/toggle-rows';
 import { useDinnerAppliances } from '@/hooks/use-dinner-appliances';
 import { useDishDraft } from '@/hooks/use-dish-draft';
 import { useDishExit } from '@/hooks/use-dish-exit';
@@ -124,15 +123,7 @@ export function DishEditor({ dinner, plan, initialDish }: DinnerScreenProps & { 
       <StepsSection dinner={dinner} draft={draft} timedSteps={timedSteps} scrollRef={scrollRef} />
       <IngredientsSection dinner={dinner} draft={draft} />
       {isEditable && isCustomDish(dish) && (
-        <RowGroup>
-          <SwitchRow
-            icon="bookmark"
-            title={hasSavedNamesake ? 'Replace your saved copy' : 'Keep for other dinners'}
-            subtitle={hasSavedNamesake ? 'You’ve saved a dish of this name' : 'Find it under Add dish'}
-            value={keepsDish}
-            onChange={setKeepChoice}
-          />
-        </RowGroup>
+        <KeepDishSwitch hasSavedNamesake={hasSavedNamesake} value={keepsDish} onChange={setKeepChoice} />
       )}
       <RemoveStartedDishSheet controller={removeSheet} dish={dish} onConfirm={deleteDish} />
       <DiscardEditsSheet guard={guard} />

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { MeatOptionRow } from '@/components/dish-editor/meat-row';
+import { KeepDishSwitch } from '@/components/editing/keep-dish-switch';
 import { FORM_DEFAULTS, useAppForm } from '@/components/form';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { ConfirmSheet } from '@/components/sheets';
 import { Stepper } from '@/components/stepper';
-import { SwitchRow } from '@/components/toggle-rows';
 import { useConfirmImport } from '@/hooks/use-confirm-import';
 import { useRecipeReview } from '@/hooks/use-recipe-review';
 import { useSavedDishes } from '@/hooks/use-saved-dishes';
@@ -99,15 +99,7 @@ export function ReviewView({ dinner, initialDraft, guard, onStartOver }: ReviewV
       </RowGroup>
       <ReviewSteps review={review} />
       <ReviewIngredients review={review} />
-      <RowGroup>
-        <SwitchRow
-          icon="bookmark"
-          title={hasSavedNamesake ? 'Replace your saved copy' : 'Keep for other dinners'}
-          subtitle={hasSavedNamesake ? 'You’ve saved a dish of this name' : 'Find it under Add dish'}
-          value={keepsDish}
-          onChange={setKeepChoice}
-        />
-      </RowGroup>
+      <KeepDishSwitch hasSavedNamesake={hasSavedNamesake} value={keepsDish} onChange={setKeepChoice} />
       <ConfirmSheet
         controller={startOverSheet}
         title="Start over?"
