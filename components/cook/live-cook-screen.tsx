@@ -14,6 +14,7 @@ import { useFocusedStep } from '@/hooks/use-focused-step';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { useSheet } from '@/hooks/use-sheet';
+import { useUndo } from '@/hooks/use-undo';
 import type { CookState } from '@/lib/cooking';
 import { formatShortTime } from '@/lib/time';
 import { listUnattendedSteps } from '@/lib/timeline';
@@ -37,6 +38,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
   const hourCycle = useHourCycle();
   const { hasTwoPanes, hasSmallFooter } = useCookLayout();
   const { step, focusStep } = useFocusedStep(state, now);
+  const { undoLabel } = useUndo(dinner.id);
   const shiftSheet = useSheet<number | undefined>();
   useScreenAwake();
   useAnnouncement(state.current?.title);
@@ -46,6 +48,7 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
   const otherRunning = [...(current ? [current] : []), ...running].filter((other) => other.id !== step?.id);
   const otherOverdue = overdue.filter((other) => other.id !== step?.id);
   const listProps = { dinner, now, onSelect: focusStep };
+  const hasFooter = isHost || step !== null || undoLabel !== null;
   const isPushBackInBody = hasSmallFooter && step !== null;
   const pushBackButton = isHost && (
     <Button
@@ -91,13 +94,15 @@ export function LiveCookScreen({ dinner, plan, state, now }: LiveCookScreenProps
         </>
       }
       footer={
-        <CookFooter
-          dinner={dinner}
-          plan={plan}
-          step={step}
-          now={now}
-          pushBackButton={!isPushBackInBody && pushBackButton}
-        />
+        hasFooter && (
+          <CookFooter
+            dinner={dinner}
+            plan={plan}
+            step={step}
+            now={now}
+            pushBackButton={!isPushBackInBody && pushBackButton}
+          />
+        )
       }
     >
       <CookPanes

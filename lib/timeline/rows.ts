@@ -34,7 +34,8 @@ function describeDay(dayStart: number, serveAt: number): string {
 
 /** A heading for each day, followed by that day's steps and servings in time order. */
 export function buildTimelineRows(dinner: Dinner, steps: PlanStep[]): TimelineRow[] {
-  const entries = [...listServings(dinner, steps), ...steps].sort((a, b) => a.plannedStart - b.plannedStart);
+  const entries: (Serving | PlanStep)[] = [...listServings(dinner, steps), ...steps];
+  entries.sort((a, b) => a.plannedStart - b.plannedStart);
   return groupByDay(entries).flatMap(({ dayStart, steps: dayEntries }): TimelineRow[] => [
     { type: 'day', key: `day-${dayStart}`, dayStart, caption: describeDay(dayStart, dinner.serveAt) },
     ...dayEntries.map((entry, index): TimelineRow => {
