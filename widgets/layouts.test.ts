@@ -1,5 +1,6 @@
 import { getLiveActivityContent, getWidgetEntries } from '@/lib/snapshot';
-import { createCookingThanksgiving, createTemplateDinner } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import { createSnapshot } from '@/test/fixtures/surfaces';
 import { listModifiers, listNodes, listTexts, renderLayout } from '@/test/render-layout';
 import { DEFAULT_NOW, getThanksgivingTime as at } from '@/test/times';

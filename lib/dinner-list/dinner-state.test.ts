@@ -1,6 +1,7 @@
 import { createEmptyDinner } from '@/test/editing';
-import { createCookingThanksgiving, createTemplateDinner, getStart, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, markDone, OVENS } from '@/test/fixtures/cooking';
 import { createHelperCopy } from '@/test/fixtures/dinner-list';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import { DEFAULT_NOW, getThanksgivingTime } from '@/test/times';
 
 import type { Dinner } from '../model';

@@ -1,7 +1,7 @@
 import { createCatalogDinner } from '@/test/fixtures/catalog';
-import { createCookingThanksgiving, createTemplateDinner, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, markDone } from '@/test/fixtures/cooking';
 import { assignHelpers, createLongDinner, createResolvedThanksgiving } from '@/test/fixtures/export';
-import { SECOND_OVEN } from '@/test/fixtures/menus';
+import { createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
 import { getThanksgivingTime } from '@/test/times';
 
 import { DEFAULT_OVEN } from '../model';

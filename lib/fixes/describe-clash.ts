@@ -1,17 +1,11 @@
 import plur from 'plur';
 
+import { formatRoastSize } from '../catalog';
 import type { Clash, ClashKind, Dinner, Plan } from '../model';
+import { capitalizeText } from '../text';
 import { formatTime, type HourCycle } from '../time';
 import { getClashSides, getClashSteps, getStepDishes } from './clash-steps';
-import {
-  capitalizeText,
-  findHelperName,
-  formatAction,
-  formatAppliance,
-  formatDishes,
-  isPlural,
-  joinWords,
-} from './wording';
+import { findHelperName, formatAction, formatAppliance, formatDishes, isPlural, joinWords } from './wording';
 
 export type ClashDescription = { title: string; message: string };
 
@@ -51,7 +45,10 @@ function describeCapacityClash(clash: Clash, dinner: Dinner, plan: Plan): string
   const subject = capitalizeText(formatDishes(dishes));
   if (clash.kind === 'burner') return `${subject} need more burners than the stovetop has.`;
   const appliance = formatAppliance(steps[0]?.applianceName ?? 'oven');
-  return `${subject} will not ${dishes.length > 1 ? `fit in ${appliance} together` : `fit in ${appliance}`}.`;
+  if (dishes.length > 1) return `${subject} will not fit in ${appliance} together.`;
+  const { weightLb, roastCount = 1 } = dishes[0] ?? {};
+  const size = weightLb !== undefined && roastCount > 1 ? ` (${formatRoastSize(weightLb, roastCount)})` : '';
+  return `${subject}${size} will not fit in ${appliance}.`;
 }
 
 /** "Oven clash at 2:50 PM" and "The rolls need 375°F while the turkey is in at 325°F." */

@@ -1,5 +1,6 @@
 import type { Dinner, Dish } from '../model';
 import type { Resolution } from '../scheduling';
+import { capitalizeText } from '../text';
 import { formatDuration, formatTime, type HourCycle } from '../time';
 import type { ClashFix, ClashSuggestion } from './clash-fix';
 import { getClashSides } from './clash-steps';
@@ -11,7 +12,7 @@ import {
   type PlanChange,
 } from './describe-changes';
 import type { Help } from './help';
-import { capitalizeText, formatAppliance, formatDishes, formatStepTime, getPronoun, isPlural } from './wording';
+import { formatAppliance, formatDishes, formatStepTime, getPronoun, isPlural } from './wording';
 
 function getDishes(dinner: Dinner, dishIds: string[]): Dish[] {
   return dinner.dishes.filter((dish) => dishIds.includes(dish.id));

@@ -6,4 +6,4 @@ export { findHelp, type Help } from './help';
 export { ignoreClash, restoreClash } from './ignore-clash';
 export { findLateStart, suggestServingTimes, suggestThawRescues } from './late-start';
 export type { LateStart, LateStartOption, ThawRescue } from './late-start';
-export { capitalizeText, formatDishes, joinWords } from './wording';
+export { formatDishes, joinWords } from './wording';

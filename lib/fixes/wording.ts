@@ -12,10 +12,6 @@ export function joinWords(words: string[]): string {
   return listed.length > 1 ? `${listed.slice(0, -1).join(', ')} and ${listed.at(-1)}` : (listed[0] ?? '');
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** A step title for the middle of a sentence: "carve the turkey". */
 export function formatAction(step: PlanStep): string {
   return step.title.charAt(0).toLowerCase() + step.title.slice(1);

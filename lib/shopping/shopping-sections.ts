@@ -1,6 +1,7 @@
 import plur from 'plur';
 
 import type { Dinner } from '../model';
+import { capitalizeText } from '../text';
 import { formatDate } from '../time';
 import { SHOPPING_GROUPS, type ShoppingGroup, type ShoppingItem } from './build-shopping-list';
 
@@ -32,7 +33,7 @@ export function groupShoppingItems(items: ShoppingItem[]): ShoppingSection[] {
 }
 
 export function formatItemName({ name }: ShoppingItem): string {
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(name);
 }
 
 function formatItemLine(item: ShoppingItem): string {

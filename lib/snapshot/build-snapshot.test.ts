@@ -2,7 +2,8 @@ import { deflateRawSync } from 'node:zlib';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { createRollsDinner } from '@/test/fixtures/alarms';
-import { createCookingThanksgiving, createTemplateDinner, getStart, getState, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getState, OVENS } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import {
   applyLongestNames,
   createLargestDinner,

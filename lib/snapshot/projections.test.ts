@@ -1,4 +1,5 @@
-import { createCookingThanksgiving, createTemplateDinner, getStart } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import { applyLongestNames, createSnapshot } from '@/test/fixtures/surfaces';
 import { getThanksgivingTime as at } from '@/test/times';
 import { WIDGET_COLORS } from '@/widgets/widget-colors';

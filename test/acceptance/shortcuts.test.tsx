@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 
 import { getDinnerAtom } from '@/store/dinners';
 import { createFakeServices } from '@/test/fakes/services';
-import { createCookingThanksgiving, createTemplateDinner, getStart } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import { createDoneCommand } from '@/test/fixtures/surfaces';
 import { renderApp, settleApp } from '@/test/render-app';
 import { DEFAULT_NOW, getThanksgivingTime } from '@/test/times';
