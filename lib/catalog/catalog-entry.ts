@@ -29,10 +29,14 @@ export type RoastProfile = {
   probeLocation: string;
   restMin: number;
   prepareInstruction: string;
-  /** Added to the preparation of a roast that goes into the oven frozen. */
-  frozenInstruction?: string;
+  /** Replaces the general preparation of a roast that goes into the oven frozen. */
+  frozenPrepareInstruction?: string;
   roastInstruction: string;
+  /** Added to `roastInstruction` for a roast that goes into the oven frozen. */
+  frozenRoastInstruction?: string;
   roastTip?: string;
+  /** A further safety rule for the check. It is part of the instruction, because the cook can turn tips off. */
+  checkInstruction?: string;
   checkTip?: string;
   restInstruction?: string;
   carveInstruction: string;
@@ -50,6 +54,8 @@ export type Reheating = {
   tempRangeF?: Range;
   /** The dish is safe on the counter, so it is warmed instead of refrigerated and reheated. */
   isShelfStable?: boolean;
+  /** The dish contains meat or egg, so a thermometer check follows the reheating. */
+  needsCheck?: boolean;
   /** Absent means the hold of the dish's last step. */
   hold?: Hold;
 };

@@ -1,4 +1,4 @@
-import { createCatalogDish, listDishVariants } from '@/test/fixtures/catalog';
+import { createCatalogDish, findCatalogStep, listDishVariants } from '@/test/fixtures/catalog';
 
 import { dishSchema, MAX_TITLE_LENGTH, SERVE_UP_MIN } from '../model';
 import { isHeatedStep } from '../scheduling';
@@ -123,6 +123,21 @@ describe('every variant of every dish', () => {
     expect([...new Set(keys)]).toEqual(['apple-pie']);
   });
 
+  it('checks a reheated stuffing, egg casserole or sausage for 165°F', () => {
+    const checkedKeys = CATALOG.map(({ key }) => variants.filter((dish) => dish.catalogKey === key))
+      .map((dishes) => dishes.filter((dish) => dish.makeAhead || dish.reheat))
+      .filter((dishes) => dishes.length > 0 && dishes.every((dish) => dish.steps.at(-1).targetTempF === 165))
+      .map(([dish]) => dish.catalogKey);
+    expect(checkedKeys.sort()).toEqual([
+      'bread-stuffing',
+      'corn-pudding',
+      'cornbread-dressing',
+      'pigs-in-blankets',
+      'sausage-stuffing',
+      'sweet-potato-casserole',
+    ]);
+  });
+
   it('bakes a dressing as soon as it is mixed', () => {
     expect(findViolations(variants, ({ step }) => step.catalogStepKey === 'mix' && step.pausePoint)).toEqual([]);
   });
@@ -138,6 +153,20 @@ describe('every variant of every roast', () => {
 
   it('roasts at 325°F or more by the standard method', () => {
     expect(findViolations(roasts, ({ dish, step }) => dish.method === 'standard' && step.tempF < 325)).toEqual([]);
+  });
+
+  it('says to wash up after the raw meat, also with tips off', () => {
+    const lacksWashing = ({ step }) => step.catalogStepKey === 'prepare' && !step.instruction.includes('Wash your');
+    expect(findViolations(roasts, lacksWashing)).toEqual([]);
+  });
+
+  it('gives 165°F for a repacked ham, also with tips off', () => {
+    expect(findCatalogStep(createCatalogDish('spiral-ham'), 'check').instruction).toContain('165°F');
+  });
+
+  it('says to pull the giblets from a frozen bird while it roasts', () => {
+    const turkey = createCatalogDish('whole-turkey', { frozen: true, thawMethod: 'none' });
+    expect(findCatalogStep(turkey, 'cook').instruction).toContain('giblet bag');
   });
 
   it('rests for at most 60 minutes', () => {

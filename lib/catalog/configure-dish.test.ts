@@ -245,3 +245,12 @@ describe('describeDish', () => {
     expect(describeDish(createCatalogDish(catalogKey, changes))).toBe(expectedText);
   });
 });
+
+it('keeps the ids and edits of a dish whose steps were given other ids', () => {
+  const edited = editCatalogStep(turkey, 'cook', { durationMin: 230, isDurationEdited: true });
+  const copy = { ...edited, steps: edited.steps.map((step, index) => ({ ...step, id: `copy-${index}` })) };
+  expect(findCatalogStep(configureDish(copy, { weightLb: 18 }), 'cook')).toMatchObject({
+    id: 'copy-1',
+    durationMin: 230,
+  });
+});

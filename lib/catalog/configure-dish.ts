@@ -17,9 +17,15 @@ function buildCatalogSteps(dish: Dish): Step[] {
   const entry = findCatalogEntry(dish.catalogKey);
   if (!entry) return [];
   const steps = entry.roast ? buildRoastSteps(entry, dish) : buildRecipeSteps(entry, dish);
+  const idsByKey = new Map(dish.steps.map((step) => [step.catalogStepKey, step.id]));
   return steps
     .filter((step) => step.isThermometerCheck || !dish.removedStepKeys?.includes(step.key))
-    .map(({ key, ...step }) => ({ ...step, id: `${dish.id}.${key}`, dishId: dish.id, catalogStepKey: key }));
+    .map(({ key, ...step }) => ({
+      ...step,
+      id: idsByKey.get(key) ?? `${dish.id}.${key}`,
+      dishId: dish.id,
+      catalogStepKey: key,
+    }));
 }
 
 /** Applies `changes`, except for options that do not suit the dish. */

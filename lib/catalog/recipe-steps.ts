@@ -10,10 +10,12 @@ import {
 } from './catalog-entry';
 import { applyOvenTemperature } from './oven-temperature';
 import {
+  buildCheckStep,
   buildPrepStep,
   buildRefrigerateStep,
   buildSimmerStep,
   buildStandStep,
+  describeTargetTemp,
   holdAmbient,
   holdRefrigerated,
   moveToDayBefore,
@@ -23,9 +25,11 @@ const REHEAT_TARGET_TEMP_F = 165;
 const COVERED_REHEAT_RANGE_F: Range = { min: 325, max: 425 };
 const MAX_STORAGE_HOURS = 10;
 const APPLIANCE_VERBS = { airFryer: 'Air-fry', microwave: 'Microwave' };
+/** An air fryer or a microwave reheats in this fraction of the oven's time. */
+const APPLIANCE_REHEAT_TIME_FACTOR = 0.5;
 const APPLIANCE_REHEATING = {
-  airFryer: { durationMin: 8, tempF: 350, instruction: 'Reheat in the air fryer, turning or stirring halfway.' },
-  microwave: { durationMin: 8, instruction: 'Microwave covered, stirring or turning every 2 minutes.' },
+  airFryer: { tempF: 350, instruction: 'Reheat in the air fryer, turning or stirring halfway.' },
+  microwave: { instruction: 'Microwave covered, stirring or turning every 2 minutes.' },
 };
 
 function findCookStep(entry: RecipeEntry): CatalogStep | undefined {
@@ -54,7 +58,7 @@ function applyAppliance(entry: RecipeEntry, { applianceKind: kind }: DishOptions
   const variant = entry[kind];
   if (!variant) return entry.steps;
   const placement = { location: kind, tempF: variant.tempF, rackSlots: undefined };
-  const title = `${APPLIANCE_VERBS[kind]} the ${entry.shortName}`;
+  const title = `${APPLIANCE_VERBS[kind]} the ${findCookStep(entry)?.foodName ?? entry.shortName}`;
   const lastOvenStep = entry.steps.filter((step) => step.location === 'oven').at(-1);
   const inheritedPause = lastOvenStep?.isThermometerCheck === false && {
     hold: lastOvenStep.hold,
@@ -89,7 +93,11 @@ function buildReheatStep(entry: RecipeEntry, reheating: Reheating, { applianceKi
   const cookStep = findCookStep(entry);
   const ovenPlacement =
     kind === 'airFryer' || kind === 'microwave'
-      ? { location: kind, ...APPLIANCE_REHEATING[kind] }
+      ? {
+          location: kind,
+          durationMin: Math.ceil(reheating.durationMin * APPLIANCE_REHEAT_TIME_FACTOR),
+          ...APPLIANCE_REHEATING[kind],
+        }
       : { location: 'oven' as const, tempF: cookStep?.tempF, rackSlots: 1 };
   const title = reheating.isShelfStable
     ? `Warm the ${entry.shortName}`
@@ -100,7 +108,27 @@ function buildReheatStep(entry: RecipeEntry, reheating: Reheating, { applianceKi
     ...(reheating.location === 'oven' && ovenPlacement),
   });
   if (reheating.isShelfStable) return step;
-  return { ...step, instruction: `${step.instruction} The center must reach ${REHEAT_TARGET_TEMP_F}°F.` };
+  return {
+    ...step,
+    instruction: `${step.instruction} The center must reach ${REHEAT_TARGET_TEMP_F}°F.`,
+    takeOutInstruction: describeTargetTemp(REHEAT_TARGET_TEMP_F),
+  };
+}
+
+/** The check happens where `reheatStep` does, and takes over its hold. */
+function appendReheatCheck({ shortName }: RecipeEntry, reheatStep: CatalogStep): CatalogStep[] {
+  const { location, tempF, rackSlots, hold } = reheatStep;
+  const checkStep = buildCheckStep(`Check the reheated ${shortName}`, {
+    key: 'reheatCheck',
+    instruction: `The center must read ${REHEAT_TARGET_TEMP_F}°F. If it reads lower, keep heating and add time.`,
+    targetTempF: REHEAT_TARGET_TEMP_F,
+    probeLocation: 'in the center',
+    location,
+    tempF,
+    rackSlots,
+    hold,
+  });
+  return [{ ...reheatStep, pausePoint: false, hold: undefined }, checkStep];
 }
 
 export function buildRecipeSteps(entry: RecipeEntry, options: DishOptions): readonly CatalogStep[] {
@@ -119,5 +147,6 @@ export function buildRecipeSteps(entry: RecipeEntry, options: DishOptions): read
   }));
   const earlySteps = [...cookingSteps, ...buildStorageSteps(entry, reheating)];
   const reheatStep = applyOvenTemperature(buildReheatStep(entry, reheating, options), options.alternateTempF);
-  return [...(options.makeAhead ? moveToDayBefore(earlySteps) : earlySteps), reheatStep];
+  const reheatSteps = reheating.needsCheck ? appendReheatCheck(entry, reheatStep) : [reheatStep];
+  return [...(options.makeAhead ? moveToDayBefore(earlySteps) : earlySteps), ...reheatSteps];
 }

@@ -1,6 +1,6 @@
-import { DEFAULT_RACK_SLOTS } from '../model';
+import { DEFAULT_RACK_SLOTS, RACK_SLOT_RANGE, WEIGHT_RANGE_LB } from '../model';
 import { DAY_MIN, formatDuration } from '../time';
-import { COOK_STEP_KEY, type CatalogStep, type DishOptions, type RoastEntry } from './catalog-entry';
+import { COOK_STEP_KEY, type CatalogStep, type DishOptions, type RoastEntry, type RoastProfile } from './catalog-entry';
 import { applyOvenTemperature } from './oven-temperature';
 import { findChartRange, getRoastDurationMin, isRoastedFromFrozen } from './roast-time';
 import {
@@ -21,6 +21,8 @@ const SEAR_TEMP_F = 450;
 /** The time that the oven needs to rise from `LOW_ROAST_TEMP_F` to `SEAR_TEMP_F`. */
 const REVERSE_SEAR_REST_MIN = 40;
 const MAX_REST_MIN = 60;
+/** Slices cool and dry out much faster than a whole roast. */
+const MAX_CARVED_WAIT_MIN = 10;
 
 function buildThawSteps({ shortName }: RoastEntry, options: DishOptions, weightLb: number): CatalogStep[] {
   if (!options.frozen || options.thawMethod === 'none') return [];
@@ -46,16 +48,28 @@ function buildThawSteps({ shortName }: RoastEntry, options: DishOptions, weightL
   ];
 }
 
+function joinSentences(sentences: (string | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
 function buildPrepareStep({ shortName, roast }: RoastEntry, options: DishOptions): CatalogStep {
-  const frozenInstruction = `Peel off all the wrapping, under cold water if it sticks. Set the frozen ${shortName} in a roasting pan, brush it with oil and season it.`;
-  const instruction = isRoastedFromFrozen(options)
-    ? `${frozenInstruction} ${roast.frozenInstruction ?? ''}`.trimEnd()
-    : roast.prepareInstruction;
+  const frozenInstruction =
+    roast.frozenPrepareInstruction ??
+    `Peel off all the wrapping, under cold water if it sticks. Set the frozen ${shortName} in a roasting pan, brush it with oil and season it.`;
+  const instruction = joinSentences([
+    isRoastedFromFrozen(options) ? frozenInstruction : roast.prepareInstruction,
+    (options.roastCount ?? 1) > 1 && 'Do the same for each one, and leave space between them.',
+    'Wash your hands, the board and the knife afterward.',
+  ]);
+  const isThawed = options.frozen && !isRoastedFromFrozen(options);
   // Meat thawed in cold water must be cooked at once.
   const canWait = !options.frozen || options.thawMethod !== 'coldWater';
   return buildPrepStep('prepare', `Prepare the ${shortName}`, 20, {
     instruction,
-    tip: 'Skip rinsing, which only spreads germs. Wash your hands, the board and the knife afterward.',
+    tip: joinSentences([
+      'Skip rinsing, which only spreads germs.',
+      isThawed && 'Still a little icy? It is safe to roast, but expect to add time at the check.',
+    ]),
     hold: holdRefrigerated(12),
     pausePoint: canWait,
   });
@@ -65,9 +79,21 @@ function describeCheck({ roast }: RoastEntry, options: DishOptions, weightLb: nu
   const range = findChartRange(roast, options, weightLb);
   const durations = range && [...new Set([range.min, range.max])].map(formatDuration).join(' to ');
   const roastLabel = `${weightLb} lb${isRoastedFromFrozen(options) ? ' from frozen' : ''}`;
-  const chartSentence = durations ? ` The federal chart gives ${durations} for ${roastLabel}.` : '';
+  const chartSentence = durations !== null && `The federal chart gives ${durations} for ${roastLabel}.`;
   const subject = (options.roastCount ?? 1) > 1 ? 'Each one' : 'It';
-  return `${subject} must read ${roast.targetTempF}°F ${roast.probeLocation}. If it reads lower, keep roasting and add time. Times are a guide only.${chartSentence}`;
+  return joinSentences([
+    `${subject} must read ${roast.targetTempF}°F ${roast.probeLocation}.`,
+    roast.checkInstruction,
+    'If it reads lower, keep roasting and add time. Times are a guide only.',
+    chartSentence,
+  ]);
+}
+
+/** Roasts share one large pan, which takes at most a whole oven, until they outweigh the largest single roast. */
+function getRackSlots(roast: RoastProfile, weightLb: number, roastCount: number): number {
+  const panCount = Math.ceil((weightLb * roastCount) / WEIGHT_RANGE_LB.max);
+  if (panCount > 1) return Math.min(RACK_SLOT_RANGE.max, panCount * roast.rackSlots);
+  return Math.min(DEFAULT_RACK_SLOTS, roast.rackSlots + roastCount - 1);
 }
 
 export function buildRoastSteps(entry: RoastEntry, options: DishOptions): CatalogStep[] {
@@ -76,13 +102,12 @@ export function buildRoastSteps(entry: RoastEntry, options: DishOptions): Catalo
   const isStandard = options.method === 'standard';
   const isReverseSear = options.method === 'reverseSear';
   const tempF = isStandard ? roast.tempF : LOW_ROAST_TEMP_F;
-  // Several roasts share one large pan, which takes at most a whole oven.
-  const rackSlots = Math.min(DEFAULT_RACK_SLOTS, roast.rackSlots + (options.roastCount ?? 1) - 1);
+  const rackSlots = getRackSlots(roast, weightLb, options.roastCount ?? 1);
   const restMin = isReverseSear ? REVERSE_SEAR_REST_MIN : roast.restMin;
 
   const roastTitle = `${isStandard ? 'Roast' : 'Slow-roast'} the ${shortName}`;
   const roastStep = buildOvenStep(COOK_STEP_KEY, roastTitle, getRoastDurationMin(roast, options, weightLb), {
-    instruction: roast.roastInstruction,
+    instruction: joinSentences([roast.roastInstruction, isRoastedFromFrozen(options) && roast.frozenRoastInstruction]),
     tip: isStandard ? roast.roastTip : 'Low heat cooks it evenly from edge to center. It will not brown much.',
     tempF,
     rackSlots,
@@ -96,7 +121,8 @@ export function buildRoastSteps(entry: RoastEntry, options: DishOptions): Catalo
     probeLocation: roast.probeLocation,
   });
   const restStep = buildStandStep('rest', `Rest the ${shortName}`, restMin, {
-    instruction: roast.restInstruction ?? 'Move it to a board and tent it loosely with foil. Save the pan drippings.',
+    instruction:
+      roast.restInstruction ?? 'Move it to a clean board and tent it loosely with foil. Save the pan drippings.',
     tip: 'Resting keeps the juices in the meat instead of on the board.',
     isRest: true,
     hold: holdCovered(MAX_REST_MIN - restMin, 'Keep resting under foil'),
@@ -110,7 +136,7 @@ export function buildRoastSteps(entry: RoastEntry, options: DishOptions): Catalo
   });
   const carveStep = buildPrepStep('carve', `Carve the ${shortName}`, 10, {
     instruction: roast.carveInstruction,
-    hold: holdCovered(20, 'Cover the platter with foil'),
+    hold: holdCovered(MAX_CARVED_WAIT_MIN, 'Cover the platter with foil'),
   });
 
   return [

@@ -3,6 +3,7 @@ import { HOUR_MIN } from '../time';
 import type { CatalogStep } from './catalog-entry';
 
 export const CHECK_STEP_KEY = 'check';
+export const TOOTHPICK_TEST = 'A toothpick must come out clean. If it does not, leave it in for a few more minutes.';
 const CHECK_DURATION_MIN = 5;
 
 /** A step with a `hold` is a pause point. */
@@ -34,11 +35,16 @@ export const buildSimmerStep = createStepBuilder('stovetop', true);
 export const buildOvenStep = createStepBuilder('oven', true);
 export const buildChillStep = createStepBuilder('fridge', true);
 
-type CheckDetails = StepDetails & { tempF: number; targetTempF: number; probeLocation: string };
+type CheckDetails = StepDetails & { targetTempF: number; probeLocation: string };
 
 export function buildCheckStep(title: string, details: CheckDetails): CatalogStep {
   const checkDetails = { ...details, passive: false, isThermometerCheck: true };
   return buildOvenStep(CHECK_STEP_KEY, title, CHECK_DURATION_MIN, checkDetails);
+}
+
+/** The take-out instruction of a dish that is done at `targetTempF` and has no check of its own. */
+export function describeTargetTemp(targetTempF: number): string {
+  return `The center must read ${targetTempF}°F. If it reads lower, leave it in for a few more minutes.`;
 }
 
 export function buildRefrigerateStep(shortName: string, details?: Partial<StepDetails>): CatalogStep {

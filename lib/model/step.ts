@@ -24,6 +24,8 @@ export const stepSchema = z.object({
   /** The full method for this step. */
   instruction: z.optional(z.string()),
   tip: z.optional(z.string()),
+  /** The doneness test or last touch, repeated when the food leaves the oven or air fryer. */
+  takeOutInstruction: z.optional(z.string()),
   /** Time in a conventional oven; the scheduler shortens it for convection unless `isDurationEdited` is set. */
   durationMin: z.number(),
   /** Recipe temperature, before convection and offset. Present only when `location` is `oven` or `airFryer`. */

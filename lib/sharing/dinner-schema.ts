@@ -52,6 +52,7 @@ const sharedStepSchema = z
     foodName: z.optional(nameSchema),
     instruction: z.optional(instructionSchema),
     tip: z.optional(instructionSchema),
+    takeOutInstruction: z.optional(instructionSchema),
     durationMin: limitNumber({ min: STEP_DURATION_RANGE_MIN.min, max: THAW_RANGE_DAYS.max * DAY_MIN }),
     tempF: z.optional(tempSchema),
     hold: z.optional(z.extend(holdSchema, { maxWaitMin: spanSchema, instruction: titleSchema })),

@@ -160,6 +160,7 @@ export const APPETIZERS: readonly RecipeEntry[] = [
     reheating: {
       location: 'stovetop',
       durationMin: 10,
+      needsCheck: true,
       instruction: 'Heat in a covered skillet over medium, turning now and then.',
     },
   },

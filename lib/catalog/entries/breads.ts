@@ -7,6 +7,7 @@ import {
   holdAmbient,
   holdCovered,
   holdRefrigerated,
+  TOOTHPICK_TEST,
 } from '../step-builders';
 
 const HOLD_IN_TOWEL = holdCovered(30, 'Wrap in a clean towel');
@@ -52,7 +53,7 @@ export const BREADS: readonly RecipeEntry[] = [
         hold: holdRefrigerated(4),
       }),
       buildStandStep('proof', 'Let the rolls rise again', 50, {
-        instruction: 'Cover and leave on the counter until puffy and touching.',
+        instruction: 'Cover and leave somewhere warm until puffy and touching, such as near the stove.',
         hold: holdAmbient(20),
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the rolls', 20, {
@@ -63,7 +64,7 @@ export const BREADS: readonly RecipeEntry[] = [
         instruction: 'Brush the hot tops with the rest of the butter.',
       }),
       buildStandStep('cool', 'Cool the rolls', 20, {
-        instruction: 'Leave them in the pan. They will still be warm at the table.',
+        instruction: 'Leave them in the pan, so the sides stay soft.',
         hold: HOLD_IN_TOWEL,
       }),
     ],
@@ -143,6 +144,7 @@ export const BREADS: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the skillet cornbread', 22, {
         instruction: 'Bake until golden and a toothpick comes out clean.',
+        takeOutInstruction: TOOTHPICK_TEST,
         tempF: 425,
         hold: holdCovered(20, 'Cover with a clean towel'),
       }),

@@ -5,9 +5,11 @@ import {
   buildPrepStep,
   buildRefrigerateStep,
   buildStandStep,
+  describeTargetTemp,
   holdAmbient,
   holdRefrigerated,
   moveToDayBefore,
+  TOOTHPICK_TEST,
 } from '../step-builders';
 
 export const CAKES_AND_PUDDINGS: readonly RecipeEntry[] = [
@@ -37,6 +39,7 @@ export const CAKES_AND_PUDDINGS: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the carrot cake', 40, {
         instruction: 'Bake until it springs back and a toothpick comes out clean.',
+        takeOutInstruction: TOOTHPICK_TEST,
         tempF: 350,
       }),
       buildStandStep('cool', 'Cool the carrot cake', 75, {
@@ -75,6 +78,7 @@ export const CAKES_AND_PUDDINGS: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the cheesecake', 70, {
         instruction: 'Bake until the edge is set and the center barely wobbles and reads 160°F.',
+        takeOutInstruction: describeTargetTemp(160),
         tempF: 325,
       }),
       buildStandStep('cool', 'Cool the cheesecake', 75, {
@@ -108,6 +112,7 @@ export const CAKES_AND_PUDDINGS: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the gingerbread', 35, {
         instruction: 'Bake until a toothpick comes out clean.',
+        takeOutInstruction: TOOTHPICK_TEST,
         tempF: 350,
       }),
       buildStandStep('cool', 'Cool the gingerbread', 60, {

@@ -4,6 +4,7 @@ import {
   buildPrepStep,
   buildSimmerStep,
   buildStoveStep,
+  describeTargetTemp,
   holdCovered,
   holdRefrigerated,
 } from '../step-builders';
@@ -11,9 +12,10 @@ import {
 const CASSEROLE_RANGE_F = { min: 325, max: 400 };
 const CASSEROLE_REHEATING: Reheating = {
   location: 'oven',
-  durationMin: 25,
+  durationMin: 30,
   instruction: 'Cover with foil and heat through, uncovering for the last few minutes.',
 };
+const EGG_CASSEROLE_REHEATING: Reheating = { ...CASSEROLE_REHEATING, needsCheck: true };
 
 export const CASSEROLES: readonly RecipeEntry[] = [
   {
@@ -85,17 +87,18 @@ export const CASSEROLES: readonly RecipeEntry[] = [
         hold: holdRefrigerated(12, 'Refrigerate in cold water'),
       }),
       buildSimmerStep('boil', 'Boil the sweet potatoes', 25, {
-        instruction: 'Cover with water, bring to a boil and simmer until very soft. Drain well.',
+        instruction: 'Cover with water, bring to a boil and simmer until very soft.',
         hold: holdCovered(30, 'Drain and cover the pot'),
       }),
       buildPrepStep('assemble', 'Assemble the sweet potato casserole', 10, {
         instruction:
-          'Mash with the butter, milk, cinnamon, salt and half the sugar, then beat in the eggs. Spread in a dish and top with the chopped pecans and the rest of the sugar.',
+          'Drain the sweet potatoes. Mash with the butter, milk, cinnamon, salt and half the sugar, then beat in the eggs. Spread in a dish and top with the chopped pecans and the rest of the sugar.',
         tip: 'Add the eggs last, once the milk has cooled the mash, so they do not scramble.',
         hold: holdRefrigerated(10),
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the sweet potato casserole', 30, {
         instruction: 'Bake uncovered until the top is browned and the center reads 165°F.',
+        takeOutInstruction: describeTargetTemp(165),
         tempF: 350,
         hold: holdCovered(30),
       }),
@@ -104,7 +107,7 @@ export const CASSEROLES: readonly RecipeEntry[] = [
       durationMin: 15,
       instruction: 'Microwave uncovered, turning the dish twice, until the center reads 165°F.',
     },
-    reheating: CASSEROLE_REHEATING,
+    reheating: EGG_CASSEROLE_REHEATING,
   },
   {
     key: 'macaroni-and-cheese',
@@ -139,6 +142,7 @@ export const CASSEROLES: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the mac and cheese', 30, {
         instruction: 'Bake uncovered until golden, bubbling and 165°F in the center.',
+        takeOutInstruction: describeTargetTemp(165),
         tempF: 350,
         hold: holdCovered(20),
       }),
@@ -180,6 +184,7 @@ export const CASSEROLES: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the corn pudding', 50, {
         instruction: 'Stir once, then bake uncovered until golden, just set and 165°F in the center.',
+        takeOutInstruction: describeTargetTemp(165),
         tempF: 350,
         hold: holdCovered(20),
       }),
@@ -188,7 +193,7 @@ export const CASSEROLES: readonly RecipeEntry[] = [
       durationMin: 20,
       instruction: 'Microwave at 70% power, stirring after 5 minutes, until set and 165°F in the center.',
     },
-    reheating: CASSEROLE_REHEATING,
+    reheating: EGG_CASSEROLE_REHEATING,
   },
   {
     key: 'cauliflower-gratin',
@@ -224,11 +229,12 @@ export const CASSEROLES: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the cauliflower gratin', 30, {
         instruction: 'Bake uncovered until browned, bubbling and 165°F in the center.',
+        takeOutInstruction: describeTargetTemp(165),
         tempF: 375,
         hold: holdCovered(20),
       }),
     ],
     microwave: { durationMin: 12, instruction: 'Microwave uncovered until bubbling and 165°F in the center.' },
-    reheating: { ...CASSEROLE_REHEATING, durationMin: 20 },
+    reheating: CASSEROLE_REHEATING,
   },
 ];

@@ -9,12 +9,14 @@ import {
   holdCovered,
   holdRefrigerated,
   moveToDayBefore,
+  TOOTHPICK_TEST,
 } from '../step-builders';
 
 const DRESSING_TEMP_F = 350;
 const DRESSING_REHEATING: Reheating = {
   location: 'oven',
-  durationMin: 25,
+  durationMin: 30,
+  needsCheck: true,
   instruction: 'Sprinkle with a little broth or water, cover with foil and heat through.',
 };
 
@@ -70,6 +72,7 @@ export const DRESSINGS: readonly RecipeEntry[] = [
         }),
         buildOvenStep('bakeCornbread', 'Bake the cornbread', 25, {
           instruction: 'Bake until golden and a toothpick comes out clean.',
+          takeOutInstruction: TOOTHPICK_TEST,
           tempF: 425,
           foodName: 'cornbread',
         }),
@@ -78,13 +81,13 @@ export const DRESSINGS: readonly RecipeEntry[] = [
           hold: holdAmbient(240, 'Leave on the counter'),
         }),
         buildPrepStep('crumble', 'Crumble the cornbread', 5, {
-          instruction: 'Crumble it into a large bowl and leave it under a clean towel overnight.',
+          instruction: 'Crumble it into a large bowl and leave it under a clean towel until you mix the dressing.',
           tip: 'Slightly stale crumbs soak up the broth without turning to mush.',
         }),
       ]),
       buildStoveStep('soften', 'Soften the onion and celery', 15, {
         instruction: 'Chop the onions, celery and sage, and cook them gently in the rest of the butter until soft.',
-        hold: holdRefrigerated(10, 'Refrigerate, apart from the crumbs'),
+        hold: holdRefrigerated(10, 'Refrigerate the onion and celery'),
       }),
       ...buildBakingSteps(
         'dressing',
@@ -117,7 +120,7 @@ export const DRESSINGS: readonly RecipeEntry[] = [
       buildStoveStep('soften', 'Cook the vegetables for the stuffing', 20, {
         instruction:
           'Chop the onions, celery and sage, and cook them gently in the butter until soft. Season with salt and pepper.',
-        hold: holdRefrigerated(10, 'Refrigerate, apart from the bread'),
+        hold: holdRefrigerated(10, 'Refrigerate the onion and celery'),
       }),
       ...buildBakingSteps('stuffing', 'Beat the eggs into the broth, then toss with the vegetables and bread cubes.'),
     ],
@@ -147,7 +150,7 @@ export const DRESSINGS: readonly RecipeEntry[] = [
         instruction:
           'Chop the onion, celery and apples. Cook the sausage in the butter, breaking it up, until it reads 160°F. Add the rest and cook until soft.',
         tip: 'Cook the sausage right through now. Partly cooked meat is not safe to keep.',
-        hold: holdRefrigerated(10, 'Refrigerate, apart from the bread'),
+        hold: holdRefrigerated(10, 'Refrigerate the sausage mixture'),
       }),
       ...buildBakingSteps(
         'sausage stuffing',

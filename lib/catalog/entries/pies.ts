@@ -4,6 +4,7 @@ import {
   buildPrepStep,
   buildRefrigerateStep,
   buildStandStep,
+  describeTargetTemp,
   holdRefrigerated,
   moveToDayBefore,
 } from '../step-builders';
@@ -33,6 +34,7 @@ export const PIES: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the pumpkin pie', 55, {
         instruction: 'Bake on a low rack until the edge is set and the center reads at least 160°F.',
+        takeOutInstruction: describeTargetTemp(160),
         tip: 'A slight wobble in the middle is right. It firms up as it cools.',
         tempF: 375,
         rackSlots: 2,
@@ -68,6 +70,7 @@ export const PIES: readonly RecipeEntry[] = [
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the pecan pie', 60, {
         instruction: 'Bake until puffed, barely wobbling and at least 160°F in the center.',
+        takeOutInstruction: describeTargetTemp(160),
         tip: 'Shield the crust with foil if it darkens early.',
         tempF: 350,
       }),

@@ -33,13 +33,14 @@ export const POTATOES: readonly RecipeEntry[] = [
         hold: HOLD_IN_WATER,
       }),
       buildSimmerStep(COOK_STEP_KEY, 'Boil the potatoes', 35, {
-        instruction: 'Bring to a boil in well-salted water, then simmer until a fork slides in easily. Drain well.',
+        instruction: 'Bring to a boil in well-salted water, then simmer until a fork slides in easily.',
+        foodName: 'potatoes',
         tip: 'Start in cold water, so the outsides do not fall apart before the centers are soft.',
         hold: holdCovered(30, 'Drain and cover the pot'),
       }),
       buildStoveStep('mash', 'Mash the potatoes', 10, {
         instruction:
-          'Over low heat, mash in the butter, then the milk a little at a time. Season with salt and pepper.',
+          'Drain the potatoes well. Over low heat, mash in the butter, then the milk a little at a time. Season with salt and pepper.',
         tip: 'Stop once they are smooth. A blender or food processor turns them to glue.',
         hold: holdHeated(120),
       }),
@@ -128,8 +129,13 @@ export const POTATOES: readonly RecipeEntry[] = [
         tip: 'Press the slices under the cream so they do not turn gray.',
         hold: holdRefrigerated(8),
       }),
-      buildOvenStep(COOK_STEP_KEY, 'Bake the scalloped potatoes', 90, {
-        instruction: 'Bake under foil, uncovering for the last third of the time, until a knife meets no resistance.',
+      buildOvenStep(COOK_STEP_KEY, 'Bake the scalloped potatoes', 60, {
+        instruction: 'Cover tightly with foil and bake.',
+        tempF: 350,
+      }),
+      buildOvenStep('brown', 'Uncover the scalloped potatoes', 30, {
+        instruction: 'Take off the foil and keep baking until the top is golden.',
+        takeOutInstruction: 'A knife must slide in without resistance. If it does not, leave them in a little longer.',
         tempF: 350,
       }),
       buildStandStep('stand', 'Let the scalloped potatoes settle', 10, {
@@ -137,7 +143,7 @@ export const POTATOES: readonly RecipeEntry[] = [
         hold: holdCovered(30),
       }),
     ],
-    reheating: { location: 'oven', durationMin: 30, instruction: 'Cover with foil and heat until the edges bubble.' },
+    reheating: { location: 'oven', durationMin: 35, instruction: 'Cover with foil and heat until the edges bubble.' },
   },
   {
     key: 'baked-sweet-potatoes',
@@ -161,7 +167,8 @@ export const POTATOES: readonly RecipeEntry[] = [
         hold: holdRefrigerated(12),
       }),
       buildOvenStep(COOK_STEP_KEY, 'Bake the sweet potatoes', 50, {
-        instruction: 'Bake until they give when squeezed with a mitt. Split them and add the cinnamon butter.',
+        instruction: 'Bake until they give when squeezed with a mitt.',
+        takeOutInstruction: 'Split them and add the cinnamon butter.',
         tempF: 400,
         hold: holdCovered(40),
       }),
@@ -169,7 +176,7 @@ export const POTATOES: readonly RecipeEntry[] = [
     airFryer: {
       durationMin: 40,
       tempF: 380,
-      instruction: 'Air-fry until soft right through, turning halfway. Split them and add the cinnamon butter.',
+      instruction: 'Air-fry until soft right through, turning halfway.',
     },
     microwave: {
       durationMin: 22,

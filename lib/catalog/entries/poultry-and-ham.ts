@@ -1,7 +1,8 @@
 import type { RoastEntry } from '../catalog-entry';
 
 const POULTRY_PROBE_LOCATION = 'in the thigh, the wing and the breast';
-const FROZEN_BIRD_INSTRUCTION = 'Pull out the neck and the giblet bag with tongs as soon as they loosen in the oven.';
+const FROZEN_BIRD_INSTRUCTION =
+  'About halfway, once they have loosened, pull out the neck and the giblet bag with tongs.';
 
 export const POULTRY_AND_HAM: readonly RoastEntry[] = [
   {
@@ -42,8 +43,8 @@ export const POULTRY_AND_HAM: readonly RoastEntry[] = [
       probeLocation: POULTRY_PROBE_LOCATION,
       restMin: 30,
       prepareInstruction:
-        'Take the neck and giblets out of both cavities and pat the turkey dry. Rub it with soft butter, salt and pepper. Put the quartered onion, halved lemon and thyme inside, and set it breast up on a rack in a roasting pan.',
-      frozenInstruction: FROZEN_BIRD_INSTRUCTION,
+        'Move an oven rack to the lowest position. Unwrap the turkey, take the neck and giblets out of both cavities and pat it dry. Rub it with soft butter, salt and pepper. Put the quartered onion, halved lemon and thyme inside, and set it breast up on a rack in a roasting pan.',
+      frozenRoastInstruction: FROZEN_BIRD_INSTRUCTION,
       roastInstruction:
         'Pour the broth into the pan and roast uncovered on the lowest rack. Bake any dressing in its own dish, since these times are for an unstuffed bird.',
       roastTip: 'No need to baste. If the breast darkens early, lay a sheet of foil over it.',
@@ -133,7 +134,7 @@ export const POULTRY_AND_HAM: readonly RoastEntry[] = [
       restMin: 15,
       prepareInstruction:
         'Take out any giblets and pat the chicken dry. Rub it with soft butter, salt and pepper. Put the halved lemon, garlic and thyme inside, and set it breast up in a roasting pan.',
-      frozenInstruction: FROZEN_BIRD_INSTRUCTION,
+      frozenRoastInstruction: FROZEN_BIRD_INSTRUCTION,
       roastInstruction: 'Roast uncovered, with the legs toward the back of the oven.',
       roastTip: 'Dry skin is what crisps, so skip the basting.',
       carveInstruction:
@@ -174,9 +175,12 @@ export const POULTRY_AND_HAM: readonly RoastEntry[] = [
       restMin: 15,
       prepareInstruction:
         'Remove the wrapping and the plastic cap over the bone. Set the ham cut side down in a roasting pan with the orange juice. Stir the sugar, honey and mustard together and brush it over the ham and between the slices.',
-      frozenInstruction: 'Remove the plastic cap over the bone as soon as it loosens.',
-      roastInstruction: 'Cover tightly with foil. Uncover for the last 20 minutes and spoon the pan juices over it.',
+      frozenPrepareInstruction:
+        'Remove the wrapping and the plastic cap over the bone, under cold water if they stick. Set the frozen ham cut side down in a roasting pan with the orange juice. Stir the sugar, honey and mustard together and brush it on.',
+      roastInstruction:
+        'Cover tightly with foil and roast on a low rack. For a stickier glaze, uncover it for the last 20 minutes.',
       roastTip: 'The ham is already cooked. The foil keeps the slices from drying out while it heats through.',
+      checkInstruction: 'If it was opened before today or repacked at the store, go on to 165°F.',
       checkTip: 'A ham that is not in its original sealed package needs 165°F.',
       restInstruction: 'Spoon the glaze from the pan over the ham and tent it loosely with foil.',
       carveInstruction: 'Run a knife around the center bone, then cut along the natural seams to release the slices.',

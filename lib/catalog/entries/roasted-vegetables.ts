@@ -69,7 +69,8 @@ export const ROASTED_VEGETABLES: readonly RecipeEntry[] = [
         hold: holdRefrigerated(12),
       }),
       buildOvenStep(COOK_STEP_KEY, 'Roast the sprouts', 22, {
-        instruction: 'Roast until tender and well browned, then sprinkle with the vinegar.',
+        instruction: 'Roast until tender and well browned.',
+        takeOutInstruction: 'Sprinkle them with the vinegar.',
         tip: 'Turn them cut side down for the best color.',
         tempF: 400,
         hold: holdCovered(10, 'Cover loosely with foil'),
@@ -78,7 +79,7 @@ export const ROASTED_VEGETABLES: readonly RecipeEntry[] = [
     airFryer: {
       durationMin: 15,
       tempF: 375,
-      instruction: 'Air-fry until crisp, shaking the basket twice, then sprinkle with the vinegar.',
+      instruction: 'Air-fry until crisp, shaking the basket twice.',
     },
     reheating: SKILLET_REHEATING,
   },
@@ -103,7 +104,8 @@ export const ROASTED_VEGETABLES: readonly RecipeEntry[] = [
         hold: holdRefrigerated(12),
       }),
       buildOvenStep(COOK_STEP_KEY, 'Roast the asparagus', 12, {
-        instruction: 'Roast until bright green and just tender, then squeeze the lemon over it.',
+        instruction: 'Roast until bright green and just tender.',
+        takeOutInstruction: 'Squeeze the lemon over it.',
         tip: 'Pencil-thin spears need a few minutes less.',
         tempF: 425,
         hold: holdCovered(5, 'Leave uncovered in the dish'),
@@ -112,7 +114,7 @@ export const ROASTED_VEGETABLES: readonly RecipeEntry[] = [
     airFryer: {
       durationMin: 8,
       tempF: 400,
-      instruction: 'Air-fry until just tender, shaking once, then squeeze the lemon over it.',
+      instruction: 'Air-fry until just tender, shaking once.',
     },
     microwave: {
       durationMin: 5,
@@ -206,7 +208,8 @@ export const ROASTED_VEGETABLES: readonly RecipeEntry[] = [
         hold: holdRefrigerated(12),
       }),
       buildOvenStep(COOK_STEP_KEY, 'Roast the broccoli', 20, {
-        instruction: 'Roast until the tips brown, then grate the cheese over it.',
+        instruction: 'Roast until the tips brown.',
+        takeOutInstruction: 'Grate the cheese over it.',
         tempF: 400,
         rackSlots: 2,
         hold: holdCovered(10, 'Cover loosely with foil'),
@@ -215,7 +218,7 @@ export const ROASTED_VEGETABLES: readonly RecipeEntry[] = [
     airFryer: {
       durationMin: 10,
       tempF: 375,
-      instruction: 'Air-fry until the tips brown, shaking once, then grate the cheese over it.',
+      instruction: 'Air-fry until the tips brown, shaking once.',
     },
     microwave: {
       durationMin: 6,
