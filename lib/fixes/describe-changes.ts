@@ -114,11 +114,16 @@ function describeMove(steps: PlanStep[], change: PlanChange): string {
   return step ? describeStepMove(step, undefined, change) : '';
 }
 
-function describeRemedy(previous: Dish, dish: Dish, change: PlanChange): string | null {
-  const steps = getRecipeSteps(change.plan, dish);
+/** `previous` is absent for a roast that the fix split off from a dish of several. */
+function describeRemedy(previous: Dish | undefined, dish: Dish, change: PlanChange): string | null {
+  const steps = getRecipeSteps(change.plan, dish).filter((step) => !step.isThermometerCheck);
   const [firstStep, lastStep] = [steps[0], steps.at(-1)];
   if (!firstStep || !lastStep) return null;
   const name = formatDishes([dish]);
+  if (!previous) {
+    const oven = formatAppliance(findCookingShift(dish, change)?.step.applianceName ?? 'other oven');
+    return `Roast the other ${dish.shortName} in ${oven}, because they do not fit in one.`;
+  }
   const temp = lastStep.tempF === null ? '' : ` at ${lastStep.tempF}°F`;
   const reheating = `reheat ${getPronoun([dish])}${temp} ${formatStepTime(lastStep, change.hourCycle).replace('at', 'from')}`;
   if (dish.makeAhead && !previous.makeAhead) {
@@ -153,7 +158,7 @@ export function describeChanges(
     hourCycle,
   };
   const dishChanges = dinner.dishes.flatMap((dish): DishChange[] => {
-    const previousDish = previous.dishes.find(({ id }) => id === dish.id) ?? dish;
+    const previousDish = previous.dishes.find(({ id }) => id === dish.id);
     const remedy = describeRemedy(previousDish, dish, change);
     const movedSteps = listMovedSteps(dish, change);
     if (!remedy && movedSteps.length === 0) return [];

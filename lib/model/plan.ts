@@ -33,6 +33,8 @@ export type PlanStep = {
   /** Space taken on the appliance: rack slots in an oven, otherwise 1. 0 when the step occupies nothing. */
   slotCount: number;
   passive: boolean;
+  /** `false` on a wait in which the food stays as it is. Such a step has no alarm and never interrupts the cook. */
+  needsAction: boolean;
   isThermometerCheck: boolean;
   targetTempF: number | null;
   probeLocation: string | null;

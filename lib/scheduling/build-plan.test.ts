@@ -7,6 +7,11 @@ import { getThanksgivingTime } from '@/test/times';
 
 const turkey = createMenu([['whole-turkey', { weightLb: 16, frozen: true }]]);
 
+test('taking out an egg casserole repeats its safe temperature', () => {
+  const plan = planDinner(createMenu(['corn-pudding']));
+  expect(getPlanStep(plan, 'corn-pudding.cook.take-out').instruction).toContain('165°F');
+});
+
 describe('times', () => {
   test('chains a roast backward from the serve-up', () => {
     const plan = planDinner(turkey);

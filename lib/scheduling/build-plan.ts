@@ -12,7 +12,7 @@ import { buildCourseSteps } from './course-steps';
 import { buildDishSteps } from './dish-steps';
 import { findClashes } from './find-clashes';
 import { layOutDinner } from './layout';
-import type { OvenLoad } from './oven-actions';
+import type { OvenLoad } from './oven-settings';
 import { buildOvenBands, createOvenStep, findOvenBand, planOvenActions } from './oven-plan';
 import { collectOvenLoads, collectResources } from './resources';
 

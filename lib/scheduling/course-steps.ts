@@ -32,7 +32,8 @@ export function buildCourseSteps(course: Course, dinner: Dinner): PlanStep[] {
     kind: 'serveUp',
     courseId: course.id,
     title: `Serve up${suffix}`,
-    instruction: 'Fill the serving dishes, bring out anything waiting in the fridge, and call everyone to the table.',
+    instruction:
+      'Fill the serving dishes, turn off the burners and bring out the cold dishes. Leave chilled desserts in the fridge until you want them.',
     passive: false,
     plannedEnd: course.serveAt,
     durationMin: SERVE_UP_MIN,

@@ -1,20 +1,11 @@
-import { getDishName, type Appliance, type Hold, type PlanStep, type Progress } from '../model';
-import { getElapsedMin, MINUTE_MS } from '../time';
+import { getDishName, type Appliance, type Dish, type PlanStep, type Progress, type Step } from '../model';
+import { MINUTE_MS } from '../time';
 import { getSlotCount } from './appliances';
 import type { DishLayout, TimedStep } from './layout';
 import { getDialTempF } from './oven-rules';
-import { createPlanStep } from './plan-step';
-import { getHold, getWaitEnd, getWaitStepId, isHotHold } from './waits';
-
-const LONG_HOT_WAIT = {
-  title: 'Keep hot at 140°F or above',
-  instruction:
-    'This wait is longer than the dish can sit. Hold it covered at 140°F or above, over low heat or in a slow cooker or warming drawer. Otherwise refrigerate it and reheat it to 165°F.',
-};
-const LONG_COLD_WAIT = {
-  title: 'Cover and refrigerate',
-  instruction: 'This wait is longer than planned, so keep it covered in the fridge until it is needed.',
-};
+import { createPlanStep, getInheritedFields } from './plan-step';
+import { createWaitStep } from './wait-step';
+import { getHold, getWaitEnd } from './waits';
 
 function createRecipeStep({ dish }: DishLayout, timedStep: TimedStep, progress: Progress): PlanStep {
   const { step, appliance } = timedStep;
@@ -50,11 +41,6 @@ function createRecipeStep({ dish }: DishLayout, timedStep: TimedStep, progress: 
   );
 }
 
-/** The fields that a generated step takes from the recipe step that it follows. */
-function getInheritedFields({ dishId, dishName, courseId, phase, assigneeId }: PlanStep): Partial<PlanStep> {
-  return { dishId, dishName, courseId, phase, assigneeId };
-}
-
 function createRepeatSteps(recipeStep: PlanStep, { step }: TimedStep, progress: Progress): PlanStep[] {
   if (!step.repeat) return [];
   const { intervalMin, title } = step.repeat;
@@ -69,48 +55,19 @@ function createRepeatSteps(recipeStep: PlanStep, { step }: TimedStep, progress: 
   });
 }
 
-function createTakeOutStep(recipeStep: PlanStep, shortName: string, progress: Progress): PlanStep {
+function createTakeOutStep(recipeStep: PlanStep, step: Step, dish: Dish, progress: Progress): PlanStep {
   return createPlanStep(
     {
       ...getInheritedFields(recipeStep),
       id: `${recipeStep.id}.take-out`,
       kind: 'takeOut',
-      title: `Take out the ${shortName}`,
+      title: `Take out the ${step.foodName ?? dish.shortName}`,
+      instruction: step.takeOutInstruction,
       plannedStart: recipeStep.plannedEnd,
       plannedEnd: recipeStep.plannedEnd,
       location: recipeStep.location,
       applianceId: recipeStep.applianceId,
       applianceName: recipeStep.applianceName,
-    },
-    progress
-  );
-}
-
-function createWaitStep(
-  recipeStep: PlanStep,
-  end: number,
-  hold: Hold,
-  stovetop: Appliance,
-  progress: Progress
-): PlanStep {
-  const isPastLimit = getElapsedMin(recipeStep.plannedEnd, end) > hold.maxWaitMin;
-  const longWait = isHotHold(hold) ? LONG_HOT_WAIT : LONG_COLD_WAIT;
-  const isRefrigerated = hold.kind === 'refrigerated' || (isPastLimit && hold.kind === 'ambient');
-  const placement: Partial<PlanStep> =
-    hold.kind === 'heated'
-      ? { location: 'stovetop', applianceId: stovetop.id, applianceName: stovetop.name, slotCount: 1 }
-      : { location: isRefrigerated ? 'fridge' : 'counter' };
-  return createPlanStep(
-    {
-      ...getInheritedFields(recipeStep),
-      ...placement,
-      ...(isPastLimit ? longWait : { title: hold.instruction }),
-      id: getWaitStepId(recipeStep.id),
-      kind: 'wait',
-      plannedStart: recipeStep.plannedEnd,
-      plannedEnd: end,
-      isRest: recipeStep.isRest,
-      hold,
     },
     progress
   );
@@ -130,11 +87,12 @@ export function buildDishSteps(layout: DishLayout, stovetop: Appliance, progress
     const recipeStep = createRecipeStep(layout, timedStep, progress);
     planSteps.push(recipeStep, ...createRepeatSteps(recipeStep, timedStep, progress));
     if (leavesAppliance(timedStep, next))
-      planSteps.push(createTakeOutStep(recipeStep, timedStep.step.foodName ?? layout.dish.shortName, progress));
+      planSteps.push(createTakeOutStep(recipeStep, timedStep.step, layout.dish, progress));
 
     const waitEnd = getWaitEnd(layout, index);
     if (waitEnd !== null && waitEnd > timedStep.end) {
-      planSteps.push(createWaitStep(recipeStep, waitEnd, getHold(layout.dish, index), stovetop, progress));
+      const wait = { end: waitEnd, hold: getHold(layout.dish, index), dish: layout.dish };
+      planSteps.push(createWaitStep(recipeStep, wait, stovetop, progress));
     }
   });
   return planSteps;

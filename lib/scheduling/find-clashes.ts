@@ -1,7 +1,7 @@
 import type { Clash, ClashKind, Dinner, PlanStep } from '../model';
 import { getElapsedMin } from '../time';
 import { findCapacityClashes } from './capacity-clashes';
-import type { OvenLoad } from './oven-actions';
+import type { OvenLoad } from './oven-settings';
 import type { Resource } from './resources';
 import { findTemperatureClashes, type ClashWindow } from './temperature-clashes';
 

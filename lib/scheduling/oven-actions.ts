@@ -1,41 +1,16 @@
 import type { Appliance, OvenAction } from '../model';
 import { getElapsedMin, MINUTE_MS } from '../time';
-import { canShareOven, getPreheatMin, getRampMin, MAX_IDLE_MIN, type OvenUse } from './oven-rules';
-
-/** A recipe step inside an oven. */
-export type OvenLoad = OvenUse & { stepId: string; dishId: string; isMeat: boolean };
-
-/** A period in which one load decides the oven's setting. */
-type Segment = { start: number; end: number; load: OvenLoad };
+import { canShareOven, getPreheatMin, getRampMin, MAX_IDLE_MIN } from './oven-rules';
+import { planOvenSettings, type OvenLoad } from './oven-settings';
 
 /** A dial change before it has an id. `fromTempF` and `tempF` are `null` for an oven that is off. */
 export type DialChange = { start: number; stepId: string; fromTempF: number | null; tempF: number | null };
 
-/** Meat decides the setting; among equals, the higher temperature does. */
-function pickDecidingLoad(first: OvenLoad, second: OvenLoad): OvenLoad {
-  if (first.isMeat !== second.isMeat) return first.isMeat ? first : second;
-  return second.tempF > first.tempF ? second : first;
-}
-
-function buildSegments(sortedLoads: OvenLoad[]): Segment[] {
-  const times = [...new Set(sortedLoads.flatMap((load) => [load.start, load.end]))].sort((a, b) => a - b);
-  const segments: Segment[] = [];
-  let inside: OvenLoad[] = [];
-  let nextIndex = 0;
-  times.forEach((start, timeIndex) => {
-    for (let load = sortedLoads[nextIndex]; load?.start === start; load = sortedLoads[++nextIndex]) inside.push(load);
-    inside = inside.filter((load) => load.end > start);
-    const end = times[timeIndex + 1];
-    if (end !== undefined && inside.length > 0) segments.push({ start, end, load: inside.reduce(pickDecidingLoad) });
-  });
-  return segments;
-}
-
-/** The earliest time at which the dial can turn for `entering` without harming a dish that is already inside. */
-function getEarliestTurn(entering: OvenLoad, loads: OvenLoad[]): number {
+/** The earliest time at which the dial can turn to `tempF` for `entering` without harming a dish that is already inside. */
+function getEarliestTurn(entering: OvenLoad, tempF: number, loads: OvenLoad[]): number {
   let earliest = -Infinity;
   for (const load of loads) {
-    const needsOwnSetting = load.isMeat || load.dishId === entering.dishId || !canShareOven(load.tempF, entering.tempF);
+    const needsOwnSetting = load.isMeat || load.dishId === entering.dishId || !canShareOven(load.tempF, tempF);
     if (load.start < entering.start && needsOwnSetting) earliest = Math.max(earliest, load.end);
   }
   return Math.min(earliest, entering.start);
@@ -44,14 +19,14 @@ function getEarliestTurn(entering: OvenLoad, loads: OvenLoad[]): number {
 /** Every dial change that `sortedLoads` need, in time order, from the first preheat to the final turn-off. */
 export function planDialChanges(oven: Appliance, sortedLoads: OvenLoad[]): DialChange[] {
   const changes: DialChange[] = [];
-  const segments = buildSegments(sortedLoads);
+  const segments = planOvenSettings(sortedLoads);
   let settingF: number | null = null;
   /** The last change, if it only followed a dish leaving and no dish has gone in since. */
   let optionalChange: (DialChange & { fromTempF: number }) | null = null;
   let lastEntryAt = -Infinity;
 
-  for (const [index, { start, end, load }] of segments.entries()) {
-    const { stepId, tempF } = load;
+  for (const [index, { start, end, tempF, load }] of segments.entries()) {
+    const { stepId } = load;
     if (settingF === null) {
       changes.push({ start: start - getPreheatMin(oven) * MINUTE_MS, stepId, fromTempF: null, tempF });
     } else if (settingF !== tempF && load.start < start) {
@@ -65,7 +40,11 @@ export function planDialChanges(oven: Appliance, sortedLoads: OvenLoad[]): DialC
       if (skipsChange) changes.pop();
       const fromTempF = skipsChange ? skipped.fromTempF : settingF;
       const rampStart = start - getRampMin(fromTempF, tempF) * MINUTE_MS;
-      const earliest = Math.max(getEarliestTurn(load, sortedLoads), lastEntryAt, changes.at(-1)?.start ?? -Infinity);
+      const earliest = Math.max(
+        getEarliestTurn(load, tempF, sortedLoads),
+        lastEntryAt,
+        changes.at(-1)?.start ?? -Infinity
+      );
       changes.push({ start: Math.max(rampStart, earliest), stepId, fromTempF, tempF });
     }
     settingF = tempF;

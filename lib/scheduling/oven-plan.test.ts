@@ -2,6 +2,7 @@ import { DEFAULT_OVEN, type Appliance, type Dinner } from '@/lib/model';
 import { formatShortTime } from '@/lib/time';
 import { addCustomDish, CONVECTION_OVEN, createMenu, SECOND_OVEN } from '@/test/fixtures/menus';
 import { getPlanStep, planDinner } from '@/test/fixtures/plan-steps';
+import { findUnreadyOvenSteps } from '@/test/fixtures/plan-validator';
 
 const bake = addCustomDish(createMenu([]), 'bake', [{ durationMin: 30, tempF: 350 }]);
 
@@ -65,6 +66,44 @@ describe('dial changes', () => {
 });
 
 describe('a shared oven', () => {
+  function addHotterDish(durationMin: number, gapMin: number) {
+    const gapSteps = gapMin > 0 ? [{ durationMin: gapMin }] : [];
+    return addCustomDish(bake, 'hotter', [{ durationMin, tempF: 375 }, ...gapSteps]);
+  }
+
+  function listSettings(dinner: Dinner) {
+    return planDinner(dinner).ovenActions.map(({ tempF }) => tempF);
+  }
+
+  test.each([
+    [15, [375, null]],
+    [16, [375, 350, null]],
+  ])('when a dish stays for %i minutes after a hotter one, has the settings %j', (gapMin, expected) => {
+    expect(listSettings(addHotterDish(30, gapMin))).toEqual(expected);
+  });
+
+  test('goes straight to the setting of a hotter dish that joins within 15 minutes', () => {
+    expect(listSettings(addHotterDish(20, 0))).toEqual([375, null]);
+  });
+
+  test('skips no setting at the cost of a cooler dish that is still inside', () => {
+    const dishes = [
+      ['casserole', { durationMin: 30, tempF: 350 }, { durationMin: 27 }],
+      ['rolls', { durationMin: 17, tempF: 375 }, { durationMin: 10 }],
+      ['broccoli', { durationMin: 17, tempF: 400 }],
+    ] as const;
+    const dinner = dishes.reduce((menu, [id, ...steps]) => addCustomDish(menu, id, steps), createMenu([]));
+    expect(findUnreadyOvenSteps(planDinner(dinner))).toEqual([]);
+  });
+
+  test('follows a brief change of temperature within one recipe', () => {
+    const steps = [
+      { durationMin: 10, tempF: 375 },
+      { durationMin: 30, tempF: 350 },
+    ];
+    expect(listSettings(addCustomDish(createMenu([]), 'pie', steps))).toEqual([375, 350, null]);
+  });
+
   test('is set for the meat, while the other step keeps its own dial temperature', () => {
     const dinner = addCustomDish(createMenu(['whole-turkey']), 'bake', [{ durationMin: 60, tempF: 350 }]);
     expect(getPlanStep(planDinner(dinner), 'bake.0')).toMatchObject({ dialTempF: 350, sharedDialTempF: 325 });

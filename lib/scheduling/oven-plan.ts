@@ -1,7 +1,8 @@
 import type { Appliance, OvenAction, OvenBand, PlanStep, Progress } from '../model';
 import { ceilToMinute, getElapsedMin, MINUTE_MS } from '../time';
-import { appendOvenActions, planDialChanges, type DialChange, type OvenLoad } from './oven-actions';
+import { appendOvenActions, planDialChanges, type DialChange } from './oven-actions';
 import { getDialTempF, getPreheatMin, MAX_IDLE_MIN } from './oven-rules';
+import type { OvenLoad } from './oven-settings';
 import { createPlanStep } from './plan-step';
 
 /** The changes after `pinnedAt`, led by the one that brings the real setting to the planned one, if they differ. */

@@ -28,6 +28,7 @@ export function createPlanStep(fields: PlanStepFields, progress: Progress): Plan
     sharedDialTempF: null,
     slotCount: fields.slotCount ?? 0,
     passive: fields.passive ?? true,
+    needsAction: fields.needsAction ?? true,
     isThermometerCheck: fields.isThermometerCheck ?? false,
     targetTempF: fields.targetTempF ?? null,
     probeLocation: fields.probeLocation ?? null,
@@ -38,4 +39,9 @@ export function createPlanStep(fields: PlanStepFields, progress: Progress): Plan
     recheckAt: stepProgress?.recheckAt ?? null,
     doneAt: stepProgress?.doneAt ?? null,
   };
+}
+
+/** The fields that a generated step takes from the recipe step that it follows. */
+export function getInheritedFields({ dishId, dishName, courseId, phase, assigneeId }: PlanStep): Partial<PlanStep> {
+  return { dishId, dishName, courseId, phase, assigneeId };
 }

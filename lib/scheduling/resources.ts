@@ -2,7 +2,7 @@ import type { Appliance, Clash, Dinner, PlanStep, Progress } from '../model';
 import { getElapsedMin } from '../time';
 import { getCapacity, getSlotCount, getStovetop } from './appliances';
 import type { DishLayout, TimedStep } from './layout';
-import type { OvenLoad } from './oven-actions';
+import type { OvenLoad } from './oven-settings';
 import { getHold, getWaitEnd, getWaitStepId } from './waits';
 
 /** A hands-on step of at most this length may interrupt another. */

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time';
-import type { OvenLoad } from './oven-actions';
+import type { OvenLoad } from './oven-settings';
 import { getRampMin, hasTemperatureConflict, type OvenUse } from './oven-rules';
 
 export type ClashWindow = { stepIds: string[]; start: number; end: number };

@@ -1,6 +1,6 @@
 import type { ClashKind } from '../../model';
 import { MINUTE_MS } from '../../time';
-import type { OvenLoad } from '../oven-actions';
+import type { OvenLoad } from '../oven-settings';
 import { canShareOven, getRampMin, hasTemperatureConflict } from '../oven-rules';
 import type { Resource } from '../resources';
 import type { GetBlock, Interval } from './dish-constraints';

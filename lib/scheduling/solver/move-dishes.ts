@@ -6,7 +6,7 @@ import { getStartPoint, type GetBlock } from './dish-constraints';
 import { findSchedule } from './find-schedule';
 import { createProblem, hasPinnedStep } from './problem';
 import { applyRemedy } from './remedies';
-import { getLiveOptions, storeLayouts } from './resolve-all-clashes';
+import { getLiveOptions, keepPastOvenActions, storeLayouts } from './resolve-all-clashes';
 import { createOrdering, type Constraint } from './temporal-network';
 
 const SEARCH_LIMITS = { maxNodeCount: 100, improvementNodeCount: 30 };
@@ -63,5 +63,5 @@ export function moveDishes(
     isToleratedPair: move.isToleratedPair,
     listExtraConstraints: (allLayouts, getBlock) => listMoveConstraints(move, allLayouts, getBlock),
   });
-  return layouts && storeLayouts(dinner, layouts);
+  return layouts && keepPastOvenActions(storeLayouts(dinner, layouts), appliances, plan, now);
 }

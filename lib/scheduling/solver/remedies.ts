@@ -4,12 +4,15 @@ import type { Appliance, Dish } from '../../model';
 import { getStepAppliance } from '../appliances';
 import { clearWaits } from '../layout';
 
-/** The appliances that can take over the cooking of `dish`, ovens first. */
+/** The appliances that can take over the cooking of `dish`, ovens first. An edited step suits only its own kind. */
 export function listOtherAppliances(dish: Dish, appliances: Appliance[]): Appliance[] {
   const ownStep = dish.steps.find((step) => step.location === dish.applianceKind);
   if (!ownStep) return [];
   const ownId = getStepAppliance(ownStep, dish, appliances)?.id;
-  const { applianceKinds } = getDishCapabilities(dish);
+  const isEdited = dish.steps.some(
+    (step) => step.location === dish.applianceKind && (step.isDurationEdited || step.isTempEdited)
+  );
+  const applianceKinds = isEdited ? [dish.applianceKind] : getDishCapabilities(dish).applianceKinds;
   return appliances
     .filter(({ id, kind }) => id !== ownId && kind !== 'stovetop' && applianceKinds.includes(kind))
     .sort((a, b) => Number(b.kind === 'oven') - Number(a.kind === 'oven'));

@@ -12,7 +12,7 @@ import {
 import { editStep, getPlanStep, getSpan, planDinner } from '@/test/fixtures/plan-steps';
 import { findViolations } from '@/test/fixtures/plan-validator';
 import { getThanksgivingTime } from '@/test/times';
-import { resolveAllClashes } from '..';
+import { listOtherAppliances, resolveAllClashes } from '..';
 
 const OVENS = [DEFAULT_OVEN];
 const thanksgiving = createMenu(
@@ -230,4 +230,28 @@ describe('large kitchens', () => {
     const { dinner } = resolveAllClashes({ ...menu, dishes }, appliances);
     expect(findViolations(dinner, planDinner(dinner, appliances), appliances)).toEqual([]);
   });
+});
+
+test.each(['christmas', 'sunday-roast'] as const)(
+  '%s makes the gravy during the rest and carves last',
+  (templateId) => {
+    const { steps } = planDinner(resolveAllClashes(createTemplateDinner(templateId), OVENS).dinner);
+    const titles = steps.map((step) => step.title).filter((title) => /^(Carve|Make the gravy)/.test(title));
+    expect(titles).toEqual(['Make the gravy', expect.stringMatching(/^Carve/)]);
+  }
+);
+
+test('a dish with an edited time is not offered an appliance that would discard the edit', () => {
+  const edit = { durationMin: 40, isDurationEdited: true };
+  const [carrots] = editStep(createMenu(['honey-roasted-carrots']), 'honey-roasted-carrots.cook', edit).dishes;
+  expect(listOtherAppliances(carrots, [DEFAULT_OVEN, SECOND_OVEN, AIR_FRYER])).toEqual([SECOND_OVEN]);
+});
+
+test('solving a draft keeps a preheat that has started', () => {
+  const menu = addCustomDish(createMenu([]), 'tart', [{ durationMin: 20, tempF: 425, waitMin: 20 }]);
+  const dinner = addCustomDish(menu, 'salad', [{ durationMin: 20, passive: false }]);
+  const crowded = addCustomDish(dinner, 'slaw', [{ durationMin: 10, passive: false }]);
+  const [preheat] = planDinner(crowded).ovenActions;
+  const solved = resolveAllClashes(crowded, OVENS, { now: preheat.start + 60_000 }).dinner;
+  expect([planDinner(solved).clashes, planDinner(solved).ovenActions[0]]).toEqual([[], preheat]);
 });
