@@ -1,5 +1,7 @@
-import { createCookingThanksgiving, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getState, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
 import { getThanksgivingTime as getTime } from '@/test/times';
+
+import { pushBackDinner } from './push-back';
 
 const dinner = createCookingThanksgiving();
 
@@ -57,4 +59,11 @@ test('dinner is served at the serving time once every check has passed', () => {
 
 test('a thaw that began days ago is not the current step', () => {
   expect(getState(dinner, getTime(10)).current).toBeNull();
+});
+
+test('a wait that needs no action is never the next step', () => {
+  const pushed = pushBackDinner(dinner, OVENS, { serveAt: getTime(16, 20), now: getTime(12) });
+  const wait = getStep(pushed, 'Keep resting under foil');
+  const passed = markDone(pushed, 'Check the turkey', getTime(15));
+  expect(getState(passed, wait.plannedStart - 1).next.id).not.toBe(wait.id);
 });

@@ -14,7 +14,7 @@ export type CookState = {
   blockingChecks: Map<string, PlanStep>;
   /** The step that most needs this phone's cook. */
   current: PlanStep | null;
-  /** The first pending step of this phone's cook. */
+  /** The first pending step that needs this phone's cook. */
   next: PlanStep | null;
   /** Other steps within their time, and other unpassed checks, by their end. The host sees the helpers' steps too. */
   running: PlanStep[];
@@ -76,6 +76,7 @@ function isOpen(step: PlanStep, status: StepStatus | undefined, now: number): bo
 /** Lower is more urgent. */
 function getUrgency(step: PlanStep, now: number): number {
   if (isCheckDue(step, now)) return 0;
+  if (!step.needsAction) return 6;
   if (isOverdue(step, now)) return 5;
   if (now < step.plannedStart + ATTENTION_MS) return 1;
   if (step.isThermometerCheck) return 3;
@@ -90,20 +91,26 @@ function pickCurrentStep(steps: PlanStep[], now: number): PlanStep | null {
   return (topUrgency <= 1 ? candidates[0] : candidates.at(-1)) ?? null;
 }
 
-export function getCookState(dinner: Dinner, plan: Plan, now: number): CookState {
-  const blockingChecks = getBlockingChecks(plan);
+/** A caller that reads one plan at many instants passes `blockingChecks`, which do not depend on the time. */
+export function getCookState(
+  dinner: Dinner,
+  plan: Plan,
+  now: number,
+  blockingChecks: Map<string, PlanStep> = getBlockingChecks(plan)
+): CookState {
   const statuses = getStepStatuses(plan, now, blockingChecks);
   const visibleSteps = dinner.membership ? plan.steps.filter((step) => isOwnStep(dinner, step)) : plan.steps;
   const openSteps = visibleSteps.filter((step) => isOpen(step, statuses.get(step.id), now));
   const ownOpenSteps = openSteps.filter((step) => isOwnStep(dinner, step));
   const current = pickCurrentStep(ownOpenSteps, now);
   const otherSteps = openSteps.filter((step) => step !== current);
+  const pendingSteps = plan.steps.filter((step) => statuses.get(step.id) === 'pending');
   const serveUps = plan.steps.filter((step) => step.kind === 'serveUp');
   return {
     statuses,
     blockingChecks,
     current,
-    next: plan.steps.find((step) => statuses.get(step.id) === 'pending' && isOwnStep(dinner, step)) ?? null,
+    next: pendingSteps.find((step) => step.needsAction && isOwnStep(dinner, step)) ?? null,
     running: otherSteps.filter((step) => !isOverdue(step, now)).sort((a, b) => a.plannedEnd - b.plannedEnd),
     overdue: otherSteps.filter((step) => isOverdue(step, now)),
     isServed: serveUps.length > 0 && serveUps.every((step) => statuses.get(step.id) === 'done'),

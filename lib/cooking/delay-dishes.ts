@@ -1,6 +1,7 @@
-import type { Appliance, Course, Dinner } from '../model';
-import { encodeLayout, getHold, layOutDinner, type DishLayout } from '../scheduling';
+import type { Appliance, Course, Dinner, StepProgress } from '../model';
+import { encodeLayout, getHold, isHeatedStep, layOutDinner, type DishLayout } from '../scheduling';
 import { getElapsedMin } from '../time';
+import { updateStepProgress } from './pin-steps';
 
 /** The first step that must move with the step at `index`, because the dish cannot wait between them. */
 function findBlockStart({ steps }: DishLayout, index: number): number {
@@ -60,9 +61,23 @@ function followServeUp(layout: DishLayout, delayMs: number, hasMoved: boolean): 
   return waitsTooLong && !hasMoved && movableIndex !== -1 ? delaySteps(retimed, movableIndex, delayMs) : retimed;
 }
 
+/** A started preparation that is no wait point, such as mixing a batter, lasts until its delayed successor starts. */
+function stretchStartedSteps(dinner: Dinner, delayedLayouts: DishLayout[]): Dinner {
+  const changes: Record<string, StepProgress> = {};
+  for (const { steps } of delayedLayouts) {
+    for (const [index, { step, start, end, isPinned, canWaitAfter }] of steps.entries()) {
+      const nextStart = steps[index + 1]?.start ?? end;
+      if (isPinned && !canWaitAfter && !isHeatedStep(step) && nextStart > end) {
+        changes[step.id] = { actualDurationMin: getElapsedMin(start, nextStart) };
+      }
+    }
+  }
+  return updateStepProgress(dinner, changes);
+}
+
 /** Stores `delayedLayouts`, then serves later by as much as any dish now ends after its serving time. */
 export function applyDelays(dinner: Dinner, appliances: Appliance[], delayedLayouts: DishLayout[]): Dinner {
-  const delayed = storeLayouts(dinner, delayedLayouts);
+  const delayed = storeLayouts(stretchStartedSteps(dinner, delayedLayouts), delayedLayouts);
   const layouts = layOutDinner(delayed, appliances);
   const delaysMs = new Map(
     dinner.courses.map((course) => [course.id, getCourseDelayMs(course, dinner.courses, layouts)])
