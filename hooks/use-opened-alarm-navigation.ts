@@ -6,7 +6,7 @@ import type { Alarm } from '@/lib/alarms';
 import { openedAlarmAtom } from '@/store/alarms/responses';
 
 function getAlarmHref({ kind, critical, dinnerId, stepIds: [stepId] }: Alarm): Href {
-  if (critical) return { pathname: '/dinner/[dinnerId]/cook', params: { dinnerId, stepId } };
+  if (critical && kind === 'step') return { pathname: '/dinner/[dinnerId]/cook', params: { dinnerId, stepId } };
   if (kind === 'thaw' || kind === 'dayBefore')
     return { pathname: '/dinner/[dinnerId]/day-before', params: { dinnerId } };
   return { pathname: '/dinner/[dinnerId]/timeline', params: { dinnerId } };

@@ -44,7 +44,7 @@ export function AlarmCard({ alarm }: { alarm: Alarm }): ReactElement {
       <HStack isWrapping>
         {alarm.kind !== 'test' && (
           <Button
-            label={alarm.critical ? 'Show step' : 'Open'}
+            label={alarm.critical && alarm.kind === 'step' ? 'Show step' : 'Open'}
             variant="outline"
             size="large"
             isFlexible

@@ -21,7 +21,7 @@ function NextReminderBanner({ dinnerId, status }: { dinnerId: string; status: Al
   const now = useNow('minute');
   const hourCycle = useHourCycle();
   const reminder = useAtomValue(getDinnerAlarmsAtom(dinnerId)).find(
-    ({ critical, fireAt }) => !critical && fireAt > now
+    ({ critical, kind, fireAt }) => (!critical || kind === 'startCooking') && fireAt > now
   );
   if (!reminder) return null;
 

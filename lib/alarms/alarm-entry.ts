@@ -7,6 +7,8 @@ export type AlarmEntry = {
   critical: boolean;
   dishName: string | null;
   action: string;
+  /** `action` already says which dish it is about. */
+  namesDish: boolean;
   /** The step that opening the alarm leads to is first. */
   stepIds: string[];
   isCompletable: boolean;

@@ -1,15 +1,8 @@
-import {
-  createCookingThanksgiving,
-  createTemplateDinner,
-  getStart,
-  getStep,
-  markDone,
-  OVENS,
-} from '@/test/fixtures/cooking';
-import { addCustomDish, createMenu } from '@/test/fixtures/menus';
+import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { addCustomDish, createMenu, createTemplateDinner } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
-import { extendStep, startCooking } from '../cooking';
+import { extendStep, pushBackDinner, startCooking } from '../cooking';
 import { DEFAULT_OVEN, moveServingTime } from '../model';
 import { buildPlan } from '../scheduling';
 import { getMinuteOfDay, MINUTE_MS } from '../time';
@@ -68,7 +61,22 @@ describe('while cooking', () => {
 
   test('the title names the dish, the action and the dial setting after the offset', () => {
     const alarm = getStepAlarm(dinner, 'Roast the turkey', [{ ...DEFAULT_OVEN, offsetF: 25 }]);
-    expect(alarm.title).toBe('Whole turkey: Roast the turkey, dial 300°F');
+    expect(alarm.title).toBe('Roast the turkey, dial 300°F');
+  });
+
+  test('a renamed dish is named before its step', () => {
+    const dishes = dinner.dishes.map((dish) => (dish.weightLb ? { ...dish, customName: 'Big bird' } : dish));
+    expect(getStepAlarm({ ...dinner, dishes }, 'Roast the turkey').title).toMatch(/^Big bird: Roast the turkey/);
+  });
+
+  test('a check leads the steps that share its alarm', () => {
+    const alarm = getStepAlarm(dinner, 'Check the dressing');
+    expect(alarm.title).toMatch(/^\d steps · Check the dressing/);
+  });
+
+  test('a wait in which the food stays as it is has no alarm', () => {
+    const pushed = pushBackDinner(dinner, OVENS, { serveAt: at(16, 20), now: at(12) });
+    expect(getStepAlarm(pushed, 'Keep resting under foil')).toBeUndefined();
   });
 
   test('a dish in a shared oven gets the shared dial setting', () => {
@@ -119,7 +127,7 @@ describe('while cooking', () => {
       getAlarms(dinner)
         .filter((alarm) => !alarm.critical)
         .map((alarm) => alarm.kind)
-    ).toEqual(['leftovers']);
+    ).toEqual(['leftovers', 'leftovers']);
   });
 });
 
@@ -127,12 +135,13 @@ describe('before cooking', () => {
   const dinner = createTemplateDinner('thanksgiving');
   const firstJobAt = buildPlan(dinner, OVENS).steps.find((step) => step.phase === 'dayBefore').plannedStart;
 
-  test('there are only reminders', () => {
+  test('only the reminders to start cooking ring like steps', () => {
     expect(getAlarms(dinner).map(({ kind, critical }) => [kind, critical])).toEqual([
       ['thaw', false],
       ['dayBefore', false],
-      ['startCooking', false],
-      ['startCooking', false],
+      ['startCooking', true],
+      ['startCooking', true],
+      ['leftovers', false],
       ['leftovers', false],
     ]);
   });
@@ -152,6 +161,14 @@ describe('before cooking', () => {
     const expectedAt = new Date(2027, 10, 24, 9, 30).getTime();
     expect(getAlarmsOfKind(changed, 'dayBefore')[0].fireAt).toBe(expectedAt);
     expect(getDayBeforeReminderAt(changed, buildPlan(changed, OVENS))).toBe(expectedAt);
+  });
+
+  test('a chosen time after the first job adds a reminder at that job', () => {
+    const changed = { ...dinner, reminderMinuteOfDay: 20 * 60 };
+    expect(getAlarmsOfKind(changed, 'dayBefore').map((alarm) => alarm.fireAt)).toEqual([
+      firstJobAt,
+      new Date(2027, 10, 24, 20).getTime(),
+    ]);
   });
 
   test('the chosen time holds on the day of a daylight-saving change', () => {
@@ -205,6 +222,33 @@ test.each(['draft', 'cooking'])('each water change of a cold-water thaw rings in
 test.each(['draft', 'cooking', 'done'])('a %s dinner has its leftovers reminder two hours after serveAt', (status) => {
   const dinner = { ...createTemplateDinner('thanksgiving'), status };
   expect(getAlarms(dinner).at(-1)).toMatchObject({ kind: 'leftovers', fireAt: at(18) });
+});
+
+describe('putting food away', () => {
+  const dinner = createTemplateDinner('thanksgiving');
+
+  test('the first reminder comes 10 minutes before the turkey has been out for 2 hours', () => {
+    expect(getAlarmsOfKind(dinner, 'leftovers')[0]).toMatchObject({
+      fireAt: at(16, 55),
+      body: expect.stringContaining('Refrigerate the turkey within 10 minutes'),
+    });
+  });
+
+  test('the last reminder says to throw away what has been out too long', () => {
+    expect(getAlarmsOfKind(dinner, 'leftovers').at(-1).body).toContain('Throw away');
+  });
+
+  test('an earlier course has a reminder of its own', () => {
+    const menu = createMenu(['roast-chicken', 'deviled-eggs']);
+    const course = { id: 'starter', dinnerId: menu.id, name: 'Starter', serveAt: at(14) };
+    const dishes = [menu.dishes[0], { ...menu.dishes[1], courseId: course.id }];
+    const alarms = getAlarmsOfKind({ ...menu, courses: [...menu.courses, course], dishes }, 'leftovers');
+    expect(alarms.map((alarm) => /^Refrigerate the (.*) within/.exec(alarm.body)?.[1])).toEqual([
+      'deviled eggs',
+      'chicken',
+      undefined,
+    ]);
+  });
 });
 
 describe('with a helper', () => {

@@ -3,7 +3,7 @@ import { DAY_MIN, MINUTE_MS } from '../time';
 import type { Alarm } from './alarm';
 import type { AlarmEntry } from './alarm-entry';
 import { mergeEntries } from './merge-entries';
-import { buildDayBeforeEntries, buildDraftEntries, buildLeftoversEntry } from './reminder-entries';
+import { buildDayBeforeEntries, buildDraftEntries, buildLeftoversEntries } from './reminder-entries';
 import { buildStepEntries } from './step-entries';
 
 /** Whether `dinner` ended so long before `now` that it has no alarm left, which spares building its plan. */
@@ -12,16 +12,16 @@ export function isDinnerExpired(dinner: Dinner, now: number): boolean {
 }
 
 function buildEntries(dinner: Dinner, plan: Plan): AlarmEntry[] {
-  const openSteps = plan.steps.filter((step) => step.doneAt === null && isOwnStep(dinner, step));
+  const openSteps = plan.steps.filter((step) => step.needsAction && step.doneAt === null && isOwnStep(dinner, step));
   // A copy that was sent as a link or file never learns that the host has started cooking.
   if (dinner.membership) return dinner.status === 'done' ? [] : buildStepEntries(dinner, plan, openSteps);
 
   if (dinner.dishes.length === 0) return [];
-  if (dinner.status === 'done') return [buildLeftoversEntry(dinner)];
+  if (dinner.status === 'done') return buildLeftoversEntries(dinner, plan);
   return [
-    ...(dinner.status === 'cooking' ? buildStepEntries(dinner, plan, openSteps) : buildDraftEntries(openSteps)),
+    ...(dinner.status === 'cooking' ? buildStepEntries(dinner, plan, openSteps) : buildDraftEntries(dinner, openSteps)),
     ...buildDayBeforeEntries(dinner, plan),
-    buildLeftoversEntry(dinner),
+    ...buildLeftoversEntries(dinner, plan),
   ];
 }
 

@@ -6,9 +6,8 @@ import { isCheckWarning } from './step-entries';
 
 const MAX_LINE_COUNT = 8;
 
-function formatLine({ dishName, action }: AlarmEntry): string {
-  const namesDish = dishName === null || action.toLowerCase().includes(dishName.toLowerCase());
-  return namesDish ? action : `${dishName}: ${action}`;
+function formatLine({ dishName, action, namesDish }: AlarmEntry): string {
+  return dishName === null || namesDish ? action : `${dishName}: ${action}`;
 }
 
 function formatText(dinner: Dinner, entries: AlarmEntry[]): Pick<Alarm, 'title' | 'heading' | 'body'> {

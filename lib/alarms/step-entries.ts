@@ -1,5 +1,5 @@
 import { getBlockingChecks } from '../cooking';
-import { getDialSetting, type Dinner, type Plan, type PlanStep } from '../model';
+import { getDialSetting, getDishName, type Dinner, type Plan, type PlanStep } from '../model';
 import type { AlarmEntry } from './alarm-entry';
 
 /** The step's title with the one temperature that matters: the target of a check, otherwise the dial setting. */
@@ -22,16 +22,24 @@ function describeCheckFirst(dinner: Dinner, check: PlanStep): string {
   return `Check the ${shortName} first.${target} ${CHECK_WARNING_SUFFIX}`;
 }
 
-function createStepEntry(step: PlanStep, isBlocked: boolean): AlarmEntry {
+/** Whether the title of `step` identifies its dish. A dish that the cook renamed is identified by that name only. */
+function namesDish(dinner: Dinner, { dishId, title }: PlanStep): boolean {
+  const dish = dinner.dishes.find(({ id }) => id === dishId);
+  const names = dish ? [getDishName(dish), dish.customName ?? dish.shortName] : [];
+  return names.some((name) => title.toLowerCase().includes(name.toLowerCase()));
+}
+
+export function createStepEntry(dinner: Dinner, step: PlanStep): AlarmEntry {
   return {
     fireAt: step.recheckAt ?? step.plannedStart,
     kind: 'step',
     critical: true,
     dishName: step.dishName,
     action: describeAction(step),
+    namesDish: namesDish(dinner, step),
     stepIds: [step.id],
     // Done on a passive step would end it as it starts, and only the thermometer may pass a check.
-    isCompletable: !isBlocked && !step.passive && !step.isThermometerCheck,
+    isCompletable: !step.passive && !step.isThermometerCheck,
   };
 }
 
@@ -41,13 +49,15 @@ export function buildStepEntries(dinner: Dinner, plan: Plan, steps: PlanStep[]):
   const unblockedEntries: AlarmEntry[] = [];
   const entriesByCheckAndTime = new Map<string, AlarmEntry[]>();
 
-  for (const step of steps) {
+  // A check leads its alarm, so that a truncated title shows it and opening the alarm goes to it.
+  const checksFirst = [...steps].sort((a, b) => Number(b.isThermometerCheck) - Number(a.isThermometerCheck));
+  for (const step of checksFirst) {
     const check = blockingChecks.get(step.id);
-    const entry = createStepEntry(step, check !== undefined);
     if (!check) {
-      unblockedEntries.push(entry);
+      unblockedEntries.push(createStepEntry(dinner, step));
       continue;
     }
+    const entry = { ...createStepEntry(dinner, step), isCompletable: false };
     const key = `${check.id}@${entry.fireAt}`;
     const warning = { ...entry, dishName: null, action: describeCheckFirst(dinner, check), stepIds: [] };
     const entries = entriesByCheckAndTime.get(key) ?? [warning];

@@ -37,7 +37,7 @@ test.each(['ringsWhenMuted', 'needsSound'])(
       alarmCapability: CAPABILITY_PRESETS[preset],
     });
     const { steps } = app.store.get(getPlanAtom(thanksgiving.id));
-    const servingDaySteps = steps.filter((step) => step.phase === 'servingDay');
+    const servingDaySteps = steps.filter((step) => step.phase === 'servingDay' && step.needsAction);
     const reminderAt = servingDaySteps[0].plannedStart - 15 * MINUTE_MS;
 
     runClockUntil(app, reminderAt);
@@ -49,10 +49,11 @@ test.each(['ringsWhenMuted', 'needsSound'])(
     runClockUntil(app, at(23));
 
     const { fired } = app.services.alarmScheduler;
-    expect(fired.filter(({ critical }) => !critical).map(({ kind, firedAt }) => [kind, firedAt])).toEqual([
+    expect(fired.filter(({ kind }) => kind !== 'step').map(({ kind, firedAt }) => [kind, firedAt])).toEqual([
       ['thaw', steps[0].plannedStart],
       ['dayBefore', steps.find((step) => step.phase === 'dayBefore').plannedStart],
       ['startCooking', reminderAt],
+      ['leftovers', at(16, 55)],
       ['leftovers', at(18)],
     ]);
     const rungSteps = fired
@@ -102,12 +103,12 @@ async function applyAction(app, dinnerId, { type, choice }) {
   return app;
 }
 
-/** What the plans require, derived without lib/alarms: every open future step, and each leftovers reminder. */
+/** What the plans require, derived without lib/alarms: every open future step that needs an action, and each leftovers reminder. */
 function listPlannedTimes({ store, services }) {
   const times = store.get(dinnersAtom).flatMap(({ id, serveAt }) => [
     ...store
       .get(getPlanAtom(id))
-      .steps.filter((step) => step.doneAt === null)
+      .steps.filter((step) => step.needsAction && step.doneAt === null)
       .map((step) => [step.id, step.recheckAt ?? step.plannedStart]),
     [`leftovers of ${id}`, serveAt + 120 * MINUTE_MS],
   ]);
@@ -116,7 +117,7 @@ function listPlannedTimes({ store, services }) {
 
 function listScheduledTimes({ services }) {
   const times = services.alarmScheduler.getPending().flatMap(({ dinnerId, stepIds, body, fireAt }) => {
-    const ids = body.includes('Put the leftovers away') ? [...stepIds, `leftovers of ${dinnerId}`] : stepIds;
+    const ids = body.includes('Last call for leftovers') ? [...stepIds, `leftovers of ${dinnerId}`] : stepIds;
     return ids.map((id) => [id, fireAt]);
   });
   return times.sort();
