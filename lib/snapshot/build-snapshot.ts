@@ -1,4 +1,4 @@
-import { getCookState, isCheckDue, type CookState } from '../cooking';
+import { isCheckDue, type CookState } from '../cooking';
 import type { Dinner, Plan } from '../model';
 import type { HourCycle } from '../time';
 import type { CardContext } from './card-text';
@@ -41,13 +41,13 @@ function createCards(windows: DinnerWindow[], context: CardContext): Frame['card
   const openWindows = windows.filter(({ endAt }) => time < endAt);
   const cookingDinners = openWindows
     .filter(({ cookingAt }) => cookingAt <= time)
-    .map((window) => ({ ...window, state: getCookState(window.dinner, window.plan, time) }));
+    .map((window) => ({ ...window, state: window.readState(time) }));
 
   const unserved = findMostUrgent(
     cookingDinners.filter(({ state }) => !state.isServed),
     time
   );
-  if (unserved) return createCookingCards(unserved.dinner, unserved.plan, unserved.state, context);
+  if (unserved) return createCookingCards(unserved, context);
 
   const served = cookingDinners.find(({ putAway }) => time < (putAway?.deadline ?? Infinity));
   const planned = openWindows.find(({ cookingAt }) => time < cookingAt);

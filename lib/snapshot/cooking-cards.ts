@@ -1,4 +1,4 @@
-import { getCookState, getCookStateChangeTimes, isCheckDue, type CookState } from '../cooking';
+import { getCookStateChangeTimes, isCheckDue, type CookState } from '../cooking';
 import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
 import { HOUR_MS } from '../time';
 import {
@@ -12,11 +12,15 @@ import {
 } from './card-text';
 import { getDinnerUrl } from './links';
 import type { Card, Frame } from './snapshot';
+import type { ReadCookState } from './state-reader';
 import { createStepCard } from './step-card';
 
 /** A break counts down during this period before the next step. */
 export const BREAK_COUNTDOWN_MS = HOUR_MS;
 const MAX_STEP_CARD_COUNT = 7;
+
+/** `state` is the one at the time of the cards. */
+type CardSource = { dinner: Dinner; plan: Plan; state: CookState; readState: ReadCookState };
 
 function describeUpcoming(dinner: Dinner, state: CookState, context: CardContext): NextDescription | null {
   return state.next && describeNextStep(dinner, state.next, state.blockingChecks.has(state.next.id), context);
@@ -68,20 +72,19 @@ function listOwnOpenSteps(dinner: Dinner, { current, running }: CookState): Plan
   return current ? [current, ...otherSteps] : otherSteps;
 }
 
-function passChecks(plan: Plan, checks: PlanStep[], doneAt: number): Plan {
-  return { ...plan, steps: plan.steps.map((step) => (checks.includes(step) ? { ...step, doneAt } : step)) };
-}
-
 /**
  * Due checks come first. The cards after them assume that those checks have passed, which lets the watch continue
  * past a check without the phone.
  */
-export function createCookingCards(dinner: Dinner, plan: Plan, state: CookState, context: CardContext): Frame['cards'] {
+export function createCookingCards(
+  { dinner, plan, state, readState }: CardSource,
+  context: CardContext
+): Frame['cards'] {
   const { time } = context;
   const dueChecks = plan.steps.filter(
     (step) => isCheckDue(step, time) && isOwnStep(dinner, step) && !state.blockingChecks.has(step.id)
   );
-  const passedState = dueChecks.length > 0 ? getCookState(dinner, passChecks(plan, dueChecks, time), time) : state;
+  const passedState = dueChecks.length > 0 ? readState(time, dueChecks) : state;
   const upcoming = describeUpcoming(dinner, passedState, context);
   const upcomingBeforeChecks = dueChecks.length > 0 ? describeUpcoming(dinner, state, context) : upcoming;
   const steps = [...dueChecks, ...listOwnOpenSteps(dinner, passedState)];
@@ -99,7 +102,7 @@ export function createCookingCards(dinner: Dinner, plan: Plan, state: CookState,
 /** Every instant at which `createCookingCards` can change, midnight apart. */
 export function getCookingChangeTimes(dinner: Dinner, plan: Plan): number[] {
   const starts = plan.steps
-    .filter((step) => step.doneAt === null && isOwnStep(dinner, step))
+    .filter((step) => step.needsAction && step.doneAt === null && isOwnStep(dinner, step))
     .map((step) => step.plannedStart);
   const breakCountdownStarts = starts
     .map((start) => start - BREAK_COUNTDOWN_MS)

@@ -6,6 +6,7 @@ import { acceptsDone } from './command';
 import { BREAK_COUNTDOWN_MS, getCookingChangeTimes } from './cooking-cards';
 import { listPlannedJobs } from './dinner-cards';
 import { getDinnerUrl, getUrlPath } from './links';
+import { createCookStateReader, type ReadCookState } from './state-reader';
 
 /** A dinner that is left in Cook Mode disappears from the surfaces this long after its last course. */
 const COOKING_TIMEOUT_MS = 3 * HOUR_MS;
@@ -14,6 +15,7 @@ const COOKING_TIMEOUT_MS = 3 * HOUR_MS;
 export type DinnerWindow = {
   dinner: Dinner;
   plan: Plan;
+  readState: ReadCookState;
   cookingAt: number;
   endAt: number;
   jobs: PlanStep[];
@@ -52,7 +54,8 @@ export function createDinnerWindow(dinner: Dinner, plan: Plan): DinnerWindow | n
     cookingAt = Math.min(cookingAt, firstStep.plannedStart - BREAK_COUNTDOWN_MS);
   }
   const putAway = acceptsDone(dinner) ? getPutAwayDeadline(dinner, plan) : null;
-  return { dinner, plan, cookingAt, endAt: getEndAt(dinner), jobs: listPlannedJobs(dinner, plan), putAway };
+  const readState = createCookStateReader(dinner, plan);
+  return { dinner, plan, readState, cookingAt, endAt: getEndAt(dinner), jobs: listPlannedJobs(dinner, plan), putAway };
 }
 
 /** The midnights at which the name of a day that the dinner's cards mention can change. */
