@@ -111,6 +111,16 @@ describe('parseInstruction tempF', () => {
     expect(parseInstruction(text).tempF).toBeNull();
   });
 
+  it('reads the setting when matchAll omits named groups, as on Hermes', () => {
+    const { matchAll } = String.prototype;
+    const spy = jest.spyOn(String.prototype, 'matchAll').mockImplementation(function (pattern) {
+      return Array.from(matchAll.call(this, pattern), (match) => Object.assign(match, { groups: undefined })).values();
+    });
+    const { tempF } = parseInstruction('Bake at 350°F for 20 minutes.');
+    spy.mockRestore();
+    expect(tempF).toBe(350);
+  });
+
   it('tells the oven from the internal temperature in one sentence', () => {
     const text = 'Bake at 350°F for 45 to 55 minutes, until the center reads 165°F.';
     expect(parseInstruction(text)).toEqual({ durationMin: 55, tempF: 350 });

@@ -69,7 +69,9 @@ function getScale({ mark, scale }: Record<string, string | undefined>): Scale {
 
 function findReadingGroups(text: string): ReadingGroup[] {
   const groups: ReadingGroup[] = [];
-  for (const match of text.matchAll(READING)) {
+  // Hermes omits `groups` from the results of `matchAll`.
+  const pattern = new RegExp(READING);
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
     const parts = match.groups ?? {};
     const end = match.index + match[0].length;
     const isFan = Boolean(parts.fanBefore ?? parts.fanAfter);
