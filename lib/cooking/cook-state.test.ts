@@ -1,6 +1,9 @@
 import { createCookingThanksgiving, getState, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
+import { resolveAllClashes } from '../scheduling';
+import { startCooking } from './cooking-status';
 import { pushBackDinner } from './push-back';
 
 const dinner = createCookingThanksgiving();
@@ -66,4 +69,23 @@ test('a wait that needs no action is never the next step', () => {
   const wait = getStep(pushed, 'Keep resting under foil');
   const passed = markDone(pushed, 'Check the turkey', getTime(15));
   expect(getState(passed, wait.plannedStart - 1).next.id).not.toBe(wait.id);
+});
+
+test.each([
+  ['Let the dough rise', 14, 20, 'done'],
+  ['Roast the turkey', 15, 2, 'done'],
+  ['Simmer the cranberry', 13, 50, 'active'],
+])('without Done, "%s" at %i:%i, after the next step has started, is %s', (title, hour, minute, expected) => {
+  expect(getStatus(title, getTime(hour, minute))).toBe(expected);
+});
+
+test.each([
+  [15, 46, false],
+  [16, 1, false],
+  [16, 3, true],
+])('with puddings in the oven until 16:00, isServed at %i:%i is %s', (hour, minute, expected) => {
+  const solved = resolveAllClashes(createTemplateDinner('christmas'), OVENS).dinner;
+  const checked = markDone(startCooking(solved, OVENS, { now: getTime(9) }), 'Check the prime rib', getTime(14, 36));
+  const served = markDone(checked, 'Serve up', getTime(15, 45));
+  expect(getState(served, getTime(hour, minute)).isServed).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { isOwnStep, type Dinner, type Plan, type PlanStep } from '../model';
+import { isHeatedStep } from '../scheduling';
 import { MINUTE_MS } from '../time';
 import { getBlockingChecks } from './blocking-checks';
 
@@ -20,6 +21,7 @@ export type CookState = {
   running: PlanStep[];
   /** Other steps whose time ran out without Done. Their status is `active`. */
   overdue: PlanStep[];
+  /** Every course is served, and no food is left to put in or take out. */
   isServed: boolean;
 };
 
@@ -31,11 +33,25 @@ function getVisibleEnd(step: PlanStep): number {
   return step.durationMin === 0 ? step.plannedStart + ATTENTION_MS : step.plannedEnd;
 }
 
-function getStepStatus(step: PlanStep, now: number, isBlocked: boolean, hasDoneSuccessor: boolean): StepStatus {
+/** Unattended steps whose dish has moved on without food left on the heat, such as a rise or a roast at its check. */
+function findSupersededStepIds(plan: Plan, now: number): Set<string> {
+  const stepIds = new Set<string>();
+  const previousByDishId = new Map<string | null, PlanStep>();
+  for (const step of plan.steps) {
+    if (step.plannedStart > now) break;
+    if (step.kind !== 'recipe' && step.kind !== 'wait') continue;
+    const previous = previousByDishId.get(step.dishId);
+    if (previous?.passive && (!isHeatedStep(previous) || previous.location === step.location)) stepIds.add(previous.id);
+    previousByDishId.set(step.dishId, step);
+  }
+  return stepIds;
+}
+
+function getStepStatus(step: PlanStep, now: number, isBlocked: boolean, isSuperseded: boolean): StepStatus {
   if (step.doneAt !== null) return 'done';
   if (isBlocked || now < step.plannedStart) return 'pending';
   if (step.isThermometerCheck) return 'active';
-  if (hasDoneSuccessor && step.durationMin > 0) return 'done';
+  if (isSuperseded && step.durationMin > 0) return 'done';
   if (now < getVisibleEnd(step)) return step.kind === 'wait' ? 'waiting' : 'active';
   return canBeOverdue(step) && now < step.plannedEnd + OVERDUE_MS ? 'active' : 'done';
 }
@@ -50,10 +66,14 @@ export function getStepStatuses(
   for (const step of plan.steps) {
     if (step.doneAt !== null && step.dishId !== null) lastDoneStartByDishId.set(step.dishId, step.plannedStart);
   }
+  const supersededIds = findSupersededStepIds(plan, now);
   return new Map(
     plan.steps.map((step) => {
       const hasDoneSuccessor = step.plannedEnd <= (lastDoneStartByDishId.get(step.dishId) ?? -Infinity);
-      return [step.id, getStepStatus(step, now, blockingChecks.has(step.id), hasDoneSuccessor)];
+      return [
+        step.id,
+        getStepStatus(step, now, blockingChecks.has(step.id), hasDoneSuccessor || supersededIds.has(step.id)),
+      ];
     })
   );
 }
@@ -105,6 +125,9 @@ export function getCookState(
   const current = pickCurrentStep(ownOpenSteps, now);
   const otherSteps = openSteps.filter((step) => step !== current);
   const pendingSteps = plan.steps.filter((step) => statuses.get(step.id) === 'pending');
+  const hasJobLeft =
+    pendingSteps.some((step) => step.needsAction) ||
+    openSteps.some((step) => (step.kind === 'takeOut' || step.kind === 'turnOff') && !isOverdue(step, now));
   const serveUps = plan.steps.filter((step) => step.kind === 'serveUp');
   return {
     statuses,
@@ -113,7 +136,7 @@ export function getCookState(
     next: pendingSteps.find((step) => step.needsAction && isOwnStep(dinner, step)) ?? null,
     running: otherSteps.filter((step) => !isOverdue(step, now)).sort((a, b) => a.plannedEnd - b.plannedEnd),
     overdue: otherSteps.filter((step) => isOverdue(step, now)),
-    isServed: serveUps.length > 0 && serveUps.every((step) => statuses.get(step.id) === 'done'),
+    isServed: !hasJobLeft && serveUps.length > 0 && serveUps.every((step) => statuses.get(step.id) === 'done'),
   };
 }
 

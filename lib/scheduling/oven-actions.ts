@@ -33,18 +33,17 @@ export function planDialChanges(oven: Appliance, sortedLoads: OvenLoad[]): DialC
       optionalChange = { start, stepId, fromTempF: settingF, tempF };
       changes.push(optionalChange);
     } else if (settingF !== tempF) {
-      // One turn replaces two when the ramp from the older setting would begin by the time of the optional change.
+      // One turn replaces two when the ramp from the older setting can and must begin by the time of the optional change.
       const skipped = optionalChange;
+      const earliestTurn = getEarliestTurn(load, tempF, sortedLoads);
       const skipsChange =
-        skipped !== null && getElapsedMin(skipped.start, start) <= getRampMin(skipped.fromTempF, tempF);
+        skipped !== null &&
+        earliestTurn <= skipped.start &&
+        getElapsedMin(skipped.start, start) <= getRampMin(skipped.fromTempF, tempF);
       if (skipsChange) changes.pop();
       const fromTempF = skipsChange ? skipped.fromTempF : settingF;
       const rampStart = start - getRampMin(fromTempF, tempF) * MINUTE_MS;
-      const earliest = Math.max(
-        getEarliestTurn(load, tempF, sortedLoads),
-        lastEntryAt,
-        changes.at(-1)?.start ?? -Infinity
-      );
+      const earliest = Math.max(earliestTurn, lastEntryAt, changes.at(-1)?.start ?? -Infinity);
       changes.push({ start: Math.max(rampStart, earliest), stepId, fromTempF, tempF });
     }
     settingF = tempF;

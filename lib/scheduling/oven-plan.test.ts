@@ -96,6 +96,20 @@ describe('a shared oven', () => {
     expect(findUnreadyOvenSteps(planDinner(dinner))).toEqual([]);
   });
 
+  test('keeps a brief setting that lies on the way of a long rise', () => {
+    const dishes = [
+      ['roast', { durationMin: 60, tempF: 325 }, { durationMin: 40 }],
+      ['casserole', { durationMin: 30, tempF: 350 }, { durationMin: 30 }],
+      ['rolls', { durationMin: 20, tempF: 375 }, { durationMin: 10 }],
+      ['broccoli', { durationMin: 20, tempF: 400 }],
+    ] as const;
+    const dinner = dishes.reduce(
+      (menu, [id, ...steps]) => addCustomDish(menu, id, steps, id === 'roast' ? { category: 'roast' } : {}),
+      createMenu([])
+    );
+    expect(findUnreadyOvenSteps(planDinner(dinner))).toEqual([]);
+  });
+
   test('follows a brief change of temperature within one recipe', () => {
     const steps = [
       { durationMin: 10, tempF: 375 },

@@ -120,10 +120,9 @@ describe('with two dinners and more than 70 future alarms', () => {
     expect(pending).toHaveLength(60);
     expect(stepTimes).toEqual(expectedTimes.slice(0, stepTimes.length));
     expect(pending.filter(({ critical }) => !critical).map(({ kind }) => kind)).toEqual([
-      'leftovers',
-      'leftovers',
+      ...Array(4).fill('leftovers'),
       'thaw',
-      'leftovers',
+      ...Array(2).fill('leftovers'),
     ]);
   });
 
