@@ -72,7 +72,8 @@ test('a wait that needs no action is never the next step', () => {
 });
 
 test.each([
-  ['Let the dough rise', 14, 20, 'done'],
+  ['Let the dough rise', 14, 20, 'active'],
+  ['Let the dough rise', 14, 25, 'done'],
   ['Roast the turkey', 15, 2, 'done'],
   ['Simmer the cranberry', 13, 50, 'active'],
 ])('without Done, "%s" at %i:%i, after the next step has started, is %s', (title, hour, minute, expected) => {

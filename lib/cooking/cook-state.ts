@@ -33,7 +33,7 @@ function getVisibleEnd(step: PlanStep): number {
   return step.durationMin === 0 ? step.plannedStart + ATTENTION_MS : step.plannedEnd;
 }
 
-/** Unattended steps whose dish has moved on without food left on the heat, such as a rise or a roast at its check. */
+/** Unattended steps that no longer matter: cooking whose check has opened, or a step off the heat whose successor is over. */
 function findSupersededStepIds(plan: Plan, now: number): Set<string> {
   const stepIds = new Set<string>();
   const previousByDishId = new Map<string | null, PlanStep>();
@@ -41,7 +41,8 @@ function findSupersededStepIds(plan: Plan, now: number): Set<string> {
     if (step.plannedStart > now) break;
     if (step.kind !== 'recipe' && step.kind !== 'wait') continue;
     const previous = previousByDishId.get(step.dishId);
-    if (previous?.passive && (!isHeatedStep(previous) || previous.location === step.location)) stepIds.add(previous.id);
+    const hasMovedOn = step.isThermometerCheck || (previous && !isHeatedStep(previous) && step.plannedEnd <= now);
+    if (previous?.passive && hasMovedOn) stepIds.add(previous.id);
     previousByDishId.set(step.dishId, step);
   }
   return stepIds;
