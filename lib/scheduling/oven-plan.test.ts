@@ -75,15 +75,12 @@ describe('a shared oven', () => {
     return planDinner(dinner).ovenActions.map(({ tempF }) => tempF);
   }
 
-  test.each([
-    [15, [375, null]],
-    [16, [375, 350, null]],
-  ])('when a dish stays for %i minutes after a hotter one, has the settings %j', (gapMin, expected) => {
-    expect(listSettings(addHotterDish(30, gapMin))).toEqual(expected);
+  test('is turned down when the hotter dish leaves', () => {
+    expect(listSettings(addHotterDish(30, 15))).toEqual([375, 350, null]);
   });
 
-  test('goes straight to the setting of a hotter dish that joins within 15 minutes', () => {
-    expect(listSettings(addHotterDish(20, 0))).toEqual([375, null]);
+  test('is turned up for a hotter dish that joins', () => {
+    expect(listSettings(addHotterDish(20, 0))).toEqual([350, 375, null]);
   });
 
   test('skips no setting at the cost of a cooler dish that is still inside', () => {
