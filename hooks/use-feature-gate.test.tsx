@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { Provider } from 'jotai';
@@ -8,6 +8,7 @@ import UnlockRoute from '@/app/unlock';
 import { Button } from '@/components/button';
 import { LockBadge } from '@/components/unlock/lock-badge';
 import { PaidRoute } from '@/components/unlock/paid-route';
+import { pressButton } from '@/test/drivers/controls';
 import { settleApp } from '@/test/render-app';
 import { startApp } from '@/test/start-app';
 
@@ -44,7 +45,7 @@ async function renderGate({ feature = 'courses', action = jest.fn(), dinner, ini
 }
 
 async function pressButtons(...names) {
-  for (const name of names) await settleApp(() => fireEvent.press(screen.getByRole('button', { name })));
+  for (const name of names) await pressButton(name);
 }
 
 describe('runIfUnlocked', () => {

@@ -2,8 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 
 import { buildPlan } from '@/lib/scheduling';
-import { OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
+import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { startApp } from '@/test/start-app';
 import { getThanksgivingTime } from '@/test/times';
 

@@ -7,8 +7,7 @@ import { NEXT_URL, selectNewCommands } from '@/lib/snapshot';
 import { MINUTE_MS } from '@/lib/time';
 
 import commandsFixture from './fixtures/commands-v1.json';
-import { OVENS } from './fixtures/cooking';
-import { addCustomDish } from './fixtures/menus';
+import { addCustomDish, OVENS } from './fixtures/menus';
 import { createSnapshot } from './fixtures/surfaces';
 import { THANKSGIVING_SERVE_AT } from './times';
 

@@ -1,9 +1,10 @@
-import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { useSheet } from '@/hooks/use-sheet';
 import { settingsAtom } from '@/store/settings';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
 import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
 import { createRollsDinner } from '@/test/fixtures/alarms';
 import { renderApp, settleApp, showApp } from '@/test/render-app';
@@ -17,10 +18,6 @@ import { AlarmSoundSection } from './alarm-sound-section';
 
 const dinner = createRollsDinner(at(15), [{ title: 'Shape the rolls', durationMin: 20 }]);
 const draft = createSampleDinner('thanksgiving', THANKSGIVING_SERVE_AT);
-
-function pressButton(name: string | RegExp, container = screen) {
-  return settleApp(() => fireEvent.press(container.getByRole('button', { name })));
-}
 
 async function renderComponent(element, setup = {}) {
   jest.useFakeTimers();
@@ -148,7 +145,7 @@ test('Cook Mode reports a failure to schedule, and Try again clears it', async (
 describe('the alarm sound setting', () => {
   test('choosing a sound saves and previews it', async () => {
     const { store, services } = await renderComponent(<AlarmSoundSection />);
-    await settleApp(() => fireEvent.press(screen.getByRole('radio', { name: /^Chime/ })));
+    await pressRadio(/^Chime/);
     expect(store.get(settingsAtom).alarmSound).toBe('chime');
     expect(services.soundPlayer.played).toEqual([{ sound: 'chime', loop: false }]);
   });

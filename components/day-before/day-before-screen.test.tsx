@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/drivers/controls';
 import { createTemplateDinner } from '@/test/fixtures/menus';
 import { renderApp, settleApp } from '@/test/render-app';
 import { getThanksgivingTime } from '@/test/times';
@@ -24,10 +25,10 @@ test('a ticked job stays ticked after a restart', async () => {
 test('the picked time moves the Day before reminder', async () => {
   const app = await renderApp({ url, dinners: [dinner] });
   const reminderAt = new Date(2027, 10, 24, 10, 30).getTime();
-  await settleApp(() => fireEvent.press(screen.getByRole('button', { name: /^Remind me at/ })));
+  await pressButton(/^Remind me at/);
   await settleApp(() => fireEvent(screen.getByTestId('date-time-picker'), 'change', reminderAt));
   if (app.services.dateTimePicker.presentation !== 'dialog') {
-    await settleApp(() => fireEvent.press(screen.getByRole('button', { name: 'Done' })));
+    await pressButton('Done');
   }
   const reminder = app.services.alarmScheduler.getPending().find((alarm) => alarm.kind === 'dayBefore');
   expect(reminder.fireAt).toBe(reminderAt);

@@ -1,11 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import * as z from 'zod/mini';
 
 import { createNumberSchema } from '@/lib/input';
 import { GUEST_RANGE, WEIGHT_RANGE_LB } from '@/lib/model';
-import { pressButton } from '@/test/press-button';
-import { settleApp } from '@/test/render-app';
+import { pressButton, typeText } from '@/test/drivers/controls';
 import { renderInShell } from '@/test/render-in-shell';
 
 import { Button } from '../button';
@@ -16,10 +15,6 @@ const schema = z.object({
   weight: createNumberSchema({ range: WEIGHT_RANGE_LB, unit: 'lb' }),
 });
 const WEIGHT_ERROR = 'Enter a number from 0.5 to 30 lb.';
-
-function typeText(label: string, text: string) {
-  return settleApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function submitWeight(text: string) {
   const onSave = jest.fn();

@@ -4,10 +4,11 @@ import { moveServingTime } from '@/lib/model';
 import { formatCopyLink, formatCopyMessage } from '@/lib/sharing';
 import { HOUR_MS } from '@/lib/time';
 import { dinnersAtom } from '@/store/dinners';
+import { getStoredDinner } from '@/test/drivers/app-state';
+import { pressButton } from '@/test/drivers/controls';
+import { joinAsHelper, JOINED_DINNER_ID } from '@/test/drivers/sharing';
 import { createDinnerWithHelpers, createSharedPlan, getPlanPayload } from '@/test/fixtures/sharing';
-import { pressButton } from '@/test/press-button';
 import { renderApp, settleApp, showApp } from '@/test/render-app';
-import { joinAsHelper, JOINED_DINNER_ID, readDinner } from '@/test/shared-dinner';
 import { startApp } from '@/test/start-app';
 
 const INVITE_URL = 'https://www.icloud.com/share/zone';
@@ -46,7 +47,7 @@ it('applies an update without asking again who the helper is', async () => {
   const update = { ...createSharedPlan(moveServingTime(dinner, dinner.serveAt + HOUR_MS)), revision: 2 };
   const app = await showApp(helper, getCopyPath(getPlanPayload(update)));
   await pressButton('Update my plan');
-  expect(readDinner(app).serveAt).toBe(dinner.serveAt + HOUR_MS);
+  expect(getStoredDinner(app).serveAt).toBe(dinner.serveAt + HOUR_MS);
   expect(app.getPathname()).toBe(`/dinner/${JOINED_DINNER_ID}/timeline`);
 });
 

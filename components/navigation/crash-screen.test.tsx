@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { useDinners } from '@/hooks/use-dinners';
-import { pressButton } from '@/test/press-button';
+import { pressButton } from '@/test/drivers/controls';
 import { settleApp } from '@/test/render-app';
 import { renderInShell } from '@/test/render-in-shell';
 import { THANKSGIVING_SERVE_AT } from '@/test/times';

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { getDinnerAtom } from '@/store/dinners';
 import { savedDishesAtom } from '@/store/saved-dishes';
+import { pressButton, pressRadio, typeText } from '@/test/drivers/controls';
 import { renderApp, settleApp } from '@/test/render-app';
 import { THANKSGIVING_SERVE_AT } from '@/test/times';
 
@@ -19,16 +20,8 @@ function openImport(setup = {}) {
   return renderApp({ url: `${dinnerUrl}/import`, dinners: [dinner], isUnlocked: true, ...setup });
 }
 
-function pressButton(name: string | RegExp, role = 'button') {
-  return settleApp(() => fireEvent.press(screen.getByRole(role, { name })));
-}
-
-function typeText(label: string, text: string) {
-  return settleApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 async function readText(text: string) {
-  await pressButton('Paste text', 'radio');
+  await pressRadio('Paste text');
   await typeText('Recipe text', text);
   await pressButton('Read recipe');
 }

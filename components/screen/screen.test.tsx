@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useToast } from '@/hooks/use-toast';
 import { useUnsavedEditsGuard } from '@/hooks/use-unsaved-edits-guard';
 import { updateSettings } from '@/store/settings-actions';
-import { pressButton } from '@/test/press-button';
+import { pressButton } from '@/test/drivers/controls';
 import { settleApp } from '@/test/render-app';
 import { renderInShell } from '@/test/render-in-shell';
 

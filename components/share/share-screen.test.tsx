@@ -2,21 +2,16 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getPalette } from '@/constants/colors';
 import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
-import { createCatalogDinner } from '@/test/fixtures/catalog';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
 import { createLongDinner } from '@/test/fixtures/export';
-import { createTemplateDinner } from '@/test/fixtures/menus';
-import { pressButton } from '@/test/press-button';
+import { createMenu, createTemplateDinner } from '@/test/fixtures/menus';
 import { renderApp, settleApp } from '@/test/render-app';
 import type { TestSetup } from '@/test/start-app';
 
-const dinner = createCatalogDinner(['buttered-peas']);
+const dinner = createMenu(['buttered-peas']);
 
 function openShare(seededDinner: Dinner = dinner, setup: TestSetup = {}) {
   return renderApp({ url: `/dinner/${seededDinner.id}/share`, dinners: [seededDinner], ...setup });
-}
-
-function selectFormat(name: string) {
-  return settleApp(() => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 it('previews the steps on a page', async () => {
@@ -41,20 +36,20 @@ it('leaves the margins out of the document when the phone applies them', async (
 
 it('shares the previewed page as an image', async () => {
   const app = await openShare();
-  await selectFormat('Image');
+  await pressRadio('Image');
   await pressButton('Share image');
   expect(app.services.shareSheet.images[0].view.current).toHaveProperty('props.testID', 'plan-page');
 });
 
 it('keeps the image light in dark mode', async () => {
   await openShare(dinner, { settings: { appearance: 'dark' } });
-  await selectFormat('Image');
+  await pressRadio('Image');
   expect(screen.getByTestId('plan-page')).toHaveStyle({ backgroundColor: getPalette('light', 'harvest').canvas });
 });
 
 it('shares a long plan as numbered images', async () => {
   const app = await openShare(createLongDinner(19));
-  await selectFormat('Image');
+  await pressRadio('Image');
   await pressButton('Next page');
   await pressButton('Share image 2 of 2');
   expect(app.services.shareSheet.images[0].title).toBe('Dinner plan, Nov 25 (2 of 2)');
@@ -63,7 +58,7 @@ it('shares a long plan as numbered images', async () => {
 
 it('shares the text that it previews, on the phone’s clock', async () => {
   const app = await openShare(dinner, { hourCycle: 24 });
-  await selectFormat('Text');
+  await pressRadio('Text');
   await pressButton('Share text');
   expect(screen.getByText('☐ 15:45 Serve up · 15 min')).toBeOnTheScreen();
   expect(app.services.shareSheet.texts[0].text).toContain('☐ 15:45 Serve up · 15 min');

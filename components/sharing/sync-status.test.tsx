@@ -3,18 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { formatCopyLink } from '@/lib/sharing';
 import { dinnersAtom } from '@/store/dinners';
 import { stopSharing } from '@/store/sharing/hosting';
-import { getPlanPayload } from '@/test/fixtures/sharing';
-import { pressButton } from '@/test/press-button';
-import { settleApp, showApp } from '@/test/render-app';
+import { getStoredPlan } from '@/test/drivers/app-state';
+import { pressButton } from '@/test/drivers/controls';
 import {
   HOST_DINNER,
   joinAsHelper,
   JOINED_DINNER_ID,
   pollPhones,
-  readPlan,
   setOnline,
   startHostAndHelper,
-} from '@/test/shared-dinner';
+} from '@/test/drivers/sharing';
+import { getPlanPayload } from '@/test/fixtures/sharing';
+import { settleApp, showApp } from '@/test/render-app';
 import { startApp } from '@/test/start-app';
 import { getThanksgivingTime } from '@/test/times';
 
@@ -50,7 +50,7 @@ it('lets a helper with a copy confirm the check that their step waits for', asyn
   const helper = await startApp({ now: getThanksgivingTime(15, 32) });
   await showApp(await joinAsHelper(helper, formatCopyLink(getPlanPayload()), 'maya'), COOK_URL);
   await pressButton('It reached 165°F');
-  const check = readPlan(helper).steps.find(
+  const check = getStoredPlan(helper).steps.find(
     (step) => step.isThermometerCheck && step.dishId === HOST_DINNER.dishes[0].id
   );
   expect(check?.doneAt).toBe(getThanksgivingTime(15, 32));

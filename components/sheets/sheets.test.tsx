@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { useSheet } from '@/hooks/use-sheet';
-import { pressButton } from '@/test/press-button';
+import { pressButton } from '@/test/drivers/controls';
 import { settleApp } from '@/test/render-app';
 import { renderInShell } from '@/test/render-in-shell';
 import { getThanksgivingTime, THANKSGIVING_SERVE_AT } from '@/test/times';

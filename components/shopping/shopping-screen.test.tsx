@@ -3,10 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { scaleDinner } from '@/lib/catalog';
 import { DEFAULT_OVEN } from '@/lib/model';
 import { buildShoppingList, setItemChecked } from '@/lib/shopping';
-import { createCatalogDinner } from '@/test/fixtures/catalog';
+import { pressButton } from '@/test/drivers/controls';
+import { createMenu } from '@/test/fixtures/menus';
 import { renderApp, settleApp } from '@/test/render-app';
 
-const dinner = createCatalogDinner(['buttered-peas'], 8);
+const dinner = createMenu(['buttered-peas'], 8);
 const url = `/dinner/${dinner.id}/shopping`;
 const checkedDinner = buildShoppingList(dinner).reduce((result, item) => setItemChecked(result, item, true), dinner);
 
@@ -16,10 +17,6 @@ function openShopping(seededDinner = dinner, isUnlocked = true) {
 
 function getPeasRow() {
   return screen.getByRole('checkbox', { name: /^Frozen peas/ });
-}
-
-function pressButton(name) {
-  return settleApp(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('lists each item with its amount and dishes', async () => {

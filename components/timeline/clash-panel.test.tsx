@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { extendStep, startCooking } from '@/lib/cooking';
-import { getStep, OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
+import { getStoredDinner } from '@/test/drivers/app-state';
+import { pressButton } from '@/test/drivers/controls';
+import { listStepLabels, renderTimeline } from '@/test/drivers/timeline';
+import { getStep } from '@/test/fixtures/cooking';
+import { createHelperCopy } from '@/test/fixtures/helpers';
 import {
   createLargeDinner,
-  createHelperCopy,
   createSolvedThanksgiving,
+  createTemplateDinner,
   createUnsolvableDinner,
-} from '@/test/fixtures/timeline';
-import { pressButton } from '@/test/press-button';
-import { getStoredDinner, listStepLabels, renderTimeline } from '@/test/timeline';
+  OVENS,
+} from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 const thanksgiving = createTemplateDinner('thanksgiving');
@@ -37,7 +39,7 @@ describe('Fix everything', () => {
     await pressButton('Fix everything');
     await pressButton('Cancel');
 
-    expect(getStoredDinner(app, thanksgiving)).toEqual(thanksgiving);
+    expect(getStoredDinner(app)).toEqual(thanksgiving);
   });
 
   it.each(['Undo', 'Undo fix'])('is reverted by "%s"', async (buttonName) => {
@@ -46,7 +48,7 @@ describe('Fix everything', () => {
     await pressButton('Confirm');
     await pressButton(buttonName);
 
-    expect(getStoredDinner(app, sundayRoast)).toEqual(sundayRoast);
+    expect(getStoredDinner(app)).toEqual(sundayRoast);
   });
 
   it('leaves started steps in place while cooking', async () => {
@@ -56,7 +58,7 @@ describe('Fix everything', () => {
     await pressButton('Confirm');
 
     expect(screen.getByText('No clashes')).toBeOnTheScreen();
-    expect(getStep(getStoredDinner(app, cooking)!, 'Roast the turkey').plannedStart).toBe(at(11, 34));
+    expect(getStep(getStoredDinner(app), 'Roast the turkey').plannedStart).toBe(at(11, 34));
   });
 
   it('names the dish that does not fit', async () => {
@@ -105,7 +107,7 @@ describe('single clashes', () => {
     await pressButton('Review');
     await pressButton(/^Restore: Oven clash/);
 
-    expect(getStoredDinner(app, sundayRoast)?.ignoredClashIds).toHaveLength(1);
+    expect(getStoredDinner(app).ignoredClashIds).toHaveLength(1);
   });
 
   it('applies a fix while cooking', async () => {
@@ -136,13 +138,13 @@ describe('in Cook Mode', () => {
 
 describe('a menu of more than 20 dishes', () => {
   it('shows the clash without running the solver', async () => {
-    await renderTimeline(createLargeDinner(3));
+    await renderTimeline(createLargeDinner(27));
 
     expect(screen.getByRole('button', { name: 'Find a fix' })).toBeEnabled();
   });
 
   it('looks for a fix on request', async () => {
-    await renderTimeline(createLargeDinner(3));
+    await renderTimeline(createLargeDinner(27));
     await pressButton('Find a fix');
 
     expect(screen.getByRole('button', { name: /^(Apply|See options)$/ })).toBeEnabled();

@@ -5,12 +5,11 @@ import { startCooking } from '@/lib/cooking';
 import { moveServingTime } from '@/lib/model';
 import { buildPlan } from '@/lib/scheduling';
 import { addCalendarDays } from '@/lib/time';
-import { OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
-import { createSolvedThanksgiving } from '@/test/fixtures/timeline';
-import { pressButton } from '@/test/press-button';
+import { getStoredDinner } from '@/test/drivers/app-state';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
+import { confirmAlarmReadiness, listStepLabels, renderTimeline } from '@/test/drivers/timeline';
+import { createSolvedThanksgiving, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { settleApp } from '@/test/render-app';
-import { confirmAlarmReadiness, getStoredDinner, listStepLabels, renderTimeline, pressRadio } from '@/test/timeline';
 import { getThanksgivingTime as at } from '@/test/times';
 
 const thanksgiving = createTemplateDinner('thanksgiving');
@@ -30,7 +29,7 @@ describe('a plan that starts in the past', () => {
     await pressButton('Push back');
     await pressButton('Use this plan');
 
-    expect(getStoredDinner(app, sundayRoast)).toEqual(moveServingTime(sundayRoast, at(16, 15)));
+    expect(getStoredDinner(app)).toEqual(moveServingTime(sundayRoast, at(16, 15)));
   });
 
   it('replans a forgotten thaw in cold water', async () => {
@@ -48,7 +47,7 @@ describe('a plan that starts in the past', () => {
     await pressRadio(/^Roast from frozen/);
     await pressButton('Use this plan');
 
-    expect(getStoredDinner(app, thanksgiving)).toMatchObject({
+    expect(getStoredDinner(app)).toMatchObject({
       serveAt: thanksgiving.serveAt,
       dishes: expect.arrayContaining([expect.objectContaining({ thawMethod: 'none' })]),
     });
@@ -78,7 +77,7 @@ describe('Start cooking', () => {
     await confirmAlarmReadiness();
 
     expect(app.getPathname()).toBe(`/dinner/${sundayRoast.id}/cook`);
-    expect(buildPlan(getStoredDinner(app, sundayRoast)!, OVENS).clashes).toEqual([]);
+    expect(buildPlan(getStoredDinner(app), OVENS).clashes).toEqual([]);
   });
 
   it('starts with the clashes in place on Keep as is', async () => {
@@ -87,7 +86,7 @@ describe('Start cooking', () => {
     await pressButton('Keep as is');
     await confirmAlarmReadiness();
 
-    const started = getStoredDinner(app, sundayRoast)!;
+    const started = getStoredDinner(app);
     expect(started.status).toBe('cooking');
     expect(buildPlan(started, OVENS).clashes).toEqual(buildPlan(sundayRoast, OVENS).clashes);
   });
@@ -97,7 +96,7 @@ describe('Start cooking', () => {
     await pressButton('Start cooking');
     await pressButton('Close');
 
-    expect(getStoredDinner(app, thanksgiving)?.status).toBe('draft');
+    expect(getStoredDinner(app).status).toBe('draft');
   });
 
   it('goes on to the clashes after a late start is pushed back', async () => {

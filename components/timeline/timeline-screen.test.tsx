@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { startCooking } from '@/lib/cooking';
-import { getStep, OVENS } from '@/test/fixtures/cooking';
-import { createMenu } from '@/test/fixtures/menus';
-import { addHelperSam, createHelperCopy, createSolvedThanksgiving } from '@/test/fixtures/timeline';
-import { pressButton } from '@/test/press-button';
-import { listStepLabels, pressRadio, renderTimeline, TABLET_SIZE } from '@/test/timeline';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
+import { listStepLabels, renderTimeline, TABLET_SIZE } from '@/test/drivers/timeline';
+import { getStep } from '@/test/fixtures/cooking';
+import { addHelperSam, createHelperCopy } from '@/test/fixtures/helpers';
+import { createMenu, createSolvedThanksgiving, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 const dinner = createSolvedThanksgiving();

@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/press-button';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
+import { COOKING_START, HOST_DINNER, pollPhones, setOnline, startHostAndHelper } from '@/test/drivers/sharing';
 import { renderApp, settleApp, showApp } from '@/test/render-app';
-import { HOST_DINNER, COOKING_START, pollPhones, setOnline, startHostAndHelper } from '@/test/shared-dinner';
 
 const url = `/dinner/${HOST_DINNER.id}/together`;
 const HOST_SETUP = { url, now: COOKING_START, dinners: [HOST_DINNER], isUnlocked: true };
 
 async function assignGravyToSam() {
   await pressButton('Gravy, Maya');
-  await settleApp(() => fireEvent.press(screen.getByRole('radio', { name: 'Sam' })));
+  await pressRadio('Sam');
 }
 
 it('shows a free user the unlock offer instead', async () => {

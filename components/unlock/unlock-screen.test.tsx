@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createBillingStandIn } from '@/dev/stand-ins/billing';
 import { PAID_FEATURES } from '@/lib/entitlement';
+import { pressButton } from '@/test/drivers/controls';
 import { renderApp, settleApp } from '@/test/render-app';
 
 import { FEATURE_COPY, GENERAL_PITCH } from './feature-copy';
@@ -10,10 +11,6 @@ import { FEATURE_COPY, GENERAL_PITCH } from './feature-copy';
 const url = '/unlock';
 const BUY_LABEL = 'Unlock for $9.99';
 const SUCCESS_HEADLINE = 'Everything’s unlocked';
-
-function pressButton(name) {
-  return settleApp(() => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 function createStalledBilling(method) {
   return { ...createBillingStandIn(), [method]: () => new Promise(() => {}) };

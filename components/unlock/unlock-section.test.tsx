@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Provider } from 'jotai';
 
+import { pressButton } from '@/test/drivers/controls';
 import { settleApp } from '@/test/render-app';
 import { startApp } from '@/test/start-app';
 
@@ -12,7 +13,7 @@ async function restorePurchase(billingOptions) {
   const { store, services } = await startApp();
   render(<UnlockSection />, { wrapper: ({ children }) => <Provider store={store}>{children}</Provider> });
   services.billing.configure(billingOptions);
-  await settleApp(() => fireEvent.press(screen.getByRole('button', { name: 'Restore purchase' })));
+  await pressButton('Restore purchase');
   return services.billing;
 }
 

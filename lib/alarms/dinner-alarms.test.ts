@@ -1,5 +1,5 @@
-import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { addCustomDish, createMenu, createTemplateDinner } from '@/test/fixtures/menus';
+import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { addCustomDish, createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 import { extendStep, pushBackDinner, startCooking } from '../cooking';

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import {
-  createCatalogDinner,
   createCatalogDish,
   editCatalogStep,
   findCatalogStep,
   listDishVariants,
   listStepKeys,
 } from '@/test/fixtures/catalog';
+import { createMenu } from '@/test/fixtures/menus';
 
 import { CATALOG, configureDish, createCustomDish, describeDish, getDishCapabilities, resetStep } from '.';
 
@@ -215,7 +215,7 @@ describe('waits', () => {
 describe('a custom dish', () => {
   const emptyDish = createCustomDish(
     { name: 'Kugel' },
-    { dinner: createCatalogDinner([]), ovenId: 'main-oven', createId: () => 'kugel' }
+    { dinner: createMenu([]), ovenId: 'main-oven', createId: () => 'kugel' }
   );
   const dish = insertOwnStep(emptyDish, 0, { location: 'oven', tempF: 375 });
 

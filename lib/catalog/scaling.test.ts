@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createCatalogDinner } from '@/test/fixtures/catalog';
+import { createMenu } from '@/test/fixtures/menus';
 
 import { CATALOG, configureDish, scaleDinner } from '.';
 
@@ -16,12 +16,12 @@ describe('scaleDinner', () => {
     ['pork-loin', 10, 5, 1],
     ['roast-chicken', 12, 6, 2],
   ])('sizes %s for %d guests at %d lb × %d', (catalogKey, guests, weightLb, roastCount) => {
-    expect(scaleDinner(createCatalogDinner([catalogKey]), guests).dishes[0]).toMatchObject({ weightLb, roastCount });
+    expect(scaleDinner(createMenu([catalogKey]), guests).dishes[0]).toMatchObject({ weightLb, roastCount });
   });
 
   it('feeds every guest with roasts that stores sell', () => {
     const property = fc.property(fc.constantFrom(...roastEntries), guestCounts, ({ key, roast }, guests) => {
-      const [{ weightLb, roastCount }] = scaleDinner(createCatalogDinner([key]), guests).dishes;
+      const [{ weightLb, roastCount }] = scaleDinner(createMenu([key]), guests).dishes;
       expect(weightLb * roastCount).toBeGreaterThanOrEqual(roast.poundsPerGuest * guests);
       expect(weightLb).toBeLessThanOrEqual(roast.maxWeightLb);
     });
@@ -29,7 +29,7 @@ describe('scaleDinner', () => {
   });
 
   it('gives the same dinner whatever guest count came before', () => {
-    const dinner = createCatalogDinner(['whole-turkey', 'mashed-potatoes']);
+    const dinner = createMenu(['whole-turkey', 'mashed-potatoes']);
     const property = fc.property(guestCounts, guestCounts, (earlierGuests, guests) => {
       expect(scaleDinner(scaleDinner(dinner, earlierGuests), guests)).toEqual(scaleDinner(dinner, guests));
     });
@@ -37,17 +37,17 @@ describe('scaleDinner', () => {
   });
 
   it('leaves the steps of a side unchanged', () => {
-    const dinner = createCatalogDinner(['mashed-potatoes']);
+    const dinner = createMenu(['mashed-potatoes']);
     expect(scaleDinner(dinner, 40).dishes).toEqual(dinner.dishes);
   });
 
   it('clamps the guest count', () => {
-    expect([0, 99].map((guests) => scaleDinner(createCatalogDinner([]), guests).guests)).toEqual([1, 40]);
+    expect([0, 99].map((guests) => scaleDinner(createMenu([]), guests).guests)).toEqual([1, 40]);
   });
 });
 
 describe('a weight already bought', () => {
-  const dinner = createCatalogDinner(['whole-turkey'], 8);
+  const dinner = createMenu(['whole-turkey'], 8);
   const editedDinner = { ...dinner, dishes: [configureDish(dinner.dishes[0], { weightLb: 16 })] };
 
   it('is kept when the cook entered it', () => {

@@ -1,5 +1,6 @@
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, getStart, getState, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { getLatenessMin, reopenStep } from './complete-step';

@@ -1,5 +1,5 @@
-import { createCookingThanksgiving, getState, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
+import { createCookingThanksgiving, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { resolveAllClashes } from '../scheduling';

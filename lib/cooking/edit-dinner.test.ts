@@ -1,7 +1,8 @@
 import { configureDish } from '../catalog';
 import { DEFAULT_OVEN, moveServingTime } from '../model';
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, getStart, getStep, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getStep } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { stopCooking } from './cooking-status';

@@ -1,5 +1,6 @@
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { extendStep } from './extend-step';

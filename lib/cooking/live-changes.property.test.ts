@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { configureDish } from '../catalog';
 import { TEMPLATE_IDS } from '../model';
 import { buildPlan, hasTemperatureConflict } from '../scheduling';
-import { getState, OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
+import { getState } from '@/test/fixtures/cooking';
+import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { completeStep, editDinner, extendStep, pushBackDinner, startCooking, undoChange } from './index';

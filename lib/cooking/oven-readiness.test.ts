@@ -1,8 +1,8 @@
 import { TEMPLATE_IDS } from '../model';
 import { buildPlan, resolveAllClashes } from '../scheduling';
 import { MINUTE_MS } from '../time';
-import { getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { createMenu, createTemplateDinner } from '@/test/fixtures/menus';
+import { getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { findUnreadyOvenSteps } from '@/test/fixtures/plan-validator';
 import { getThanksgivingTime as getTime } from '@/test/times';
 

@@ -1,5 +1,6 @@
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { getPutAwayDeadline } from './put-away';

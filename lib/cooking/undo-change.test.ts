@@ -1,4 +1,5 @@
-import { createCookingThanksgiving, getStart, getState, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getState, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { pushBackDinner } from './push-back';

@@ -1,7 +1,7 @@
-import { createEmptyDinner } from '@/test/editing';
-import { createCookingThanksgiving, getStart, markDone, OVENS } from '@/test/fixtures/cooking';
-import { createHelperCopy } from '@/test/fixtures/dinner-list';
-import { createTemplateDinner } from '@/test/fixtures/menus';
+import { createCookingThanksgiving, getStart, markDone } from '@/test/fixtures/cooking';
+import { createEmptyDinner } from '@/test/fixtures/editing';
+import { createHelperCopy } from '@/test/fixtures/helpers';
+import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { DEFAULT_NOW, getThanksgivingTime } from '@/test/times';
 
 import type { Dinner } from '../model';

@@ -1,9 +1,12 @@
-import { createEmptyDish, createId, createTestDinner, expectEdited, findStep, STEP_VALUES } from '../../test/editing';
+import { getCatalogStep } from '@/test/fixtures/catalog';
+import { createEmptyDish, createId, expectEdited, STEP_VALUES } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
+
 import { DEFAULT_OVEN } from '../model';
 import { createAppliance, moveDishesOffAppliance, moveDishToAppliance } from './appliances';
 import { addStep } from './steps';
 
-const dinner = createTestDinner('sunday-roast');
+const dinner = createTemplateDinner('sunday-roast');
 const [chicken, potatoes] = dinner.dishes;
 const secondOven = createAppliance('oven', [DEFAULT_OVEN], createId);
 
@@ -23,7 +26,7 @@ test('only the dishes of a deleted oven move, to the main oven', () => {
 test('a dish that leaves a deleted air fryer gets its oven time back', () => {
   const airFryer = createAppliance('airFryer', [], createId);
   const [moved] = deleteAppliance(airFryer, [moveDishToAppliance(potatoes, airFryer)]).movedDishes;
-  expect(findStep(moved, 'cook')).toEqual(findStep(potatoes, 'cook'));
+  expect(getCatalogStep(moved, 'cook')).toEqual(getCatalogStep(potatoes, 'cook'));
 });
 
 test('a step written for a deleted microwave moves to the stovetop', () => {

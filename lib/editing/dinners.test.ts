@@ -1,4 +1,7 @@
-import { createId, createTestDinner, expectEdited, findStep } from '../../test/editing';
+import { getCatalogStep } from '@/test/fixtures/catalog';
+import { createId, expectEdited } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
+
 import { DEFAULT_NOW } from '../../test/times';
 import { configureDish } from '../catalog';
 import { DEFAULT_OVEN } from '../model';
@@ -8,7 +11,7 @@ import { addHelper, assignDish } from './helpers';
 import { updateStep } from './steps';
 
 const appliances = [DEFAULT_OVEN];
-const thanksgiving = createTestDinner('thanksgiving');
+const thanksgiving = createTemplateDinner('thanksgiving');
 const duplicateAt = (dinner, now) => duplicateDinner(dinner, { now, appliances, createId });
 
 function listIds(dinner) {
@@ -50,9 +53,9 @@ test('a helper keeps their steps in a duplicate, but has to join again', () => {
 
 test('an edited step in a duplicate survives a change of weight', () => {
   const [turkey] = thanksgiving.dishes;
-  const edited = expectEdited(updateStep(turkey, findStep(turkey, 'cook').id, { durationMin: 240 }, createId));
+  const edited = expectEdited(updateStep(turkey, getCatalogStep(turkey, 'cook').id, { durationMin: 240 }, createId));
   const [copy] = duplicateAt({ ...thanksgiving, dishes: [edited] }, DEFAULT_NOW).dishes;
-  expect(findStep(configureDish(copy, { weightLb: 20 }), 'cook').durationMin).toBe(240);
+  expect(getCatalogStep(configureDish(copy, { weightLb: 20 }), 'cook').durationMin).toBe(240);
 });
 
 test('a past Thanksgiving is duplicated onto the next one', () => {
@@ -65,7 +68,7 @@ test.each([
   ['an upcoming dinner', DEFAULT_NOW, new Date(2027, 11, 2, 16)],
   ['a past dinner, across a daylight-saving change,', new Date(2028, 3, 3).getTime(), new Date(2028, 3, 6, 16)],
 ])('%s keeps its weekday and clock time', (_name, now, expected) => {
-  expect(new Date(duplicateAt(createTestDinner('sunday-roast'), now).serveAt)).toEqual(expected);
+  expect(new Date(duplicateAt(createTemplateDinner('sunday-roast'), now).serveAt)).toEqual(expected);
 });
 
 test('a duplicate leaves time to thaw', () => {

@@ -1,4 +1,6 @@
-import { createEmptyDish, createId, createTestDinner, createTestDish, expectEdited } from '../../test/editing';
+import { createDishForDinner, createEmptyDish, createId, expectEdited } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
+
 import { getThanksgivingTime } from '../../test/times';
 import { MAX_COURSE_COUNT, MAX_DISH_COUNT, MAX_INGREDIENT_COUNT } from '../model';
 import { HOUR_MS } from '../time';
@@ -7,7 +9,7 @@ import { addDish, getCourseDishes, moveDishToCourse, removeDish, renameDish, reo
 import { addHelper, assignDish, countAssignedSteps, removeHelper, renameHelper } from './helpers';
 import { addIngredients } from './ingredients';
 
-const dinner = createTestDinner('sunday-roast');
+const dinner = createTemplateDinner('sunday-roast');
 const [chicken, potatoes, carrots, gravy] = dinner.dishes;
 const dessertValues = { name: ' Dessert ', serveAt: dinner.serveAt + HOUR_MS };
 const withDessert = expectEdited(addCourse(dinner, dessertValues, createId));
@@ -15,7 +17,7 @@ const [mainCourse, dessertCourse] = withDessert.courses;
 
 describe('dishes', () => {
   test('a dish from another dinner joins the end of the main course', () => {
-    const { dishes } = expectEdited(addDish(dinner, createTestDish('dinner-rolls')));
+    const { dishes } = expectEdited(addDish(dinner, createDishForDinner('dinner-rolls')));
     expect(dishes[4]).toMatchObject({ dinnerId: dinner.id, courseId: mainCourse.id, order: 4 });
   });
 

@@ -1,4 +1,6 @@
-import { createEmptyDish, createId, createTestDish, expectEdited, findStep, STEP_VALUES } from '../../test/editing';
+import { getCatalogStep } from '@/test/fixtures/catalog';
+import { createDishForDinner, createEmptyDish, createId, expectEdited, STEP_VALUES } from '@/test/fixtures/editing';
+
 import { getMeatKind, isMeatRaw, setMeatKind } from './meat';
 import { findIncompleteDishRefusal } from './step-rules';
 import { addStep, moveStep, updateStep } from './steps';
@@ -49,6 +51,6 @@ test('a meat without a cooking step is incomplete', () => {
 });
 
 test('a roast is raw until its check', () => {
-  const dish = createTestDish('prime-rib');
-  expect(['cook', 'rest'].map((key) => isMeatRaw(dish, findStep(dish, key).id))).toEqual([true, false]);
+  const dish = createDishForDinner('prime-rib');
+  expect(['cook', 'rest'].map((key) => isMeatRaw(dish, getCatalogStep(dish, key).id))).toEqual([true, false]);
 });

@@ -1,4 +1,6 @@
-import { createEmptyDish, createId, createTestDinner, expectEdited, STEP_VALUES } from '../../test/editing';
+import { createEmptyDish, createId, expectEdited, STEP_VALUES } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
+
 import { renameDish } from './dishes';
 import { addSavedDish, createDishFromSaved, MAX_SAVED_DISH_COUNT, searchSavedDishes } from './saved-dishes';
 import { addStep } from './steps';
@@ -23,7 +25,7 @@ test('saving past the limit is refused', () => {
 });
 
 test('each use of a saved dish has its own step ids', () => {
-  const options = { dinner: createTestDinner('sunday-roast'), ovenId: 'oven', createId };
+  const options = { dinner: createTemplateDinner('sunday-roast'), ovenId: 'oven', createId };
   const [first, second] = [0, 1].map(() => createDishFromSaved(savedDishes[0], options));
   expect(first.steps[0].id).not.toBe(second.steps[0].id);
 });

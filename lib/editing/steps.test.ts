@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { createEmptyDish, createId, createTestDish, expectEdited, findStep, STEP_VALUES } from '../../test/editing';
+import { getCatalogStep } from '@/test/fixtures/catalog';
+import { createDishForDinner, createEmptyDish, createId, expectEdited, STEP_VALUES } from '@/test/fixtures/editing';
+
 import { configureDish, resetStep } from '../catalog';
 import { MAX_STEP_COUNT } from '../model';
 import { isHeatedStep } from '../scheduling';
@@ -10,8 +12,8 @@ import { shiftId } from './ordering';
 import { findStartedStepRefusal, getPhaseIndex } from './step-rules';
 import { addStep, moveStep, removeStep, reorderSteps, restoreRemovedSteps, updateStep } from './steps';
 
-const turkey = configureDish(createTestDish('whole-turkey'), { weightLb: 16, frozen: true });
-const getStepId = (key) => findStep(turkey, key).id;
+const turkey = configureDish(createDishForDinner('whole-turkey'), { weightLb: 16, frozen: true });
+const getStepId = (key) => getCatalogStep(turkey, key).id;
 const listKeys = (dish) => dish.steps.map((step) => step.catalogStepKey ?? step.title);
 const updateTurkey = (key, changes) => expectEdited(updateStep(turkey, getStepId(key), changes, createId));
 const addToTurkey = (values) => expectEdited(addStep(turkey, { ...STEP_VALUES, ...values }, createId));
@@ -23,35 +25,35 @@ describe('updateStep', () => {
     [{ tempF: 100 }, { tempF: 150 }],
     [{ tempF: 900 }, { tempF: 550 }],
   ])('clamps %j', (changes, expected) => {
-    expect(findStep(updateTurkey('cook', changes), 'cook')).toMatchObject(expected);
+    expect(getCatalogStep(updateTurkey('cook', changes), 'cook')).toMatchObject(expected);
   });
 
   test('lets a thaw exceed 1440 minutes', () => {
-    expect(findStep(updateTurkey('thaw', { durationMin: 5 * DAY_MIN }), 'thaw').durationMin).toBe(5 * DAY_MIN);
+    expect(getCatalogStep(updateTurkey('thaw', { durationMin: 5 * DAY_MIN }), 'thaw').durationMin).toBe(5 * DAY_MIN);
   });
 
   test('keeps an edited time through a change of weight', () => {
     const heavier = configureDish(updateTurkey('cook', { durationMin: 240 }), { weightLb: 20 });
-    expect(findStep(heavier, 'cook').durationMin).toBe(240);
+    expect(getCatalogStep(heavier, 'cook').durationMin).toBe(240);
   });
 
   test('leaves the time following the weight when only the title changed', () => {
     const heavier = configureDish(updateTurkey('cook', { title: 'Roast the bird' }), { weightLb: 20 });
-    expect(findStep(heavier, 'cook')).toMatchObject({ title: 'Roast the bird', durationMin: 254 });
+    expect(getCatalogStep(heavier, 'cook')).toMatchObject({ title: 'Roast the bird', durationMin: 254 });
   });
 
   test('an edit can be reset', () => {
     const reset = resetStep(updateTurkey('cook', { durationMin: 240, tempF: 350 }), getStepId('cook'));
-    expect(findStep(reset, 'cook')).toMatchObject({ durationMin: 206, tempF: 325 });
+    expect(getCatalogStep(reset, 'cook')).toMatchObject({ durationMin: 206, tempF: 325 });
   });
 
   test('moves the check to the temperature of its roast', () => {
-    expect(findStep(updateTurkey('cook', { tempF: 350 }), 'check').tempF).toBe(350);
+    expect(getCatalogStep(updateTurkey('cook', { tempF: 350 }), 'check').tempF).toBe(350);
   });
 
   test('ignores a lower target or another title for a check', () => {
-    const check = findStep(updateTurkey('check', { targetTempF: 120, title: 'Check for 120°F' }), 'check');
-    expect(check).toMatchObject({ targetTempF: 165, title: findStep(turkey, 'check').title });
+    const check = getCatalogStep(updateTurkey('check', { targetTempF: 120, title: 'Check for 120°F' }), 'check');
+    expect(check).toMatchObject({ targetTempF: 165, title: getCatalogStep(turkey, 'check').title });
   });
 });
 

@@ -1,14 +1,14 @@
-import { createCatalogDinner } from '@/test/fixtures/catalog';
 import { createCookingThanksgiving, markDone } from '@/test/fixtures/cooking';
-import { assignHelpers, createLongDinner, createResolvedThanksgiving } from '@/test/fixtures/export';
-import { createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
+import { createLongDinner } from '@/test/fixtures/export';
+import { assignHelpers } from '@/test/fixtures/helpers';
+import { createMenu, createSolvedThanksgiving, createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
 import { getThanksgivingTime } from '@/test/times';
 
 import { DEFAULT_OVEN } from '../model';
 import { buildPlan } from '../scheduling';
 import { buildExportModel } from './export-model';
 
-const thanksgiving = createResolvedThanksgiving();
+const thanksgiving = createSolvedThanksgiving();
 
 function buildModel(dinner = thanksgiving, appliances = [DEFAULT_OVEN]) {
   return buildExportModel(dinner, buildPlan(dinner, appliances));
@@ -97,5 +97,5 @@ it('counts the dishes that a long menu leaves out', () => {
 });
 
 it('has no days for an empty menu', () => {
-  expect(buildModel(createCatalogDinner([])).days).toEqual([]);
+  expect(buildModel(createMenu([])).days).toEqual([]);
 });

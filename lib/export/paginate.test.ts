@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
-import { createCatalogDinner } from '@/test/fixtures/catalog';
-import { createLongDinner, createResolvedThanksgiving } from '@/test/fixtures/export';
-import { createMenuArbitrary } from '@/test/fixtures/menus';
+import { createLongDinner } from '@/test/fixtures/export';
+import { createMenu, createMenuArbitrary, createSolvedThanksgiving } from '@/test/fixtures/menus';
 
 import { DEFAULT_OVEN, type Dinner } from '../model';
 import { buildPlan } from '../scheduling';
@@ -24,12 +23,12 @@ it('keeps every row, in order and under its own date', () => {
 });
 
 it('sets a short plan in one column of large type', () => {
-  const [page] = paginateExport(buildModel(createCatalogDinner(['buttered-peas'])));
+  const [page] = paginateExport(buildModel(createMenu(['buttered-peas'])));
   expect(page).toMatchObject({ fontSize: 18, columns: [expect.anything()] });
 });
 
 it('repeats the date at the top of a column that continues a day', () => {
-  const [page] = paginateExport(buildModel(createResolvedThanksgiving()));
+  const [page] = paginateExport(buildModel(createSolvedThanksgiving()));
   expect(page.columns[1][0]).toMatchObject({ date: 'Thursday, November 25', caption: 'Continued' });
 });
 
@@ -39,5 +38,5 @@ it('numbers the pages of a long plan', () => {
 });
 
 it('gives an empty plan one page without columns', () => {
-  expect(paginateExport(buildModel(createCatalogDinner([])))).toMatchObject([{ columns: [] }]);
+  expect(paginateExport(buildModel(createMenu([])))).toMatchObject([{ columns: [] }]);
 });

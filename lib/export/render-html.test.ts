@@ -1,13 +1,14 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { createResolvedThanksgiving, replaceUserText } from '@/test/fixtures/export';
+import { replaceUserText } from '@/test/fixtures/export';
+import { createSolvedThanksgiving } from '@/test/fixtures/menus';
 
 import { DEFAULT_OVEN } from '../model';
 import { buildPlan } from '../scheduling';
 import { renderPlanHtml, type HtmlOptions } from './render-html';
 
 const MARKUP = `</title><img src="x"><script>'&amp;`;
-const thanksgiving = createResolvedThanksgiving();
+const thanksgiving = createSolvedThanksgiving();
 
 function renderHtml(dinner = thanksgiving, options: HtmlOptions = {}) {
   return renderPlanHtml(dinner, buildPlan(dinner, [DEFAULT_OVEN]), options);

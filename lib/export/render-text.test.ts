@@ -1,10 +1,11 @@
-import { createResolvedThanksgiving, replaceUserText } from '@/test/fixtures/export';
+import { replaceUserText } from '@/test/fixtures/export';
+import { createSolvedThanksgiving } from '@/test/fixtures/menus';
 
 import { DEFAULT_OVEN } from '../model';
 import { buildPlan } from '../scheduling';
 import { renderPlanText } from './render-text';
 
-const thanksgiving = createResolvedThanksgiving();
+const thanksgiving = createSolvedThanksgiving();
 const plan = buildPlan(thanksgiving, [DEFAULT_OVEN]);
 
 function renderWithUserText(text: string) {

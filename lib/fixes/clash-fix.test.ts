@@ -4,13 +4,11 @@ import { extendStep, startCooking } from '@/lib/cooking';
 import { DEFAULT_OVEN, moveServingTime, type Appliance, type Dinner } from '@/lib/model';
 import { resolveAllClashes, type ResolveOptions } from '@/lib/scheduling';
 import { kitchenArbitrary } from '@/test/fixtures/kitchens';
-import { addCustomDish, createMenu, createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
+import { addCustomDish, createMenu, createTemplateDinner, OVENS, SECOND_OVEN } from '@/test/fixtures/menus';
 import { editStep, getSpan, planDinner } from '@/test/fixtures/plan-steps';
 import { findDishViolations, findTemperatureConflicts } from '@/test/fixtures/plan-validator';
 import { getThanksgivingTime } from '@/test/times';
 import { describeSuggestion, ignoreClash, restoreClash, suggestClashFix } from '.';
-
-const OVENS = [DEFAULT_OVEN];
 const turkeyAndRolls = createMenu([['whole-turkey', { weightLb: 16 }], 'dinner-rolls']);
 const tenderloin = createMenu(['beef-tenderloin', 'scalloped-potatoes']);
 

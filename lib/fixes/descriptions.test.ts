@@ -1,11 +1,9 @@
-import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
+import type { Dinner } from '@/lib/model';
 import { resolveAllClashes, type ResolveOptions } from '@/lib/scheduling';
 import type { HourCycle } from '@/lib/time';
-import { addCustomDish, createMenu, createTemplateDinner } from '@/test/fixtures/menus';
+import { addCustomDish, createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { editStep, planDinner } from '@/test/fixtures/plan-steps';
 import { describeChanges, describeClash, summarizeClashes } from '.';
-
-const OVENS = [DEFAULT_OVEN];
 
 function describeFirstClash(dinner: Dinner, hourCycle: HourCycle = 12) {
   const plan = planDinner(dinner);

@@ -1,11 +1,9 @@
 import { startCooking } from '@/lib/cooking';
-import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
+import type { Dinner } from '@/lib/model';
 import { resolveAllClashes, type ResolveOptions } from '@/lib/scheduling';
-import { addCustomDish, createMenu } from '@/test/fixtures/menus';
+import { addCustomDish, createMenu, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime } from '@/test/times';
 import { describeHelp, describeUnplacedDishes, findHelp } from '.';
-
-const OVENS = [DEFAULT_OVEN];
 
 function listHelp(dinner: Dinner, options?: ResolveOptions) {
   const helps = findHelp(resolveAllClashes(dinner, OVENS, options), OVENS, options);

@@ -1,13 +1,11 @@
 import { completeStep, startCooking } from '@/lib/cooking';
-import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
+import type { Dinner } from '@/lib/model';
 import { addCalendarDays } from '@/lib/time';
-import { addCustomDish, createMenu, createTemplateDinner } from '@/test/fixtures/menus';
+import { addCustomDish, createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getPlanStep, planDinner } from '@/test/fixtures/plan-steps';
 import { findViolations } from '@/test/fixtures/plan-validator';
 import { DEFAULT_NOW, getThanksgivingTime, THANKSGIVING_SERVE_AT } from '@/test/times';
 import { findLateStart, suggestServingTimes, suggestThawRescues } from '.';
-
-const OVENS = [DEFAULT_OVEN];
 const MORNING = getThanksgivingTime(7);
 const frozenTurkey = createMenu([['whole-turkey', { weightLb: 16, frozen: true }]]);
 const chickenAndPie = createMenu(['roast-chicken', 'pumpkin-pie']);

@@ -1,3 +1,5 @@
+import { createSequentialIds } from '@/dev/sequential-ids';
+
 import { createDinner, DEFAULT_OVEN, dishSchema } from '../model';
 import { buildPlan, getHold, getWaitPoints } from '../scheduling';
 import { createImportedDish } from './create-dish';
@@ -5,8 +7,7 @@ import { createRecipeDraft } from './create-draft';
 import { saveDraftStep, setDraftWeight, type RecipeDraft } from './draft';
 import { parseRecipeText } from './parse-recipe';
 
-let idCount = 0;
-const createId = () => `id-${(idCount += 1)}`;
+const createId = createSequentialIds('id');
 const dinner = createDinner({ name: 'Dinner', serveAt: new Date(2027, 10, 25, 16).getTime(), createId });
 
 function createDraft(ingredients: string[], ...steps: string[]) {

@@ -1,11 +1,12 @@
+import { createSequentialIds } from '@/dev/sequential-ids';
+
 import { listThermometerChecks } from './create-dish';
 import { createRecipeDraft } from './create-draft';
 import { parseRecipeText } from './parse-recipe';
 
 function createDraft(ingredient: string, steps: string[]) {
-  let idCount = 0;
   const text = ['Family dish', 'Ingredients', ingredient, 'Method', ...steps].join('\n');
-  return createRecipeDraft(parseRecipeText(text)!, { guests: 8, createId: () => `id-${(idCount += 1)}` });
+  return createRecipeDraft(parseRecipeText(text)!, { guests: 8, createId: createSequentialIds('id') });
 }
 
 /** The source text of each step that a thermometer check follows. */

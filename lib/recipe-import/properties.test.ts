@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { createSequentialIds } from '@/dev/sequential-ids';
+
 import { createDinner, DEFAULT_OVEN, STEP_DURATION_RANGE_MIN } from '../model';
 import { buildPlan } from '../scheduling';
 import {
@@ -33,8 +35,7 @@ function joinTokens(tokens: string[]) {
   return fc.array(token, { maxLength: 60, size: 'max' }).map((parts) => parts.join(' '));
 }
 
-let idCount = 0;
-const createId = () => `id-${(idCount += 1)}`;
+const createId = createSequentialIds('id');
 
 describe('on any input', () => {
   it('parseInstruction gives positive whole numbers or null', () => {

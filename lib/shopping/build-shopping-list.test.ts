@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createCatalogDinner } from '@/test/fixtures/catalog';
+import { createMenu } from '@/test/fixtures/menus';
 
 import { CATALOG, configureDish, scaleDinner } from '../catalog';
 import { buildShoppingList, clearShoppingChecks, renderShoppingText, setItemChecked } from '.';
@@ -8,7 +8,7 @@ import { toBaseQuantity } from './units';
 
 /** A dinner for 8 with one dish for each `[qty, unit, name]`. */
 function createIngredientDinner(...ingredients) {
-  const dinner = createCatalogDinner(ingredients.map(() => 'gravy'));
+  const dinner = createMenu(ingredients.map(() => 'gravy'));
   const dishes = ingredients.map(([qty, unit, name], index) => {
     const dish = dinner.dishes[index];
     return {
@@ -66,18 +66,18 @@ describe('totals', () => {
   });
 
   it('starts with the roasts', () => {
-    const [item] = buildShoppingList(createCatalogDinner(['gravy', 'whole-turkey'], 20));
+    const [item] = buildShoppingList(createMenu(['gravy', 'whole-turkey'], 20));
     expect(item).toMatchObject({ name: 'Whole turkey', qty: 25, unit: 'lb', quantityText: '2 × 12.5 lb' });
   });
 
   it('says how long a frozen roast needs to thaw', () => {
-    const dinner = createCatalogDinner(['whole-turkey']);
+    const dinner = createMenu(['whole-turkey']);
     const dishes = [configureDish(dinner.dishes[0], { weightLb: 16, frozen: true })];
     expect(buildShoppingList({ ...dinner, dishes })[0].note).toBe('Frozen, needs 4 days to thaw');
   });
 
   it('has one row for each catalog ingredient', () => {
-    const names = buildShoppingList(createCatalogDinner(CATALOG.map((entry) => entry.key))).map((item) => item.name);
+    const names = buildShoppingList(createMenu(CATALOG.map((entry) => entry.key))).map((item) => item.name);
     expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
   });
 });
@@ -93,7 +93,7 @@ describe('for any menu', () => {
 
   it('totals are proportional to the guest count', () => {
     const property = fc.property(menus, guestCounts, (keys, guests) => {
-      const dinner = createCatalogDinner(keys, 1);
+      const dinner = createMenu(keys, 1);
       for (const item of buildShoppingList(scaleDinner(dinner, guests))) {
         expect(toBaseQuantity(item).amount).toBeCloseTo(getAmount(dinner, item.key) * guests);
       }
@@ -103,7 +103,7 @@ describe('for any menu', () => {
 
   it('totals are the sums of the dishes', () => {
     const property = fc.property(menus, guestCounts, (keys, guests) => {
-      const dinner = createCatalogDinner(keys, guests);
+      const dinner = createMenu(keys, guests);
       for (const item of buildShoppingList(dinner)) {
         const amounts = dinner.dishes.map((dish) => getAmount({ ...dinner, dishes: [dish] }, item.key));
         expect(toBaseQuantity(item).amount).toBeCloseTo(amounts.reduce((sum, amount) => sum + amount));

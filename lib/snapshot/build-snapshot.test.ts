@@ -2,11 +2,11 @@ import { deflateRawSync } from 'node:zlib';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { createRollsDinner } from '@/test/fixtures/alarms';
-import { createCookingThanksgiving, getStart, getState, OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
+import { createCookingThanksgiving, getStart, getState } from '@/test/fixtures/cooking';
+import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import {
   applyLongestNames,
-  createLargestDinner,
+  createStaggeredDinner,
   createSnapshot,
   getCardAt,
   getCardsAt,
@@ -29,7 +29,7 @@ function listMinutes(start: number, end: number) {
   return Array.from({ length: (end - start) / MINUTE_MS }, (_, index) => start + index * MINUTE_MS);
 }
 
-function assignDish(dinner: Dinner, shortName: string, assigneeId: string): Dinner {
+function assignToJoinedHelper(dinner: Dinner, shortName: string, assigneeId: string): Dinner {
   const dishes = dinner.dishes.map((dish) =>
     dish.shortName === shortName ? { ...dish, steps: dish.steps.map((step) => ({ ...step, assigneeId })) } : dish
   );
@@ -166,7 +166,7 @@ describe('two dinners', () => {
 });
 
 describe('cook together', () => {
-  const shared = assignDish(draft, 'rolls', 'sam');
+  const shared = assignToJoinedHelper(draft, 'rolls', 'sam');
   const copy = { ...shared, membership: { helperId: 'sam', appliances: OVENS } };
 
   function listLabels(dinner: Dinner) {
@@ -206,7 +206,7 @@ describe('limits', () => {
   it('expires early and fits a 64 KB watch transfer for the largest dinner with the longest names', () => {
     let seed = 1;
     const getCharacter = () => String.fromCharCode(97 + ((seed = (seed * 48271) % 2147483647) % 26));
-    const dinner = startCooking(applyLongestNames(createLargestDinner(draft), getCharacter), OVENS, { now: at(9) });
+    const dinner = startCooking(applyLongestNames(createStaggeredDinner(draft), getCharacter), OVENS, { now: at(9) });
 
     const snapshot = createSnapshot([dinner], at(9));
 

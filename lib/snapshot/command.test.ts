@@ -1,4 +1,5 @@
-import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { createDoneCommand, createSnapshot } from '@/test/fixtures/surfaces';
 import { getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '@/test/times';
 

@@ -1,5 +1,6 @@
 import { createRollsDinner } from '@/test/fixtures/alarms';
-import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { createSnapshot, getCardAt, getCardsAt, getCurrentCard, SNAPSHOT_OPTIONS } from '@/test/fixtures/surfaces';
 import { getThanksgivingTime as at } from '@/test/times';
 

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 
-import { OVENS } from '@/test/fixtures/cooking';
-import { createMenuArbitrary } from '@/test/fixtures/menus';
-import { createLargeDinner, createSolvedThanksgiving } from '@/test/fixtures/timeline';
+import { createLargeDinner, createMenuArbitrary, createSolvedThanksgiving, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 import type { Dinner, StepPhase } from '../model';
@@ -35,7 +33,7 @@ describe('layOutLanes', () => {
   });
 
   it('grows wider than the screen for a large menu', () => {
-    expect(layOutPhase(createLargeDinner(3)).width).toBeGreaterThan(1076);
+    expect(layOutPhase(createLargeDinner(27)).width).toBeGreaterThan(1076);
   });
 
   it('draws a thaw of several days as one short block', () => {

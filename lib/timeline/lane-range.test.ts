@@ -1,5 +1,4 @@
-import { OVENS } from '@/test/fixtures/cooking';
-import { createSolvedThanksgiving } from '@/test/fixtures/timeline';
+import { createSolvedThanksgiving, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 import { buildPlan } from '../scheduling';

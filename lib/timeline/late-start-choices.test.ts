@@ -1,5 +1,4 @@
-import { OVENS } from '@/test/fixtures/cooking';
-import { createMenu, createTemplateDinner } from '@/test/fixtures/menus';
+import { createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 import { findLateStart } from '../fixes';

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
-import { OVENS } from '@/test/fixtures/cooking';
-import { createMenu, createMenuArbitrary, createTemplateDinner } from '@/test/fixtures/menus';
-import { createLargeDinner, createSolvedThanksgiving } from '@/test/fixtures/timeline';
+import {
+  createLargeDinner,
+  createMenu,
+  createMenuArbitrary,
+  createSolvedThanksgiving,
+  createTemplateDinner,
+  OVENS,
+} from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 import type { Dinner } from '../model';
@@ -56,7 +61,7 @@ describe('layOutOvenChart', () => {
   });
 
   it('counts the dishes beyond the tenth row', () => {
-    const layout = layOutOvenChart(getLastChart(createLargeDinner(3)), WIDTH);
+    const layout = layOutOvenChart(getLastChart(createLargeDinner(27)), WIDTH);
     expect([layout.rows.length, layout.hiddenRowCount]).toEqual([10, 5]);
   });
 

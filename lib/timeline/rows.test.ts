@@ -1,6 +1,5 @@
-import { OVENS } from '@/test/fixtures/cooking';
-import { createMenu } from '@/test/fixtures/menus';
-import { addHelperSam, createHelperCopy, createSolvedThanksgiving } from '@/test/fixtures/timeline';
+import { addHelperSam, createHelperCopy } from '@/test/fixtures/helpers';
+import { createMenu, createSolvedThanksgiving, OVENS } from '@/test/fixtures/menus';
 
 import { buildPlan } from '../scheduling';
 import { filterSteps, HOST_ID, listPeople, MATCH_ALL } from './filter-steps';

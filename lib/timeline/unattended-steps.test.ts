@@ -1,4 +1,5 @@
-import { createCookingThanksgiving, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStep, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 
 import { buildPlan } from '../scheduling';
 import { listUnattendedSteps } from './unattended-steps';

@@ -1,7 +1,8 @@
 import { moveServingTime } from '@/lib/model';
 import { addCalendarDays, MINUTE_MS } from '@/lib/time';
+import { getPendingTimes, setAppTime } from '@/test/drivers/app-state';
 import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
-import { createRollsDinner, getPendingTimes, setAppTime } from '@/test/fixtures/alarms';
+import { createRollsDinner } from '@/test/fixtures/alarms';
 import { flushPromises, restartApp, startApp } from '@/test/start-app';
 import { getThanksgivingTime as at } from '@/test/times';
 

@@ -1,6 +1,7 @@
 import { completeStep } from '@/lib/cooking';
+import { setAppTime } from '@/test/drivers/app-state';
 import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
-import { createRollsDinner, setAppTime } from '@/test/fixtures/alarms';
+import { createRollsDinner } from '@/test/fixtures/alarms';
 import { flushPromises, restartApp, startApp } from '@/test/start-app';
 import { getThanksgivingTime as at } from '@/test/times';
 

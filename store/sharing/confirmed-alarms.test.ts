@@ -1,25 +1,24 @@
-import { pushBackDinner, reopenStep } from '@/lib/cooking';
+import { reopenStep } from '@/lib/cooking';
 import { assignDish } from '@/lib/editing';
 import type { Dinner } from '@/lib/model';
 import { findOutdatedHelpers } from '@/lib/sharing';
-import { MINUTE_MS } from '@/lib/time';
-import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
-import { getFirstStep } from '@/test/fixtures/sharing';
+import { getStoredDinner, getStoredPlan } from '@/test/drivers/app-state';
 import {
   HOST_DINNER,
   joinAsHelper,
   listRingingSteps,
   listSilentSteps,
   listUpcomingSteps,
-  markDone,
+  markStepDone,
   pollPhones,
-  readDinner,
-  readPlan,
+  pushBackServing,
   setOnline,
   startHost,
   startHostAndHelper,
   startPhone,
-} from '@/test/shared-dinner';
+} from '@/test/drivers/sharing';
+import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
+import { getFirstStep } from '@/test/fixtures/sharing';
 import { flushPromises, restartApp, type RunningApp } from '@/test/start-app';
 
 import { applyDinnerEdit, changeDinner, undoLastChange } from '../dinner-actions';
@@ -28,16 +27,6 @@ import { getHostedShare } from './outgoing-plan';
 const MAYA_STEP_ID = getFirstStep(HOST_DINNER, 'maya').id;
 const HOST_DISH_INDEX = 4;
 const MAYA_DISH_INDEX = 1;
-
-async function pushBack({ store }: RunningApp) {
-  changeDinner(
-    store,
-    HOST_DINNER.id,
-    (dinner, appliances, now) => pushBackDinner(dinner, appliances, { serveAt: dinner.serveAt + 30 * MINUTE_MS, now }),
-    { undoLabel: 'Pushed back' }
-  );
-  await flushPromises();
-}
 
 async function reassignDish({ store }: RunningApp, dishIndex: number, helperId: string | undefined) {
   applyDinnerEdit(store, HOST_DINNER.id, (dinner: Dinner) => ({
@@ -50,7 +39,7 @@ async function reassignDish({ store }: RunningApp, dishIndex: number, helperId: 
 function listOutdatedHelperIds(host: RunningApp) {
   const { live, stepRevisions } = getHostedShare(host.store, HOST_DINNER.id);
   const alarms = { participants: live!.participants, stepRevisions };
-  return findOutdatedHelpers(readDinner(host), readPlan(host), alarms).map(({ id }) => id);
+  return findOutdatedHelpers(getStoredDinner(host), getStoredPlan(host), alarms).map(({ id }) => id);
 }
 
 /** Maya's app has stopped, and her phone keeps its alarms. */
@@ -63,7 +52,7 @@ async function startWithSuspendedHelper() {
 describe('while a helper’s app is suspended', () => {
   it('rings a moved step for the host at its new time', async () => {
     const { host } = await startWithSuspendedHelper();
-    await pushBack(host);
+    await pushBackServing(host);
     expect(listRingingSteps(host)).toEqual(listUpcomingSteps(host, null, 'maya', 'sam', 'lee'));
   });
 
@@ -76,13 +65,13 @@ describe('while a helper’s app is suspended', () => {
 
   it('keeps ringing a moved step after the host restarts', async () => {
     const { host, helper } = await startWithSuspendedHelper();
-    await pushBack(host);
+    await pushBackServing(host);
     expect(listSilentSteps(await restartApp(host), helper)).toEqual([]);
   });
 
   it('stops ringing a moved step for the host once the helper opens the app', async () => {
     const { host, helper } = await startWithSuspendedHelper();
-    await pushBack(host);
+    await pushBackServing(host);
     await restartApp(helper);
     await pollPhones(host);
     expect(listRingingSteps(host)).toEqual(listUpcomingSteps(host, null, 'sam', 'lee'));
@@ -90,7 +79,7 @@ describe('while a helper’s app is suspended', () => {
 
   it('waits for a helper whose step has moved', async () => {
     const { host } = await startWithSuspendedHelper();
-    await pushBack(host);
+    await pushBackServing(host);
     expect(listOutdatedHelperIds(host)).toEqual(['maya']);
   });
 
@@ -102,7 +91,7 @@ describe('while a helper’s app is suspended', () => {
 
   it('does not wait for a helper whose step the host marked Done', async () => {
     const { host } = await startWithSuspendedHelper();
-    await markDone(host, MAYA_STEP_ID);
+    await markStepDone(host, MAYA_STEP_ID);
     expect(listOutdatedHelperIds(host)).toEqual([]);
   });
 });
@@ -110,7 +99,7 @@ describe('while a helper’s app is suspended', () => {
 it('rings a step that moved back while the helper’s phone has the time in between', async () => {
   const { host, helper } = await startHostAndHelper();
   helper.services.planShare.sendProgress = async () => ({ status: 'failed', reason: 'offline' });
-  await pushBack(host);
+  await pushBackServing(host);
   helper.stop();
   undoLastChange(host.store, HOST_DINNER.id);
   await flushPromises();
@@ -119,7 +108,7 @@ it('rings a step that moved back while the helper’s phone has the time in betw
 
 it('rings a reopened step whose alarm the helper’s phone has cancelled', async () => {
   const { host, helper } = await startHostAndHelper();
-  await markDone(host, MAYA_STEP_ID);
+  await markStepDone(host, MAYA_STEP_ID);
   await setOnline(helper, false);
   changeDinner(host.store, HOST_DINNER.id, (dinner) => reopenStep(dinner, MAYA_STEP_ID));
   await flushPromises();
@@ -136,7 +125,7 @@ it('rings the steps of a helper who has denied alarms', async () => {
 it('rings the steps that a helper’s phone failed to schedule', async () => {
   const { host, helper } = await startHostAndHelper();
   jest.spyOn(helper.services.alarmScheduler, 'schedule').mockRejectedValue(new Error('Native failure'));
-  await pushBack(host);
+  await pushBackServing(host);
   await pollPhones(helper, host);
   expect(listSilentSteps(host, helper)).toEqual([]);
 });
@@ -144,7 +133,7 @@ it('rings the steps that a helper’s phone failed to schedule', async () => {
 it('rings the steps that a helper’s phone would lose in a restart, because it cannot store them', async () => {
   const { host, helper } = await startHostAndHelper();
   helper.services.storage.isFailing = true;
-  await pushBack(host);
+  await pushBackServing(host);
   await pollPhones(helper, host);
   expect(listSilentSteps(host)).toEqual([]);
 });

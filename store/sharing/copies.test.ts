@@ -1,17 +1,16 @@
 import { removeHelper } from '@/lib/editing';
 import { moveServingTime, type Dinner } from '@/lib/model';
 import { HOUR_MS } from '@/lib/time';
-import { getFirstStep } from '@/test/fixtures/sharing';
+import { getDoneAt, getStoredDinner } from '@/test/drivers/app-state';
 import {
   COOKING_START,
   HOST_DINNER,
   joinAsHelper,
   listRingingSteps,
   listUpcomingSteps,
-  markDone,
-  readDinner,
-  readDoneAt,
-} from '@/test/shared-dinner';
+  markStepDone,
+} from '@/test/drivers/sharing';
+import { getFirstStep } from '@/test/fixtures/sharing';
 import { flushPromises, startApp, type RunningApp } from '@/test/start-app';
 
 import { applyDinnerEdit } from '../dinner-actions';
@@ -56,16 +55,16 @@ it('replaces the older copy with an update', async () => {
 it('keeps the helper’s Done through an update', async () => {
   const { host, helper } = await startWithCopy();
   const stepId = getFirstStep(HOST_DINNER, 'maya').id;
-  await markDone(helper, stepId);
+  await markStepDone(helper, stepId);
   await joinAsHelper(helper, await sendEditedCopy(host, delayDinner), 'maya');
-  expect(readDoneAt(helper, stepId)).toBe(COOKING_START);
+  expect(getDoneAt(helper, stepId)).toBe(COOKING_START);
 });
 
 it('refuses a copy that is older than the helper’s', async () => {
   const { host, helper, firstCopy } = await startWithCopy();
   await joinAsHelper(helper, await sendEditedCopy(host, delayDinner), 'maya');
   expect(await openInvite(helper.store, firstCopy)).toEqual({ status: 'failed', reason: 'olderCopy' });
-  expect(readDinner(helper).serveAt).toBe(readDinner(host).serveAt);
+  expect(getStoredDinner(helper).serveAt).toBe(getStoredDinner(host).serveAt);
 });
 
 it('cancels the alarms of a helper whom the update removes', async () => {

@@ -1,8 +1,8 @@
-import { pushBackDinner, reopenStep } from '@/lib/cooking';
+import { reopenStep } from '@/lib/cooking';
 import { removeHelper } from '@/lib/editing';
 import { DEFAULT_OVEN } from '@/lib/model';
 import { MINUTE_MS } from '@/lib/time';
-import { getFirstStep } from '@/test/fixtures/sharing';
+import { getDoneAt, getStoredDinner, getStoredPlan } from '@/test/drivers/app-state';
 import {
   COOKING_START,
   HOST_DINNER,
@@ -10,16 +10,15 @@ import {
   JOINED_DINNER_ID,
   listRingingSteps,
   listUpcomingSteps,
-  markDone,
+  markStepDone,
   pollPhones,
-  readDinner,
-  readDoneAt,
-  readPlan,
+  pushBackServing,
   setOnline,
   startHost,
   startHostAndHelper,
   startPhone,
-} from '@/test/shared-dinner';
+} from '@/test/drivers/sharing';
+import { getFirstStep } from '@/test/fixtures/sharing';
 import { flushPromises, restartApp, type RunningApp } from '@/test/start-app';
 
 import { applyDinnerEdit, changeDinner, undoLastChange } from '../dinner-actions';
@@ -33,13 +32,6 @@ import { joinedSharesAtom, syncStatusesAtom } from './state';
 const MAYA_STEP_ID = getFirstStep(HOST_DINNER, 'maya').id;
 const LATER_SERVE_AT = HOST_DINNER.serveAt + 30 * MINUTE_MS;
 const EVERYONE = [null, 'maya', 'sam', 'lee'];
-
-async function pushBack(host: RunningApp) {
-  changeDinner(host.store, HOST_DINNER.id, (dinner, appliances, now) =>
-    pushBackDinner(dinner, appliances, { serveAt: LATER_SERVE_AT, now })
-  );
-  await flushPromises();
-}
 
 describe('joining', () => {
   it('stops ringing a helper’s steps for the host once that helper has joined', async () => {
@@ -66,8 +58,8 @@ describe('joining', () => {
 describe('the host’s changes', () => {
   it('move the helper’s alarms', async () => {
     const { host, helper } = await startHostAndHelper();
-    await pushBack(host);
-    expect(readDinner(helper).serveAt).toBe(LATER_SERVE_AT);
+    await pushBackServing(host);
+    expect(getStoredDinner(helper).serveAt).toBe(LATER_SERVE_AT);
     expect(listRingingSteps(helper)).toEqual(listUpcomingSteps(host, 'maya'));
   });
 
@@ -75,25 +67,25 @@ describe('the host’s changes', () => {
     const { host, helper } = await startHostAndHelper();
     updateSettings(host.store, { appliances: [{ ...DEFAULT_OVEN, offsetF: 25 }] });
     await flushPromises();
-    expect(readPlan(helper).steps.find((step) => step.tempF === 350)?.dialTempF).toBe(325);
+    expect(getStoredPlan(helper).steps.find((step) => step.tempF === 350)?.dialTempF).toBe(325);
   });
 
   it('are sent after a restart when they were made offline', async () => {
     const { host, helper } = await startHostAndHelper();
     await setOnline(host, false);
-    await pushBack(host);
-    expect(readDinner(helper).serveAt).toBe(HOST_DINNER.serveAt);
+    await pushBackServing(host);
+    expect(getStoredDinner(helper).serveAt).toBe(HOST_DINNER.serveAt);
 
     await setOnline(await restartApp(host), true);
-    expect(readDinner(helper).serveAt).toBe(LATER_SERVE_AT);
+    expect(getStoredDinner(helper).serveAt).toBe(LATER_SERVE_AT);
   });
 
   it('notify the helpers only when one of their steps changes', async () => {
     const { cloud, host } = await startHostAndHelper();
     const [zone] = cloud.zones.values();
-    await markDone(host, getFirstStep(HOST_DINNER, undefined).id);
+    await markStepDone(host, getFirstStep(HOST_DINNER, undefined).id);
     expect(zone.noticeCount).toBe(0);
-    await pushBack(host);
+    await pushBackServing(host);
     expect(zone.noticeCount).toBe(1);
   });
 });
@@ -101,45 +93,45 @@ describe('the host’s changes', () => {
 describe('a helper’s Done', () => {
   it('reaches the host', async () => {
     const { host, helper } = await startHostAndHelper();
-    await markDone(helper, MAYA_STEP_ID);
+    await markStepDone(helper, MAYA_STEP_ID);
     await pollPhones(host);
-    expect(readDoneAt(host, MAYA_STEP_ID)).toBe(helper.services.clock.now());
+    expect(getDoneAt(host, MAYA_STEP_ID)).toBe(helper.services.clock.now());
   });
 
   it('survives a restart and a newer plan while offline', async () => {
     const { host, helper } = await startHostAndHelper();
     await setOnline(helper, false);
-    await markDone(helper, MAYA_STEP_ID);
-    await pushBack(host);
+    await markStepDone(helper, MAYA_STEP_ID);
+    await pushBackServing(host);
     await setOnline(await restartApp(helper), true);
     await pollPhones(host);
-    expect(readDoneAt(host, MAYA_STEP_ID)).toBeDefined();
+    expect(getDoneAt(host, MAYA_STEP_ID)).toBeDefined();
   });
 
   it('is not applied again after the host reopens the step', async () => {
     const { host, helper } = await startHostAndHelper();
-    await markDone(helper, MAYA_STEP_ID);
+    await markStepDone(helper, MAYA_STEP_ID);
     await pollPhones(host);
     changeDinner(host.store, HOST_DINNER.id, (dinner) => reopenStep(dinner, MAYA_STEP_ID));
     await pollPhones(helper, host, helper, host);
-    expect([readDoneAt(host, MAYA_STEP_ID), readDoneAt(helper, MAYA_STEP_ID)]).toEqual([undefined, undefined]);
+    expect([getDoneAt(host, MAYA_STEP_ID), getDoneAt(helper, MAYA_STEP_ID)]).toEqual([undefined, undefined]);
   });
 
   it('can be undone by the helper after the host has confirmed it', async () => {
     const { host, helper } = await startHostAndHelper();
-    await markDone(helper, MAYA_STEP_ID);
+    await markStepDone(helper, MAYA_STEP_ID);
     await pollPhones(host, helper);
     undoLastChange(helper.store, JOINED_DINNER_ID);
     await pollPhones(helper, host);
-    expect([readDoneAt(host, MAYA_STEP_ID), readDoneAt(helper, MAYA_STEP_ID)]).toEqual([undefined, undefined]);
+    expect([getDoneAt(host, MAYA_STEP_ID), getDoneAt(helper, MAYA_STEP_ID)]).toEqual([undefined, undefined]);
   });
 
   it('is refused for another cook’s step', async () => {
     const { host, helper } = await startHostAndHelper();
     const stepId = getFirstStep(HOST_DINNER, 'sam').id;
-    await markDone(helper, stepId);
+    await markStepDone(helper, stepId);
     await pollPhones(host, helper);
-    expect([readDoneAt(host, stepId), readDoneAt(helper, stepId)]).toEqual([undefined, undefined]);
+    expect([getDoneAt(host, stepId), getDoneAt(helper, stepId)]).toEqual([undefined, undefined]);
   });
 });
 
@@ -191,7 +183,7 @@ describe('the end of a share', () => {
 
   it('rings every step of a deleted dinner that the host restores', async () => {
     const { host } = await startHostAndHelper();
-    const dinner = readDinner(host);
+    const dinner = getStoredDinner(host);
     deleteDinner(host.store, dinner.id);
     await flushPromises();
     saveDinner(host.store, dinner);
@@ -205,7 +197,7 @@ describe('the end of a share', () => {
     await pollPhones(helper, host);
     await joinAsHelper(helper, url, 'maya');
     await pollPhones(host);
-    expect(readDinner(host).helpers[0].deviceRecordId).toBeDefined();
+    expect(getStoredDinner(host).helpers[0].deviceRecordId).toBeDefined();
   });
 
   it('invalidates the invite', async () => {
@@ -234,10 +226,10 @@ describe('faults', () => {
   it('keeps the local plan when the published one is damaged', async () => {
     const { cloud, helper } = await startHostAndHelper();
     const [zone] = cloud.zones.values();
-    const dinner = readDinner(helper);
+    const dinner = getStoredDinner(helper);
     zone.plan = { revision: zone.plan!.revision + 1, payload: 'damaged' };
     await pollPhones(helper);
-    expect(readDinner(helper)).toBe(dinner);
+    expect(getStoredDinner(helper)).toBe(dinner);
     expect(helper.store.get(joinedSharesAtom)[JOINED_DINNER_ID].endReason).toBeNull();
   });
 
@@ -255,12 +247,12 @@ describe('faults', () => {
   it('polls only in the foreground, and syncs on resume', async () => {
     const { host, helper } = await startHostAndHelper();
     host.services.lifecycle.suspend();
-    await markDone(helper, MAYA_STEP_ID);
+    await markStepDone(helper, MAYA_STEP_ID);
     await pollPhones(host);
-    expect(readDoneAt(host, MAYA_STEP_ID)).toBeUndefined();
+    expect(getDoneAt(host, MAYA_STEP_ID)).toBeUndefined();
     host.services.lifecycle.resume();
     await flushPromises();
-    expect(readDoneAt(host, MAYA_STEP_ID)).toBeDefined();
+    expect(getDoneAt(host, MAYA_STEP_ID)).toBeDefined();
   });
 
   it('writes nothing once both phones agree', async () => {

@@ -1,15 +1,8 @@
 import { moveServingTime } from '@/lib/model';
 import { addCalendarDays, HOUR_MS, MINUTE_MS } from '@/lib/time';
+import { getDoneAt, getStoredDinner } from '@/test/drivers/app-state';
+import { HOST_DINNER, markStepDone, pollPhones, startHost, startHostAndHelper } from '@/test/drivers/sharing';
 import { getFirstStep } from '@/test/fixtures/sharing';
-import {
-  HOST_DINNER,
-  markDone,
-  pollPhones,
-  readDinner,
-  readDoneAt,
-  startHost,
-  startHostAndHelper,
-} from '@/test/shared-dinner';
 import { flushPromises, restartApp } from '@/test/start-app';
 
 import { applyDinnerEdit } from '../dinner-actions';
@@ -25,16 +18,16 @@ it('brings a helper back to the plan of a host who was restored from a backup', 
   await flushPromises();
   host.services.storage.records = backup;
   await restartApp(host);
-  expect(readDinner(helper).serveAt).toBe(HOST_DINNER.serveAt);
+  expect(getStoredDinner(helper).serveAt).toBe(HOST_DINNER.serveAt);
 });
 
 it('keeps a helper’s Done that the host could not store before a restart', async () => {
   const { host, helper } = await startHostAndHelper();
   host.services.storage.isFailing = true;
-  await markDone(helper, MAYA_STEP_ID);
+  await markStepDone(helper, MAYA_STEP_ID);
   await pollPhones(host, helper);
   host.services.storage.isFailing = false;
-  expect(readDoneAt(await restartApp(host), MAYA_STEP_ID)).toBeDefined();
+  expect(getDoneAt(await restartApp(host), MAYA_STEP_ID)).toBeDefined();
 });
 
 it('keeps the share of a dinner that one launch cannot read', async () => {

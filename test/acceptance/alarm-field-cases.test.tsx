@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { getCookState, pushBackDinner } from '@/lib/cooking';
@@ -6,9 +6,11 @@ import { MINUTE_MS } from '@/lib/time';
 import { changeDinner } from '@/store/dinner-actions';
 import { deleteDinner, getDinnerAtom } from '@/store/dinners';
 import { getPlanAtom } from '@/store/plans';
+import { getPendingTimes, setAppTime } from '@/test/drivers/app-state';
+import { pressButton } from '@/test/drivers/controls';
 
 import { CAPABILITY_PRESETS } from '../fakes/alarm-scheduler';
-import { createRollsDinner, getPendingTimes, setAppTime } from '../fixtures/alarms';
+import { createRollsDinner } from '../fixtures/alarms';
 import { renderApp, settleApp } from '../render-app';
 import { flushPromises, restartApp, startApp } from '../start-app';
 import { getThanksgivingTime as at } from '../times';
@@ -50,7 +52,7 @@ describe('on Android without the exact-alarm permission', () => {
   test('Cook Mode warns that alarms may be late and links to the setting', async () => {
     const { services } = await renderApp(setup);
     expect(screen.getByText('Alarms may be late')).toBeOnTheScreen();
-    await settleApp(() => fireEvent.press(screen.getByRole('button', { name: 'Allow alarms in Settings' })));
+    await pressButton('Allow alarms in Settings');
     expect(services.alarmScheduler.openedSettings).toEqual(['systemAlarms']);
   });
 

@@ -7,10 +7,10 @@ import { MINUTE_MS } from '@/lib/time';
 import { applyDinnerEdit, changeDinner, undoLastChange } from '@/store/dinner-actions';
 import { deleteDinner, dinnersAtom, getDinnerAtom } from '@/store/dinners';
 import { getPlanAtom } from '@/store/plans';
+import { setAppTime } from '@/test/drivers/app-state';
+import { OVENS } from '@/test/fixtures/menus';
 
 import { CAPABILITY_PRESETS } from '../fakes/alarm-scheduler';
-import { setAppTime } from '../fixtures/alarms';
-import { OVENS } from '../fixtures/cooking';
 import { flushPromises, restartApp, startApp } from '../start-app';
 import { DEFAULT_NOW, getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '../times';
 

@@ -6,8 +6,8 @@ import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { changeDinner } from '@/store/dinner-actions';
 import { getDinnerAtom } from '@/store/dinners';
 import { getPlanAtom } from '@/store/plans';
+import { setAppTime } from '@/test/drivers/app-state';
 
-import { setAppTime } from '../fixtures/alarms';
 import { AIR_FRYER, createTemplateDinner, SECOND_OVEN } from '../fixtures/menus';
 import { findViolations } from '../fixtures/plan-validator';
 import { flushPromises, startApp } from '../start-app';

@@ -2,9 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { pushBackDinner } from '@/lib/cooking';
-import { getDinnerAtom } from '@/store/dinners';
-import { createCookingThanksgiving, getStart, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { pressButton } from '@/test/press-button';
+import { getStoredDinner } from '@/test/drivers/app-state';
+import { pressButton } from '@/test/drivers/controls';
+import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { OVENS } from '@/test/fixtures/menus';
 import { renderApp, settleApp } from '@/test/render-app';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -13,10 +14,6 @@ const url = `/dinner/${cooking.id}/cook`;
 
 function openCookMode(now, dinner = cooking, query = '') {
   return renderApp({ url: url + query, dinners: [dinner], now, isUnlocked: true });
-}
-
-function getStoredDinner(app) {
-  return app.store.get(getDinnerAtom(cooking.id));
 }
 
 describe('acceptance check 7: push back 30 minutes mid-cook', () => {

@@ -2,18 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCloudStandIn } from '@/dev/stand-ins/plan-share';
 import { HOUR_MS } from '@/lib/time';
-
-import { pressButton } from '../press-button';
-import { settleApp, showApp } from '../render-app';
+import { getStoredPlan } from '@/test/drivers/app-state';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
 import {
   HOST_DINNER,
   JOINED_DINNER_ID,
   listRingingSteps,
   listUpcomingSteps,
   pollPhones,
-  readPlan,
   startPhone,
-} from '../shared-dinner';
+} from '@/test/drivers/sharing';
+
+import { settleApp, showApp } from '../render-app';
 
 it('acceptance check 11: a helper who joins an invite gets alarms for the assigned steps only', async () => {
   const cloud = createCloudStandIn();
@@ -26,7 +26,7 @@ it('acceptance check 11: a helper who joins an invite gets alarms for the assign
   const helper = await showApp(await startPhone(cloud), '/join');
   fireEvent.changeText(screen.getByLabelText('Invite or copy'), host.services.shareSheet.texts[0].text);
   await pressButton('Continue');
-  await settleApp(() => fireEvent.press(screen.getByRole('radio', { name: /^Maya/ })));
+  await pressRadio(/^Maya/);
   await pressButton('Join dinner');
   await pressButton('Set up my alarms');
   await pressButton('See my steps');
@@ -37,7 +37,7 @@ it('acceptance check 11: a helper who joins an invite gets alarms for the assign
   expect(listRingingSteps(host)).toEqual(listUpcomingSteps(host, null, 'sam', 'lee'));
 
   await helper.setTime(HOST_DINNER.serveAt + 3 * HOUR_MS);
-  const assignedStepIds = readPlan(host)
+  const assignedStepIds = getStoredPlan(host)
     .steps.filter((step) => step.assigneeId === 'maya')
     .map(({ id }) => id);
   const firedStepIds = helper.services.alarmScheduler.fired.flatMap((alarm) => alarm.stepIds);

@@ -6,10 +6,11 @@ import { startCooking } from '@/lib/cooking';
 import { DEFAULT_OVEN } from '@/lib/model';
 import { addCalendarDays, HOUR_MS } from '@/lib/time';
 import { dinnersAtom } from '@/store/dinners';
+import { getStoredDinner } from '@/test/drivers/app-state';
+import { buyUnlock, pickTime, pressTopmostButtons, pressTopmostControl, typeText } from '@/test/drivers/controls';
+import { createEmptyDinner } from '@/test/fixtures/editing';
+import { createHelperCopy } from '@/test/fixtures/helpers';
 
-import { createEmptyDinner } from '../editing';
-import { buyUnlock, getStoredDinner, pickTime, pressButtons, pressControl, typeText } from '../editor-actions';
-import { createHelperCopy } from '../fixtures/dinner-list';
 import { renderApp } from '../render-app';
 import { DEFAULT_NOW, getThanksgivingTime, THANKSGIVING_SERVE_AT } from '../times';
 
@@ -26,11 +27,11 @@ it('acceptance check 1: a fresh install is empty and shows the New prompt', asyn
 
 it('acceptance check 10: a dinner created and edited offline is present after a restart', async () => {
   const app = await renderApp({ isOnline: false });
-  await pressButtons('New dinner');
+  await pressTopmostButtons('New dinner');
   await typeText('Dinner name', '  Friday   supper ');
-  await pressButtons('Choose dishes', /^Add (a )?dish/);
-  await pressControl('checkbox', /^Mashed potatoes/);
-  await pressButtons(/^Done/);
+  await pressTopmostButtons('Choose dishes', /^Add (a )?dish/);
+  await pressTopmostControl('checkbox', /^Mashed potatoes/);
+  await pressTopmostButtons(/^Done/);
 
   await app.restart();
   expect(screen.getByText('Friday supper')).toBeOnTheScreen();
@@ -42,7 +43,7 @@ it('acceptance check 12: deleting a dinner removes it and cancels only its alarm
   const getAlarmDinnerIds = () => new Set(app.services.alarmScheduler.getPending().map((alarm) => alarm.dinnerId));
   expect(getAlarmDinnerIds()).toEqual(new Set([cooking.id, sundayRoast.id]));
 
-  await pressButtons('Options for Thanksgiving', 'Delete dinner', /^Delete$/);
+  await pressTopmostButtons('Options for Thanksgiving', 'Delete dinner', /^Delete$/);
   expect(screen.queryByRole('button', { name: 'Options for Thanksgiving' })).not.toBeOnTheScreen();
   expect(getAlarmDinnerIds()).toEqual(new Set([sundayRoast.id]));
   expect((await app.restart()).store.get(dinnersAtom)).toEqual([sundayRoast]);
@@ -50,7 +51,7 @@ it('acceptance check 12: deleting a dinner removes it and cancels only its alarm
 
 it('keeps a dinner whose deletion is cancelled', async () => {
   const app = await renderApp({ dinners: [thanksgiving] });
-  await pressButtons('Options for Thanksgiving', 'Delete dinner', 'Cancel');
+  await pressTopmostButtons('Options for Thanksgiving', 'Delete dinner', 'Cancel');
   expect(app.store.get(dinnersAtom)).toHaveLength(1);
 });
 
@@ -98,13 +99,13 @@ describe('the list', () => {
     { dinner: createHelperCopy(thanksgiving, []), now: DEFAULT_NOW, name: /^Thanksgiving, Serving/, path: '/timeline' },
   ])('opens the dinner at "$path" from $name', async ({ dinner, now, name, path }) => {
     const app = await renderApp({ dinners: [dinner], now });
-    await pressButtons(name);
+    await pressTopmostButtons(name);
     expect(app.getPathname()).toBe(`/dinner/${dinner.id}${path}`);
   });
 
   it('opens Join for a free user', async () => {
     const app = await renderApp({ dinners: [sundayRoast] });
-    await pressButtons('New dinner', /^Join a dinner/);
+    await pressTopmostButtons('New dinner', /^Join a dinner/);
     expect(app.getPathname()).toBe('/join');
   });
 });
@@ -112,13 +113,13 @@ describe('the list', () => {
 describe('Duplicate', () => {
   it('copies a free menu and opens the copy', async () => {
     const app = await renderApp({ dinners: [sundayRoast] });
-    await pressButtons('Options for Sunday roast', 'Duplicate');
+    await pressTopmostButtons('Options for Sunday roast', 'Duplicate');
     expect(app.getPathname()).toBe(`/dinner/${app.store.get(dinnersAtom)[1]?.id}`);
   });
 
   it('copies a paid menu only after the purchase', async () => {
     const app = await renderApp({ dinners: [thanksgiving] });
-    await pressButtons('Options for Thanksgiving', 'Duplicate, locked');
+    await pressTopmostButtons('Options for Thanksgiving', 'Duplicate, locked');
     expect(app.store.get(dinnersAtom)).toHaveLength(1);
     await buyUnlock();
     expect(app.store.get(dinnersAtom)).toHaveLength(2);
@@ -126,7 +127,7 @@ describe('Duplicate', () => {
 
   it('is not offered on a helper’s copy', async () => {
     await renderApp({ dinners: [createHelperCopy(thanksgiving, [])], isUnlocked: true });
-    await pressButtons('Options for Thanksgiving');
+    await pressTopmostButtons('Options for Thanksgiving');
     expect(screen.getByRole('button', { name: 'Leave dinner' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Duplicate' })).not.toBeOnTheScreen();
   });
@@ -135,24 +136,24 @@ describe('Duplicate', () => {
 describe('a blank dinner', () => {
   it('takes the picked serving time', async () => {
     const app = await renderApp();
-    await pressButtons('New dinner', /^Serving at/);
+    await pressTopmostButtons('New dinner', /^Serving at/);
     await pickTime(THANKSGIVING_SERVE_AT);
-    await pressButtons('Choose dishes');
+    await pressTopmostButtons('Choose dishes');
     expect(getStoredDinner(app).serveAt).toBe(THANKSGIVING_SERVE_AT);
   });
 
   it('refuses a blank name', async () => {
     const app = await renderApp();
-    await pressButtons('New dinner');
+    await pressTopmostButtons('New dinner');
     await typeText('Dinner name', '   ');
-    await pressButtons('Choose dishes');
+    await pressTopmostButtons('Choose dishes');
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
     expect(app.store.get(dinnersAtom)).toEqual([]);
   });
 
   it('refuses a serving time in the past', async () => {
     await renderApp();
-    await pressButtons('New dinner', /^Serving at/);
+    await pressTopmostButtons('New dinner', /^Serving at/);
     await pickTime(DEFAULT_NOW - HOUR_MS);
     expect(screen.getByText(/That time has already passed/)).toBeOnTheScreen();
     expect(screen.getByText('Sunday, Nov 21')).toBeOnTheScreen();

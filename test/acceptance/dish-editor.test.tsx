@@ -5,61 +5,57 @@ import { startCooking } from '@/lib/cooking';
 import { addStep, replaceDish } from '@/lib/editing';
 import { CUSTOM_CATALOG_KEY, DEFAULT_OVEN, MAX_STEP_COUNT } from '@/lib/model';
 import { DAY_MIN } from '@/lib/time';
+import { getStoredDinner, getStoredDish } from '@/test/drivers/app-state';
+import { pressTopmostButtons, pressTopmostControl, typeText } from '@/test/drivers/controls';
+import { openDishEditor, openMenuEditor } from '@/test/drivers/editors';
+import { getCatalogStep } from '@/test/fixtures/catalog';
+import { createEmptyDinner, createId, expectEdited, STEP_VALUES } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 
-import { createEmptyDinner, createId, createTestDinner, expectEdited, findStep, STEP_VALUES } from '../editing';
-import {
-  getStoredDinner,
-  getStoredDish,
-  openDishEditor,
-  openMenuEditor,
-  pressButtons,
-  pressControl,
-  typeText,
-} from '../editor-actions';
 import { renderApp, settleApp } from '../render-app';
 import { getThanksgivingTime } from '../times';
 
 const UNLOCKED = { isUnlocked: true };
-const thanksgiving = createTestDinner('thanksgiving');
-const sundayRoast = createTestDinner('sunday-roast');
+const thanksgiving = createTemplateDinner('thanksgiving');
+const sundayRoast = createTemplateDinner('sunday-roast');
 
 const openTurkey = () => openDishEditor(thanksgiving, 'whole-turkey', UNLOCKED);
-const getStoredStep = (app, key) => findStep(getStoredDish(app, 'whole-turkey'), key);
+const getStoredStep = (app, key) => getCatalogStep(getStoredDish(app, 'whole-turkey'), key);
 
 describe('weight', () => {
   test.each(['16,5', ' 16.5 '])('"%s" is saved as 16.5 lb', async (text) => {
     const app = await openTurkey();
     await typeText('Weight', text);
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(getStoredDish(app, 'whole-turkey').weightLb).toBe(16.5);
   });
 
   test.each(['0.4', '31', 'heavy', ''])('"%s" is refused and stays in the field', async (text) => {
     await openTurkey();
     await typeText('Weight', text);
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(screen.getByText('Enter a number from 0.5 to 30 lb.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue(text);
   });
 
   test('saving a new weight replans the dinner', async () => {
     await openMenuEditor(thanksgiving, UNLOCKED);
-    await pressButtons(/^Whole turkey/);
+    await pressTopmostButtons(/^Whole turkey/);
     await typeText('Weight', '20');
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(screen.getByText('10:26 AM')).toBeOnTheScreen();
   });
 
   test('one tap plans for the long end of the federal chart', async () => {
     const app = await openTurkey();
-    await pressButtons('Plan for 4 hr 15 min', 'Save dish');
+    await pressTopmostButtons('Plan for 4 hr 15 min', 'Save dish');
     expect(getStoredStep(app, 'cook').durationMin).toBe(255);
   });
 
   test('another dish type brings its own weight', async () => {
     await openTurkey();
-    await pressButtons(/^Dish type/);
-    await pressControl('radio', 'Beef tenderloin');
+    await pressTopmostButtons(/^Dish type/);
+    await pressTopmostControl('radio', 'Beef tenderloin');
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('6');
   });
 });
@@ -72,39 +68,39 @@ describe('steps', () => {
     ['Temperature', '100', 'The minimum is 150°F, so that will be saved.', { tempF: 150 }],
   ])('%s %s is clamped, and the field says so', async (label, text, hint, expected) => {
     const app = await openTurkey();
-    await pressButtons(/^Roast the turkey/);
+    await pressTopmostButtons(/^Roast the turkey/);
     await typeText(label, text);
     expect(screen.getByText(hint)).toBeOnTheScreen();
-    await pressButtons('Update step', 'Save dish');
+    await pressTopmostButtons('Update step', 'Save dish');
     expect(getStoredStep(app, 'cook')).toMatchObject(expected);
   });
 
   test('an oven below 325 °F warns about raw meat', async () => {
     await openTurkey();
-    await pressButtons(/^Roast the turkey/);
+    await pressTopmostButtons(/^Roast the turkey/);
     await typeText('Temperature', '300');
     expect(screen.getByText('Too cool for raw meat')).toBeOnTheScreen();
   });
 
   test('a thaw is edited in days', async () => {
     const app = await openTurkey();
-    await pressButtons(/to thaw/);
+    await pressTopmostButtons(/to thaw/);
     await typeText('Time', '5');
-    await pressButtons('Update step', 'Save dish');
+    await pressTopmostButtons('Update step', 'Save dish');
     expect(getStoredStep(app, 'thaw').durationMin).toBe(5 * DAY_MIN);
   });
 
   test('an edited step can be reset', async () => {
     const app = await openTurkey();
-    await pressButtons(/^Roast the turkey/);
+    await pressTopmostButtons(/^Roast the turkey/);
     await typeText('Time', '240');
-    await pressButtons('Update step', /^Roast the turkey.*Edited$/, 'Reset to the recipe', 'Save dish');
+    await pressTopmostButtons('Update step', /^Roast the turkey.*Edited$/, 'Reset to the recipe', 'Save dish');
     expect(getStoredStep(app, 'cook').durationMin).toBe(206);
   });
 
   test('the thermometer check offers no removal', async () => {
     await openTurkey();
-    await pressButtons(/^Check the turkey/);
+    await pressTopmostButtons(/^Check the turkey/);
     expect(screen.queryByRole('button', { name: 'Remove step' })).toBeNull();
   });
 
@@ -122,7 +118,7 @@ describe('steps', () => {
     let gravy = sundayRoast.dishes[3];
     while (gravy.steps.length < MAX_STEP_COUNT) gravy = expectEdited(addStep(gravy, STEP_VALUES, createId));
     await openDishEditor(replaceDish(sundayRoast, gravy), 'gravy');
-    await pressButtons('Add step');
+    await pressTopmostButtons('Add step');
     expect(screen.getByText('A dish can have up to 50 steps. Remove one to add another.')).toBeOnTheScreen();
   });
 
@@ -139,9 +135,9 @@ describe('steps', () => {
 test('a dish that has started is removed only after a confirmation', async () => {
   const cooking = startCooking(thanksgiving, [DEFAULT_OVEN], { now: getThanksgivingTime(11) });
   const app = await openDishEditor(cooking, 'whole-turkey', { ...UNLOCKED, now: getThanksgivingTime(12) });
-  await pressButtons('Remove from menu');
+  await pressTopmostButtons('Remove from menu');
   expect(getStoredDish(app, 'whole-turkey')).toBeDefined();
-  await pressButtons('Remove');
+  await pressTopmostButtons('Remove');
   expect(getStoredDish(app, 'whole-turkey')).toBeUndefined();
 });
 
@@ -151,9 +147,9 @@ describe('leaving with unsaved edits', () => {
     ['Discard', /^\/dinner\/[^/]+$/],
   ])('Back asks first, and %s is honored', async (choice, expectedPath) => {
     const app = await openMenuEditor(sundayRoast);
-    await pressButtons(/^Whole chicken/);
+    await pressTopmostButtons(/^Whole chicken/);
     await typeText('Weight', '4');
-    await pressButtons('Back', choice);
+    await pressTopmostButtons('Back', choice);
     expect(app.getPathname()).toMatch(expectedPath);
     expect(getStoredDinner(app)).toEqual(sundayRoast);
   });
@@ -162,15 +158,15 @@ describe('leaving with unsaved edits', () => {
 test('a dish that a fix set to another temperature goes back to its recipe', async () => {
   const fixed = replaceDish(sundayRoast, configureDish(sundayRoast.dishes[1], { alternateTempF: 425 }));
   const app = await openDishEditor(fixed, 'roast-potatoes');
-  await pressButtons('Go back to the recipe', 'Save dish');
-  expect(findStep(getStoredDish(app, 'roast-potatoes'), 'cook').tempF).toBe(400);
+  await pressTopmostButtons('Go back to the recipe', 'Save dish');
+  expect(getCatalogStep(getStoredDish(app, 'roast-potatoes'), 'cook').tempF).toBe(400);
 });
 
 test('a whole dish goes to a helper who is added on the spot', async () => {
   const app = await openDishEditor(sundayRoast, 'roast-potatoes', UNLOCKED);
-  await pressButtons(/^Who makes it/, 'Add a helper');
+  await pressTopmostButtons(/^Who makes it/, 'Add a helper');
   await typeText('Helper’s name', 'Sam');
-  await pressButtons('Add helper', 'Save dish');
+  await pressTopmostButtons('Add helper', 'Save dish');
   const assigneeIds = new Set(getStoredDish(app, 'roast-potatoes').steps.map((step) => step.assigneeId));
   expect([...assigneeIds]).toEqual([getStoredDinner(app).helpers[0].id]);
 });
@@ -186,25 +182,25 @@ describe('a custom dish', () => {
   }
 
   async function addRoastStep() {
-    await pressButtons('Add step');
+    await pressTopmostButtons('Add step');
     await typeText('What to do', 'Roast the duck');
-    await pressControl('radio', 'Oven');
+    await pressTopmostControl('radio', 'Oven');
     await typeText('Time', '90');
-    await pressButtons('Add step');
+    await pressTopmostButtons('Add step');
   }
 
   test('without steps is refused', async () => {
     await startDuck();
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(screen.getByText('Add at least one step.')).toBeOnTheScreen();
   });
 
   test('marked as poultry ends with a check for 165 °F', async () => {
     const app = await startDuck();
     await addRoastStep();
-    await pressButtons(/^Meat/);
-    await pressControl('radio', /^Poultry/);
-    await pressButtons('Save dish');
+    await pressTopmostButtons(/^Meat/);
+    await pressTopmostControl('radio', /^Poultry/);
+    await pressTopmostButtons('Save dish');
     expect(getStoredDish(app, CUSTOM_CATALOG_KEY).steps).toMatchObject([
       { title: 'Roast the duck', durationMin: 90, tempF: 350, passive: true },
       { title: 'Check the duck for 165°F', isThermometerCheck: true },
@@ -214,9 +210,9 @@ describe('a custom dish', () => {
   test('takes a pasted list of ingredients', async () => {
     const app = await startDuck();
     await addRoastStep();
-    await pressButtons('Add ingredients');
+    await pressTopmostButtons('Add ingredients');
     await typeText('One on each line', 'For the glaze:\r\n 1½ Cups honey \n\n3 oranges');
-    await pressButtons('Add to the dish', 'Save dish');
+    await pressTopmostButtons('Add to the dish', 'Save dish');
     expect(getStoredDish(app, CUSTOM_CATALOG_KEY).ingredients).toMatchObject([
       { qty: 1.5, unit: 'cup', name: 'honey' },
       { qty: 3, unit: '', name: 'oranges' },
@@ -226,11 +222,11 @@ describe('a custom dish', () => {
   test('can be added to another dinner after a restart', async () => {
     const app = await startDuck();
     await addRoastStep();
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     await app.restart(`/dinner/${laterDinner.id}`);
-    await pressButtons('Add dish');
-    await pressControl('checkbox', /^Duck/);
-    await pressButtons(/^Done/);
+    await pressTopmostButtons('Add dish');
+    await pressTopmostControl('checkbox', /^Duck/);
+    await pressTopmostButtons(/^Done/);
     expect(screen.getByRole('button', { name: 'Duck, 1 hr 30 min at 350°F' })).toBeOnTheScreen();
   });
 });

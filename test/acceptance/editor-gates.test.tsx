@@ -2,27 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { removeDish } from '@/lib/editing';
 import { appliancesAtom } from '@/store/settings';
+import { getStoredDinner, getStoredDish } from '@/test/drivers/app-state';
+import { buyUnlock, pressTopmostButtons, pressTopmostControl, typeText } from '@/test/drivers/controls';
+import { openDishEditor, openMenuEditor } from '@/test/drivers/editors';
+import { createDishForDinner } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 
-import { createTestDinner, createTestDish } from '../editing';
-import {
-  buyUnlock,
-  getStoredDinner,
-  getStoredDish,
-  openDishEditor,
-  openMenuEditor,
-  pressButtons,
-  pressControl,
-  typeText,
-} from '../editor-actions';
 import { renderApp } from '../render-app';
 
-const fourDishes = createTestDinner('sunday-roast');
+const fourDishes = createTemplateDinner('sunday-roast');
 const threeDishes = removeDish(fourDishes, fourDishes.dishes[3].id);
 
 async function addDinnerRolls() {
-  await pressButtons(/^Add dish/);
+  await pressTopmostButtons(/^Add dish/);
   await typeText('Search dishes', 'dinner rolls');
-  await pressControl('checkbox', /^Dinner rolls/);
+  await pressTopmostControl('checkbox', /^Dinner rolls/);
 }
 
 describe('the dish limit of the free tier', () => {
@@ -48,7 +42,7 @@ describe('the dish limit of the free tier', () => {
 
   test('a copy of a dish counts as a fifth', async () => {
     const app = await openMenuEditor(fourDishes);
-    await pressButtons('Move or remove Gravy', /^Add another/);
+    await pressTopmostButtons('Move or remove Gravy', /^Add another/);
     expect([app.getPathname(), getStoredDinner(app).dishes.length]).toEqual(['/unlock', 4]);
   });
 });
@@ -56,7 +50,7 @@ describe('the dish limit of the free tier', () => {
 describe('the Menu Editor', () => {
   test('the guest count changes only after the purchase', async () => {
     const app = await openMenuEditor(fourDishes);
-    await pressButtons('Increase guests, locked');
+    await pressTopmostButtons('Increase guests, locked');
     const lockedCount = getStoredDinner(app).guests;
     await buyUnlock();
     expect([lockedCount, getStoredDinner(app).guests]).toEqual([6, 7]);
@@ -67,7 +61,7 @@ describe('the Menu Editor', () => {
     [/^Add a helper.*locked$/, 'Helper’s name'],
   ])('%s opens its form after the purchase', async (buttonName, fieldLabel) => {
     await openMenuEditor(fourDishes);
-    await pressButtons(buttonName);
+    await pressTopmostButtons(buttonName);
     await buyUnlock();
     expect(screen.getByLabelText(fieldLabel)).toBeOnTheScreen();
   });
@@ -79,14 +73,14 @@ describe('the Menu Editor', () => {
     ['Dinner options', /^Cook together/, 'together'],
   ])('%s, %s continues to its screen after the purchase', async (menuName, itemName, path) => {
     const app = await openMenuEditor(threeDishes);
-    await pressButtons(menuName, itemName);
+    await pressTopmostButtons(menuName, itemName);
     await buyUnlock();
     expect(app.getPathname()).toBe(`/dinner/${threeDishes.id}/${path}`);
   });
 
   test('duplicating a holiday menu opens Unlock', async () => {
     const app = await openMenuEditor({ ...threeDishes, templateId: 'easter' });
-    await pressButtons('Dinner options', /^Duplicate/);
+    await pressTopmostButtons('Dinner options', /^Duplicate/);
     expect(app.getPathname()).toBe('/unlock');
   });
 });
@@ -99,21 +93,21 @@ describe('the Dish Editor', () => {
 
   test('a reverse sear is chosen after the purchase, and typed text survives', async () => {
     const app = await openDishEditor(
-      { ...threeDishes, dishes: [createTestDish('prime-rib', threeDishes)] },
+      { ...threeDishes, dishes: [createDishForDinner('prime-rib', threeDishes)] },
       'prime-rib'
     );
     await typeText('Weight', '9');
-    await pressButtons(/^Method/, /^Reverse sear.*locked$/);
+    await pressTopmostButtons(/^Method/, /^Reverse sear.*locked$/);
     await buyUnlock();
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(getStoredDish(app, 'prime-rib')).toMatchObject({ method: 'reverseSear', weightLb: 9 });
   });
 
   test('make ahead is turned on after the purchase', async () => {
     const app = await openDishEditor(fourDishes, 'roast-potatoes');
-    await pressControl('switch', /^Make ahead.*locked$/);
+    await pressTopmostControl('switch', /^Make ahead.*locked$/);
     await buyUnlock();
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(getStoredDish(app, 'roast-potatoes').makeAhead).toBe(true);
   });
 
@@ -122,9 +116,9 @@ describe('the Dish Editor', () => {
     [/^Another oven.*locked$/, 'oven'],
   ])('%s joins the kitchen and takes the dish after the purchase', async (optionName, kind) => {
     const app = await openDishEditor(fourDishes, 'roast-potatoes');
-    await pressButtons(/^Appliance/, optionName);
+    await pressTopmostButtons(/^Appliance/, optionName);
     await buyUnlock();
-    await pressButtons('Save dish');
+    await pressTopmostButtons('Save dish');
     expect(app.store.get(appliancesAtom)[1]).toMatchObject({
       kind,
       id: getStoredDish(app, 'roast-potatoes').applianceId,
@@ -136,7 +130,7 @@ describe('the Dish Editor', () => {
     [/^Who makes it.*locked$/, 'Add a helper'],
   ])('%s opens its choices after the purchase', async (rowName, optionName) => {
     await openDishEditor(fourDishes, 'gravy');
-    await pressButtons(rowName);
+    await pressTopmostButtons(rowName);
     await buyUnlock();
     expect(screen.getByRole('button', { name: optionName })).toBeOnTheScreen();
   });

@@ -5,9 +5,10 @@ import { moveDishToAppliance } from '@/lib/editing';
 import { DEFAULT_OVEN } from '@/lib/model';
 import { savedDishesAtom } from '@/store/saved-dishes';
 import { appliancesAtom, settingsAtom } from '@/store/settings';
+import { getStoredDish } from '@/test/drivers/app-state';
+import { buyUnlock, pressTopmostButtons, pressTopmostControl, typeText } from '@/test/drivers/controls';
+import { createEmptyDish } from '@/test/fixtures/editing';
 
-import { createEmptyDish } from '../editing';
-import { buyUnlock, getStoredDish, pressButtons, pressControl, typeText } from '../editor-actions';
 import { renderApp } from '../render-app';
 import type { TestSetup } from '../start-app';
 import { THANKSGIVING_SERVE_AT } from '../times';
@@ -22,11 +23,11 @@ function openSettings(setup: TestSetup = {}) {
 describe('an oven', () => {
   it('keeps its name, type, offset and rack slots after a restart', async () => {
     const app = await openSettings();
-    await pressButtons(/^Main oven/, 'Increase rack slots');
-    await pressControl('radio', 'Gas');
+    await pressTopmostButtons(/^Main oven/, 'Increase rack slots');
+    await pressTopmostControl('radio', 'Gas');
     await typeText('Name', ' Old  range ');
     await typeText('Offset', ' −15 ');
-    await pressButtons(/^Save$/);
+    await pressTopmostButtons(/^Save$/);
 
     await app.restart('/settings');
     expect(screen.getByRole('button', { name: 'Old range, Gas · runs 15°F cool · 5 slots' })).toBeOnTheScreen();
@@ -34,16 +35,16 @@ describe('an oven', () => {
 
   it('shows the dial setting for the typed offset', async () => {
     await openSettings();
-    await pressButtons(/^Main oven/);
+    await pressTopmostButtons(/^Main oven/);
     await typeText('Offset', '+25');
     expect(screen.getByText('For a 350°F recipe, you’ll set the dial to 325°F.')).toBeOnTheScreen();
   });
 
   it.each(['51', '-51', '12.5', 'hot', ''])('refuses the offset "%s" and keeps the text', async (text) => {
     const app = await openSettings();
-    await pressButtons(/^Main oven/);
+    await pressTopmostButtons(/^Main oven/);
     await typeText('Offset', text);
-    await pressButtons(/^Save$/);
+    await pressTopmostButtons(/^Save$/);
 
     expect(screen.getByText('Enter a whole number from -50 to 50°F.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Offset')).toHaveDisplayValue(text);
@@ -56,9 +57,9 @@ describe('an oven', () => {
     ['x'.repeat(61), 'Use 60 characters or fewer.'],
   ])('refuses the name "%s"', async (name, expectedMessage) => {
     await openSettings(twoOvenSetup);
-    await pressButtons(/^Main oven/);
+    await pressTopmostButtons(/^Main oven/);
     await typeText('Name', name);
-    await pressButtons(/^Save$/);
+    await pressTopmostButtons(/^Save$/);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 });
@@ -70,17 +71,17 @@ describe('adding an appliance', () => {
     ['Add a microwave', 'microwave'],
   ])('"%s" opens Unlock and continues after the purchase', async (label, kind) => {
     const app = await openSettings();
-    await pressButtons(`${label}, locked`);
+    await pressTopmostButtons(`${label}, locked`);
     expect(app.getPathname()).toBe('/unlock');
 
     await buyUnlock();
-    await pressButtons(/^Add$/);
+    await pressTopmostButtons(/^Add$/);
     expect(app.store.get(appliancesAtom).map((appliance) => appliance.kind)).toEqual(['oven', kind]);
   });
 
   it('stops at three ovens', async () => {
     await openSettings(twoOvenSetup);
-    await pressButtons('Add an oven', /^Add$/);
+    await pressTopmostButtons('Add an oven', /^Add$/);
     expect(screen.queryByRole('button', { name: 'Add an oven' })).not.toBeOnTheScreen();
   });
 });
@@ -92,17 +93,17 @@ describe('deleting an appliance', () => {
       dish.catalogKey === 'dinner-rolls' ? moveDishToAppliance(dish, garageOven) : dish
     );
     const app = await openSettings({ ...twoOvenSetup, dinners: [{ ...dinner, dishes }] });
-    await pressButtons(/^Garage oven/, 'Delete Garage oven');
+    await pressTopmostButtons(/^Garage oven/, 'Delete Garage oven');
     expect(screen.getByText(/^Dinner rolls will move to Main oven\./)).toBeOnTheScreen();
 
-    await pressButtons(/^Delete$/);
+    await pressTopmostButtons(/^Delete$/);
     expect(app.store.get(appliancesAtom)).toEqual([DEFAULT_OVEN]);
     expect(getStoredDish(app, 'dinner-rolls')?.applianceId).toBe(DEFAULT_OVEN.id);
   });
 
   it('is not offered for the main oven', async () => {
     await openSettings(twoOvenSetup);
-    await pressButtons(/^Main oven/);
+    await pressTopmostButtons(/^Main oven/);
     expect(screen.queryByRole('button', { name: /^Delete/ })).not.toBeOnTheScreen();
   });
 });
@@ -113,13 +114,13 @@ it.each([
   ['switch', /^Tips/, { showsTips: false }],
 ])('stores the %s %s for a free user', async (role, name, expectedSettings) => {
   const app = await openSettings();
-  await pressControl(role, name);
+  await pressTopmostControl(role, name);
   expect((await app.restart()).store.get(settingsAtom)).toMatchObject(expectedSettings);
 });
 
 it('deletes a saved dish', async () => {
   const records = { 'saved-dishes': JSON.stringify({ version: 1, data: [createEmptyDish()] }) };
   const app = await openSettings({ isUnlocked: true, records });
-  await pressButtons(/^Saved dishes/, 'Delete Roast duck', /^Delete$/);
+  await pressTopmostButtons(/^Saved dishes/, 'Delete Roast duck', /^Delete$/);
   expect(app.store.get(savedDishesAtom)).toEqual([]);
 });

@@ -4,22 +4,21 @@ import { pushBackDinner } from '@/lib/cooking';
 import { assignDish } from '@/lib/editing';
 import { MINUTE_MS } from '@/lib/time';
 import { applyDinnerEdit, changeDinner } from '@/store/dinner-actions';
-
-import { HELPER_IDS } from '../fixtures/sharing';
+import { getDoneAt, getStoredPlan } from '@/test/drivers/app-state';
 import {
   HOST_DINNER,
   joinAsHelper,
   listRingingSteps,
   listSilentSteps,
   listUpcomingSteps,
-  markDone,
+  markStepDone,
   pollPhones,
-  readDoneAt,
-  readPlan,
   setOnline,
   startHost,
   startPhone,
-} from '../shared-dinner';
+} from '@/test/drivers/sharing';
+
+import { HELPER_IDS } from '../fixtures/sharing';
 import { flushPromises, restartApp, type RunningApp } from '../start-app';
 
 const SEED = 20271125;
@@ -67,12 +66,12 @@ async function applyEvent(
   switch (kind) {
     case 'done': {
       if (suspendedPhones.has(phone)) return;
-      const ownSteps = readPlan(phone).steps.filter(
+      const ownSteps = getStoredPlan(phone).steps.filter(
         (step) => step.kind === 'recipe' && step.assigneeId === assigneeId && step.dishId !== REASSIGNED_DISH_ID
       );
       const stepId = ownSteps[choice % ownSteps.length].id;
       doneStepIds.add(stepId);
-      return markDone(phone, stepId);
+      return markStepDone(phone, stepId);
     }
     case 'pushBack':
       return changeDinner(hostStore, HOST_DINNER.id, (dinner, appliances, now) =>
@@ -141,7 +140,7 @@ async function runSimulation(events: SimulationEvent[]): Promise<Simulation> {
 }
 
 function listStepStates(app: RunningApp) {
-  return readPlan(app).steps.map(({ id, plannedStart, assigneeId, doneAt }) => ({
+  return getStoredPlan(app).steps.map(({ id, plannedStart, assigneeId, doneAt }) => ({
     id,
     plannedStart,
     assigneeId,
@@ -154,7 +153,7 @@ it('rings every step, and converges a host and three helpers, through dropped, r
     const { phones, doneStepIds } = await runSimulation(events);
     const [host] = phones;
 
-    expect([...doneStepIds].filter((stepId) => readDoneAt(host, stepId) === undefined)).toEqual([]);
+    expect([...doneStepIds].filter((stepId) => getDoneAt(host, stepId) === undefined)).toEqual([]);
     phones.forEach((phone, index) => {
       expect(listStepStates(phone)).toEqual(listStepStates(host));
       expect(listRingingSteps(phone)).toEqual(listUpcomingSteps(host, ASSIGNEE_IDS[index]));

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
+import { pressButton } from '@/test/drivers/controls';
 
 import { renderApp, settleApp } from '../render-app';
 import { THANKSGIVING_SERVE_AT } from '../times';
@@ -24,7 +25,7 @@ it('shows a failed write', async () => {
 it('stores the edit after Try again', async () => {
   const app = await renderWithFailedWrite();
   app.services.storage.isFailing = false;
-  await settleApp(() => fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
+  await pressButton('Try again');
   expect(screen.queryByText(FAILURE_TITLE)).not.toBeOnTheScreen();
 
   await app.restart(url);

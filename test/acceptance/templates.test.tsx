@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 
 import { dinnersAtom } from '@/store/dinners';
 import { getPlanAtom } from '@/store/plans';
+import { getStoredDinner } from '@/test/drivers/app-state';
+import { buyUnlock, pickTime, pressTopmostButtons } from '@/test/drivers/controls';
 
-import { buyUnlock, getStoredDinner, pickTime, pressButtons } from '../editor-actions';
 import { renderApp, settleApp } from '../render-app';
 import { getThanksgivingTime, THANKSGIVING_SERVE_AT } from '../times';
 
@@ -12,7 +13,7 @@ const USE_SUNDAY_ROAST = 'Use this menu, Sunday roast';
 
 it('reaches a clash-free Sunday roast in five taps from first launch', async () => {
   const app = await renderApp();
-  await pressButtons('From template', USE_SUNDAY_ROAST, 'See timeline', 'Fix everything', 'Confirm');
+  await pressTopmostButtons('From template', USE_SUNDAY_ROAST, 'See timeline', 'Fix everything', 'Confirm');
 
   const { id } = getStoredDinner(app);
   expect(app.getPathname()).toBe(`/dinner/${id}/timeline`);
@@ -39,7 +40,7 @@ it('stores one dinner for a double tap', async () => {
 
 it('applies a template again on a later visit', async () => {
   const app = await renderApp({ url: '/templates' });
-  await pressButtons(USE_SUNDAY_ROAST, 'Back', 'New dinner', /^From template/, USE_SUNDAY_ROAST);
+  await pressTopmostButtons(USE_SUNDAY_ROAST, 'Back', 'New dinner', /^From template/, USE_SUNDAY_ROAST);
   expect(app.store.get(dinnersAtom)).toHaveLength(2);
 });
 
@@ -48,7 +49,7 @@ it.each([
   ['the preview', ['Preview Sunday roast', USE_SUNDAY_ROAST]],
 ])('returns to Dinners from a dinner that was created in %s', async (_, buttonNames) => {
   const app = await renderApp({ url: '/templates' });
-  await pressButtons(...buttonNames, 'Back');
+  await pressTopmostButtons(...buttonNames, 'Back');
   expect(app.getPathname()).toBe('/');
   expect(router.canDismiss()).toBe(false);
 });
@@ -65,14 +66,14 @@ describe('a locked template', () => {
 
   it.each([url, '/templates'])('opens Unlock from %s and stores nothing', async (startUrl) => {
     const app = await renderApp({ url: startUrl });
-    await pressButtons('Unlock to use, Thanksgiving');
+    await pressTopmostButtons('Unlock to use, Thanksgiving');
     expect(app.getPathname()).toBe('/unlock');
     expect(app.store.get(dinnersAtom)).toEqual([]);
   });
 
   it.each([url, '/templates'])('is applied from %s after the purchase, with its oven clash', async (startUrl) => {
     const app = await renderApp({ url: startUrl });
-    await pressButtons('Unlock to use, Thanksgiving');
+    await pressTopmostButtons('Unlock to use, Thanksgiving');
     await buyUnlock();
 
     const dinner = getStoredDinner(app);
@@ -84,9 +85,9 @@ describe('a locked template', () => {
 
 it('applies the serving time that was picked in the preview', async () => {
   const app = await renderApp({ url: '/template/sunday-roast' });
-  await pressButtons(/^Serving at/);
+  await pressTopmostButtons(/^Serving at/);
   await pickTime(getThanksgivingTime(13));
-  await pressButtons(USE_SUNDAY_ROAST);
+  await pressTopmostButtons(USE_SUNDAY_ROAST);
   expect(getStoredDinner(app).serveAt).toBe(getThanksgivingTime(13));
 });
 

@@ -1,11 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_OVEN } from '@/lib/model';
+import { pressButton, pressRadio } from '@/test/drivers/controls';
+import { confirmAlarmReadiness, listStepLabels, renderTimeline } from '@/test/drivers/timeline';
 import { getStep } from '@/test/fixtures/cooking';
-import { createMenu, createTemplateDinner } from '@/test/fixtures/menus';
-import { createSolvedThanksgiving } from '@/test/fixtures/timeline';
-import { pressButton } from '@/test/press-button';
-import { confirmAlarmReadiness, listStepLabels, renderTimeline, pressRadio } from '@/test/timeline';
+import { createMenu, createSolvedThanksgiving, createTemplateDinner } from '@/test/fixtures/menus';
 import { getThanksgivingTime as at } from '@/test/times';
 
 describe('a 16 lb frozen turkey for 4 pm on Thanksgiving', () => {

@@ -1,10 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { createTestDinner } from '../editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
+
 import { openApp } from './open-app';
 
 const ANIMATION_TIMEOUT_MS = 600;
-const dinner = createTestDinner('sunday-roast');
+const dinner = createTemplateDinner('sunday-roast');
 
 test.use({ viewport: { width: 390, height: 1700 } });
 

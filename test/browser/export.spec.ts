@@ -10,8 +10,10 @@ import { buildExportModel, paginateExport, renderPlanHtml } from '@/lib/export';
 import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
 import { buildPlan } from '@/lib/scheduling';
 import { formatTime } from '@/lib/time';
+import { assignHelpers } from '@/test/fixtures/helpers';
+import { createSolvedThanksgiving } from '@/test/fixtures/menus';
 
-import { assignHelpers, createLongDinner, createResolvedThanksgiving, replaceUserText } from '../fixtures/export';
+import { createLongDinner, replaceUserText } from '../fixtures/export';
 import { THANKSGIVING_SERVE_AT } from '../times';
 import { openApp } from './open-app';
 
@@ -19,7 +21,7 @@ const LETTER_MEDIA_BOX = [0, 0, 612, 792];
 const MAX_IMAGE_HEIGHT_PX = 4096;
 const PNG_HEIGHT_OFFSET = 20;
 
-const thanksgiving = createResolvedThanksgiving();
+const thanksgiving = createSolvedThanksgiving();
 
 function addSides(dinner: Dinner, sideCount: number): Dinner {
   const options = { dinner, ovenId: DEFAULT_OVEN.id, createId: createSequentialIds('side') };

@@ -7,14 +7,13 @@ import {
   CONVECTION_OVEN,
   createMenu,
   createTemplateDinner,
+  OVENS,
   SECOND_OVEN,
 } from '@/test/fixtures/menus';
 import { editStep, getPlanStep, getSpan, planDinner } from '@/test/fixtures/plan-steps';
 import { findViolations } from '@/test/fixtures/plan-validator';
 import { getThanksgivingTime } from '@/test/times';
 import { listOtherAppliances, resolveAllClashes } from '..';
-
-const OVENS = [DEFAULT_OVEN];
 const thanksgiving = createMenu(
   getTemplate('thanksgiving').dishKeys.map((key) =>
     key === 'whole-turkey' ? [key, { weightLb: 16, frozen: true }] : key

@@ -1,14 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { extendStep, pushBackDinner, startCooking } from '@/lib/cooking';
 import type { Dinner } from '@/lib/model';
 import { resolveAllClashes } from '@/lib/scheduling';
-import { createCookingThanksgiving, getStep, markDone, OVENS } from '@/test/fixtures/cooking';
-import { createTemplateDinner } from '@/test/fixtures/menus';
-import { createHelperCopy, createSolvedThanksgiving } from '@/test/fixtures/timeline';
+import { createCookingThanksgiving, getStep, markDone } from '@/test/fixtures/cooking';
+import { createHelperCopy } from '@/test/fixtures/helpers';
+import { createSolvedThanksgiving, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { DEFAULT_NOW, getThanksgivingTime as getTime } from '@/test/times';
 
-import type { Scenario } from '../scenario';
+import { createClicks, type Scenario } from '../scenario';
 
 const cooking = startCooking(createSolvedThanksgiving(), OVENS, { now: getTime(9) });
 const checked = markDone(cooking, 'Check the turkey', getTime(15, 2));
@@ -25,15 +23,11 @@ const cookingRoast = startCooking(resolveAllClashes(sundayRoast, OVENS).dinner, 
 const earlyRoast = markDone(markDone(cookingRoast, 'Roast the chicken', getTime(13, 50)), 'Check the', getTime(13, 52));
 
 function createScenario(name: string, dinner: Dinner, now: number, ...buttonNames: RegExp[]): Scenario {
-  async function pressButtons(page: Page): Promise<void> {
-    for (const buttonName of buttonNames) await page.getByRole('button', { name: buttonName }).click();
-  }
-
   return {
     name,
     url: `/dinner/${dinner.id}/${name.startsWith('day-before') ? 'day-before' : 'cook'}`,
     setup: { dinners: [dinner], now, isUnlocked: true },
-    prepare: pressButtons,
+    prepare: createClicks(...buttonNames),
   };
 }
 

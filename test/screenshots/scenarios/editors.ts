@@ -5,14 +5,15 @@ import { startCooking } from '@/lib/cooking';
 import { addCourse, addHelper, assignDish, moveDishToCourse, renameDish, replaceDish } from '@/lib/editing';
 import { DEFAULT_OVEN, type Dinner, type Dish } from '@/lib/model';
 import { HOUR_MS } from '@/lib/time';
+import { createEmptyDinner, createId, expectEdited } from '@/test/fixtures/editing';
+import { createTemplateDinner } from '@/test/fixtures/menus';
 
-import { createEmptyDinner, createId, createTestDinner, expectEdited } from '../../editing';
 import { getThanksgivingTime } from '../../times';
-import type { Scenario } from '../scenario';
+import { createClicks, type Scenario } from '../scenario';
 
-const thanksgiving = createTestDinner('thanksgiving');
-const christmas = createTestDinner('christmas');
-const sundayRoast = createTestDinner('sunday-roast');
+const thanksgiving = createTemplateDinner('thanksgiving');
+const christmas = createTemplateDinner('christmas');
+const sundayRoast = createTemplateDinner('sunday-roast');
 const cooking = startCooking(thanksgiving, [DEFAULT_OVEN], { now: getThanksgivingTime(11) });
 const cookingSetup = { now: getThanksgivingTime(12) };
 const freeSetup = { isUnlocked: false };
@@ -34,12 +35,6 @@ function createFullDinner(): Dinner {
 
 const fullDinner = createFullDinner();
 const helperCopy = { ...fullDinner, membership: { helperId: fullDinner.helpers[0]!.id, appliances: [DEFAULT_OVEN] } };
-
-function tapButtons(...names: (string | RegExp)[]): Scenario['prepare'] {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 function fillField(page: Page, name: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name, exact: true }).last().fill(text);
@@ -70,7 +65,7 @@ function showDish(
 }
 
 async function searchDishes(page: Page, query: string): Promise<void> {
-  await tapButtons('Add dish')!(page);
+  await createClicks('Add dish')!(page);
   await page.getByRole('searchbox').last().fill(query);
 }
 
@@ -83,27 +78,27 @@ export const scenarios: Scenario[] = [
   showMenu('late-start', thanksgiving, undefined, { now: getThanksgivingTime(-60) }),
   showMenu('served', { ...sundayRoast, status: 'done' }),
   showMenu('helper-copy', helperCopy),
-  showMenu('two-roasts', { ...thanksgiving, guests: 21 }, tapButtons('Increase guests')),
+  showMenu('two-roasts', { ...thanksgiving, guests: 21 }, createClicks('Increase guests')),
   showMenu('sheet-add', createEmptyDinner(), async (page) => {
-    await tapButtons('Add dish')!(page);
+    await createClicks('Add dish')!(page);
     await page
       .getByRole('checkbox', { name: /^Whole turkey/ })
       .last()
       .click();
   }),
-  showMenu('sheet-add-locked', sundayRoast, tapButtons('Add dish'), freeSetup),
+  showMenu('sheet-add-locked', sundayRoast, createClicks('Add dish'), freeSetup),
   showMenu('sheet-search', thanksgiving, (page) => searchDishes(page, 'potatos')),
   showMenu('sheet-no-match', thanksgiving, (page) => searchDishes(page, 'xyzzy')),
-  showMenu('sheet-options', sundayRoast, tapButtons('Dinner options'), freeSetup),
-  showMenu('sheet-dish', fullDinner, tapButtons('Move or remove Gravy')),
-  showMenu('sheet-course', fullDinner, tapButtons(/^Edit Dessert/)),
-  showMenu('sheet-helper', fullDinner, tapButtons(/^Sam, /)),
-  showMenu('sheet-time', thanksgiving, tapButtons(/^Serving at/)),
+  showMenu('sheet-options', sundayRoast, createClicks('Dinner options'), freeSetup),
+  showMenu('sheet-dish', fullDinner, createClicks('Move or remove Gravy')),
+  showMenu('sheet-course', fullDinner, createClicks(/^Edit Dessert/)),
+  showMenu('sheet-helper', fullDinner, createClicks(/^Sam, /)),
+  showMenu('sheet-time', thanksgiving, createClicks(/^Serving at/)),
   showDish('turkey', thanksgiving, 'whole-turkey'),
   showDish('free', sundayRoast, 'roast-potatoes', undefined, freeSetup),
   showDish('fixed', fullDinner, 'roast-potatoes'),
   showDish('cooking', cooking, 'whole-turkey', undefined, cookingSetup),
-  showDish('sheet-remove', cooking, 'whole-turkey', tapButtons('Remove from menu'), cookingSetup),
+  showDish('sheet-remove', cooking, 'whole-turkey', createClicks('Remove from menu'), cookingSetup),
   showDish('helper-copy', helperCopy, 'roast-potatoes'),
   showDish('new', sundayRoast, 'new'),
   showDish('missing', sundayRoast, 'removed'),
@@ -114,16 +109,16 @@ export const scenarios: Scenario[] = [
   ),
   showDish('bad-weight', thanksgiving, 'whole-turkey', async (page) => {
     await fillField(page, 'Weight', '45');
-    await tapButtons('Save dish')!(page);
+    await createClicks('Save dish')!(page);
   }),
   showDish('sheet-step', thanksgiving, 'whole-turkey', async (page) => {
-    await tapButtons(/^Roast the turkey/)!(page);
+    await createClicks(/^Roast the turkey/)!(page);
     await fillField(page, 'Temperature', '100');
   }),
-  showDish('sheet-new-step', fullDinner, 'new', tapButtons('Add step')),
-  showDish('sheet-thaw', thanksgiving, 'whole-turkey', tapButtons(/to thaw/)),
-  showDish('sheet-appliance', sundayRoast, 'roast-potatoes', tapButtons(/^Appliance/), freeSetup),
-  showDish('sheet-meat', sundayRoast, 'new', tapButtons(/^Meat/)),
-  showDish('sheet-picture', sundayRoast, 'new', tapButtons(/^Picture/)),
-  showDish('sheet-ingredients', sundayRoast, 'gravy', tapButtons('Add ingredients')),
+  showDish('sheet-new-step', fullDinner, 'new', createClicks('Add step')),
+  showDish('sheet-thaw', thanksgiving, 'whole-turkey', createClicks(/to thaw/)),
+  showDish('sheet-appliance', sundayRoast, 'roast-potatoes', createClicks(/^Appliance/), freeSetup),
+  showDish('sheet-meat', sundayRoast, 'new', createClicks(/^Meat/)),
+  showDish('sheet-picture', sundayRoast, 'new', createClicks(/^Picture/)),
+  showDish('sheet-ingredients', sundayRoast, 'gravy', createClicks('Add ingredients')),
 ];

@@ -2,12 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
-import { assignHelpers, createLongDinner, createResolvedThanksgiving, replaceUserText } from '@/test/fixtures/export';
+import { createLongDinner, replaceUserText } from '@/test/fixtures/export';
+import { assignHelpers } from '@/test/fixtures/helpers';
+import { createSolvedThanksgiving } from '@/test/fixtures/menus';
 import { THANKSGIVING_SERVE_AT } from '@/test/times';
 
 import type { Scenario } from '../scenario';
 
-const thanksgiving = createResolvedThanksgiving();
+const thanksgiving = createSolvedThanksgiving();
 const withHelpers = assignHelpers(thanksgiving, ['Sam', 'Priya']);
 const longTextDinner = replaceUserText(thanksgiving, 'Great-grandmother’s twice-roasted rosemary potatoes & onions');
 

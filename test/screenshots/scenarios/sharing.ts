@@ -18,7 +18,7 @@ import type { ShareFailureReason } from '@/services/plan-share/plan-share';
 
 import { createDinnerWithHelpers, createSharedPlan, getPlanPayload } from '../../fixtures/sharing';
 import { DEFAULT_NOW, getThanksgivingTime } from '../../times';
-import type { Scenario } from '../scenario';
+import { createClicks, type Scenario } from '../scenario';
 
 const dinner = createDinnerWithHelpers();
 const plan = buildPlan(dinner, [DEFAULT_OVEN]);
@@ -74,15 +74,9 @@ function createHelperSetup(share: object, reason?: ShareFailureReason): AppSetup
   return { ...createPlanShareSetup(reason), dinners: [joined.dinner], records };
 }
 
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
-
 async function joinAsMaya(page: Page) {
   await page.getByRole('radio', { name: /^Maya/ }).click();
-  await pressButtons('Join dinner')(page);
+  await createClicks('Join dinner')(page);
 }
 
 const twoJoined = [createParticipant('maya'), createParticipant('sam')];
@@ -95,19 +89,19 @@ export const scenarios: Scenario[] = [
   { name: 'together-no-helpers', url: togetherUrl, setup: { ...hostSetup, dinners: [{ ...dinner, helpers: [] }] } },
   { name: 'together-ready', url: togetherUrl, setup: hostSetup },
   { name: 'together-android', url: togetherUrl, setup: { ...hostSetup, planShare: { isLiveSupported: false } } },
-  { name: 'together-assign', url: togetherUrl, setup: hostSetup, prepare: pressButtons('Gravy, Maya') },
-  { name: 'together-invite', url: togetherUrl, setup: hostSetup, prepare: pressButtons('Create an invite') },
+  { name: 'together-assign', url: togetherUrl, setup: hostSetup, prepare: createClicks('Gravy, Maya') },
+  { name: 'together-invite', url: togetherUrl, setup: hostSetup, prepare: createClicks('Create an invite') },
   { name: 'together-joined', url: togetherUrl, setup: createHostSetup(twoJoined) },
-  { name: 'together-stop', url: togetherUrl, setup: createHostSetup(twoJoined), prepare: pressButtons('Stop sharing') },
+  { name: 'together-stop', url: togetherUrl, setup: createHostSetup(twoJoined), prepare: createClicks('Stop sharing') },
   { name: 'together-sync-failure', url: togetherUrl, setup: createHostSetup(twoJoined, 'storageFull') },
   { name: 'together-ended', url: togetherUrl, setup: createHostSetup(twoJoined, 'ended') },
-  { name: 'together-update', url: togetherUrl, setup: createHostSetup(null), prepare: pressButtons('Send an update') },
+  { name: 'together-update', url: togetherUrl, setup: createHostSetup(null), prepare: createClicks('Send an update') },
   { name: 'together-helper', url: `/dinner/${joined.dinner.id}/together`, setup: createHelperSetup({ inviteId }) },
   ...CREATE_FAILURES.map((reason) => ({
     name: `together-failure-${reason}`,
     url: togetherUrl,
     setup: { ...hostSetup, ...createPlanShareSetup(reason) },
-    prepare: pressButtons('Create an invite'),
+    prepare: createClicks('Create an invite'),
   })),
 
   { name: 'join-empty', url: '/join' },
@@ -136,7 +130,7 @@ export const scenarios: Scenario[] = [
     name: 'sync-helper-sheet',
     url: helperUrl,
     setup: createHelperSetup({ inviteId }),
-    prepare: pressButtons(/^Live plan/),
+    prepare: createClicks(/^Live plan/),
   },
   { name: 'sync-helper-offline', url: helperUrl, setup: createHelperSetup({ inviteId }, 'offline') },
   {

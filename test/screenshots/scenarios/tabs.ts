@@ -1,15 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { startCooking } from '@/lib/cooking';
 import { moveDishToAppliance } from '@/lib/editing';
 import { DEFAULT_OVEN, SEASONS, type Appliance, type Dinner } from '@/lib/model';
 import { resolveAllClashes } from '@/lib/scheduling';
+import { createDishForDinner, createEmptyDinner } from '@/test/fixtures/editing';
+import { createHelperCopy } from '@/test/fixtures/helpers';
 
-import { createEmptyDinner, createTestDish } from '../../editing';
-import { createHelperCopy, createWeeklyDinners } from '../../fixtures/dinner-list';
+import { createWeeklyDinners } from '../../fixtures/dinner-list';
 import { getThanksgivingTime, THANKSGIVING_SERVE_AT } from '../../times';
-import type { Scenario } from '../scenario';
+import { createClicks, type Scenario } from '../scenario';
 
 const thanksgiving = createSampleDinner('thanksgiving', THANKSGIVING_SERVE_AT);
 const solved = resolveAllClashes(thanksgiving, [DEFAULT_OVEN]).dinner;
@@ -25,7 +24,7 @@ const appliances: Appliance[] = [
   secondOven,
   { id: 'air-fryer', name: 'Air fryer', kind: 'airFryer', offsetF: 0 },
 ];
-const savedDishes = ['roast-potatoes', 'pecan-pie'].map((key) => createTestDish(key));
+const savedDishes = ['roast-potatoes', 'pecan-pie'].map((key) => createDishForDinner(key));
 const kitchenSetup = {
   isUnlocked: true,
   settings: { appliances },
@@ -39,12 +38,6 @@ const kitchenSetup = {
   ],
   records: { 'saved-dishes': JSON.stringify({ version: 1, data: savedDishes }) },
 };
-
-function clickButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 function showDinners(name: string, dinners: Dinner[], setup?: Scenario['setup']): Scenario {
   return { name: `dinners-${name}`, url: '/', setup: { dinners, isUnlocked: true, ...setup } };
@@ -71,16 +64,16 @@ export const scenarios: Scenario[] = [
   ]),
   showDinners('many', createWeeklyDinners(200)),
   showDinners('unreadable', [sundayRoast], { records: { 'dinner:x': '{', 'dinner:y': '{"version":99,"data":{}}' } }),
-  { ...showDinners('options', [solved], { isUnlocked: false }), prepare: clickButtons(/^Options for/) },
+  { ...showDinners('options', [solved], { isUnlocked: false }), prepare: createClicks(/^Options for/) },
   {
     ...showDinners('delete', [solved]),
     async prepare(page) {
-      await clickButtons(/^Options for/, 'Delete dinner')(page);
+      await createClicks(/^Options for/, 'Delete dinner')(page);
       await page.getByRole('button', { name: 'Cancel' }).last().waitFor();
     },
   },
-  { ...showDinners('new', [solved]), prepare: clickButtons('New dinner') },
-  { ...showDinners('new-blank', []), prepare: clickButtons('New dinner') },
+  { ...showDinners('new', [solved]), prepare: createClicks('New dinner') },
+  { ...showDinners('new-blank', []), prepare: createClicks('New dinner') },
 
   { name: 'templates-free', url: '/templates' },
   { name: 'templates-unlocked', url: '/templates', setup: { isUnlocked: true, settings: { season: 'winter' } } },
@@ -91,13 +84,13 @@ export const scenarios: Scenario[] = [
 
   showSettings('free'),
   showSettings('unlocked', { ...kitchenSetup, settings: { appliances, season: 'spring' } }),
-  showSettings('oven', kitchenSetup, clickButtons(/^Garage oven/)),
+  showSettings('oven', kitchenSetup, createClicks(/^Garage oven/)),
   showSettings('oven-invalid', {}, async (page) => {
-    await clickButtons(/^Main oven/)(page);
+    await createClicks(/^Main oven/)(page);
     await page.getByRole('textbox', { name: 'Offset' }).last().fill('75');
-    await clickButtons(/^Save$/)(page);
+    await createClicks(/^Save$/)(page);
   }),
-  showSettings('oven-delete', kitchenSetup, clickButtons(/^Garage oven/, 'Delete Garage oven')),
-  showSettings('microwave', kitchenSetup, clickButtons('Add a microwave')),
-  showSettings('saved-dishes', kitchenSetup, clickButtons(/^Saved dishes/)),
+  showSettings('oven-delete', kitchenSetup, createClicks(/^Garage oven/, 'Delete Garage oven')),
+  showSettings('microwave', kitchenSetup, createClicks('Add a microwave')),
+  showSettings('saved-dishes', kitchenSetup, createClicks(/^Saved dishes/)),
 ];

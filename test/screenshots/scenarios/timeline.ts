@@ -4,15 +4,18 @@ import { finishDinner, startCooking } from '@/lib/cooking';
 import { ignoreClash } from '@/lib/fixes';
 import { DEFAULT_OVEN, type Dinner } from '@/lib/model';
 import { buildPlan, resolveAllClashes } from '@/lib/scheduling';
-import { markDone, OVENS } from '@/test/fixtures/cooking';
-import { AIR_FRYER, createMenu, createTemplateDinner, SECOND_OVEN } from '@/test/fixtures/menus';
+import { markDone } from '@/test/fixtures/cooking';
+import { addHelperSam, createHelperCopy } from '@/test/fixtures/helpers';
 import {
-  addHelperSam,
-  createHelperCopy,
+  AIR_FRYER,
   createLargeDinner,
+  createMenu,
   createSolvedThanksgiving,
+  createTemplateDinner,
   createUnsolvableDinner,
-} from '@/test/fixtures/timeline';
+  OVENS,
+  SECOND_OVEN,
+} from '@/test/fixtures/menus';
 import { DEFAULT_NOW, getThanksgivingTime as at } from '@/test/times';
 
 import type { Scenario } from '../scenario';
@@ -63,7 +66,7 @@ export const scenarios: Scenario[] = [
   createScenario('people', addHelperSam(solved)),
   createScenario('helper', createHelperCopy(solved)),
   createScenario('two-ovens', twoOvenChristmas, { settings: { appliances: largeKitchen } }),
-  createScenario('large', createLargeDinner(10)),
+  createScenario('large', createLargeDinner(90)),
   createScenario('empty', createMenu([])),
   createScenario('late-thaw', thanksgiving, { now: at(-7) }),
   createScenario('late-start', sundayRoast, { now: at(15) }),

@@ -1,12 +1,12 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { AlarmReadinessSheet } from '@/components/alarms/alarm-readiness-sheet';
 import type { Dinner } from '@/lib/model';
-import { getDinnerAtom } from '@/store/dinners';
 
-import { renderApp, type RenderedApp, settleApp } from './render-app';
-import type { TestSetup } from './start-app';
+import { renderApp, type RenderedApp } from '../render-app';
+import type { TestSetup } from '../start-app';
+import { pressButton } from './controls';
 
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
@@ -18,21 +18,12 @@ export function renderTimeline(dinner: Dinner, { windowSize, ...setup }: Timelin
   return renderApp({ url: `/dinner/${dinner.id}/timeline`, dinners: [dinner], isUnlocked: true, ...setup });
 }
 
-export function getStoredDinner(app: RenderedApp, { id }: Dinner): Dinner | undefined {
-  return app.store.get(getDinnerAtom(id));
-}
-
 /** The accessible names of the rendered steps, each of which starts with its time. */
 export function listStepLabels(): string[] {
   return screen.queryAllByLabelText(/^\d+:\d\d [AP]M, /).map((row) => row.props.accessibilityLabel);
 }
 
-export function pressRadio(name: string | RegExp): Promise<void> {
-  return settleApp(() => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 /** Presses the readiness sheet's button, which shares its name with the one on the screen behind it. */
 export function confirmAlarmReadiness(): Promise<void> {
-  const sheet = within(screen.UNSAFE_getByType(AlarmReadinessSheet));
-  return settleApp(() => fireEvent.press(sheet.getByRole('button', { name: 'Start cooking' })));
+  return pressButton('Start cooking', within(screen.UNSAFE_getByType(AlarmReadinessSheet)));
 }

@@ -1,18 +1,18 @@
 import { createCloudStandIn, createPlanShareStandIn, type CloudStandIn } from '@/dev/stand-ins/plan-share';
-import { completeStep, startCooking } from '@/lib/cooking';
-import { DEFAULT_OVEN, type Dinner, type Plan } from '@/lib/model';
+import { completeStep, pushBackDinner, startCooking } from '@/lib/cooking';
+import { DEFAULT_OVEN } from '@/lib/model';
 import { getJoinedDinnerId } from '@/lib/sharing';
+import { MINUTE_MS } from '@/lib/time';
 import { changeDinner } from '@/store/dinner-actions';
-import { dinnersAtom } from '@/store/dinners';
-import { getPlanAtom } from '@/store/plans';
 import { createInvite } from '@/store/sharing/hosting';
 import { joinDinner, openInvite } from '@/store/sharing/joining';
 import { hostedSharesAtom } from '@/store/sharing/state';
 import { POLL_INTERVAL_MS } from '@/store/sharing/subscriber';
 
-import { createDinnerWithHelpers, HELPER_IDS } from './fixtures/sharing';
-import { flushPromises, startApp, type RunningApp, type TestSetup } from './start-app';
-import { getThanksgivingTime } from './times';
+import { createDinnerWithHelpers, HELPER_IDS } from '../fixtures/sharing';
+import { flushPromises, startApp, type RunningApp, type TestSetup } from '../start-app';
+import { getThanksgivingTime } from '../times';
+import { getStoredDinner, getStoredPlan } from './app-state';
 
 /** Before the first serving-day step. */
 export const COOKING_START = getThanksgivingTime(9);
@@ -23,20 +23,7 @@ export function startPhone(cloud: CloudStandIn, setup: TestSetup = {}): Promise<
   return startApp({ now: COOKING_START, ...setup, services: { planShare: createPlanShareStandIn({}, cloud) } });
 }
 
-/** The only dinner of `app`. */
-export function readDinner(app: RunningApp): Dinner {
-  return app.store.get(dinnersAtom)[0];
-}
-
-export function readPlan(app: RunningApp): Plan {
-  return app.store.get(getPlanAtom(readDinner(app).id))!;
-}
-
-export function readDoneAt(app: RunningApp, stepId: string): number | undefined {
-  return readDinner(app).progress.steps[stepId]?.doneAt;
-}
-
-export function readInviteUrl(host: RunningApp): string {
+function getInviteUrl(host: RunningApp): string {
   return host.store.get(hostedSharesAtom)[HOST_DINNER.id].live!.url;
 }
 
@@ -46,9 +33,9 @@ export async function startHost(
 ): Promise<{ cloud: CloudStandIn; host: RunningApp; url: string }> {
   const cloud = createCloudStandIn();
   const host = await startPhone(cloud, { dinners: [HOST_DINNER], isUnlocked: true, ...setup });
-  await createInvite(host.store, readDinner(host));
+  await createInvite(host.store, getStoredDinner(host));
   await flushPromises();
-  return { cloud, host, url: readInviteUrl(host) };
+  return { cloud, host, url: getInviteUrl(host) };
 }
 
 export async function joinAsHelper(app: RunningApp, inviteText: string, helperId: string): Promise<RunningApp> {
@@ -81,12 +68,23 @@ export async function setOnline(app: RunningApp, isOnline: boolean): Promise<voi
   await flushPromises();
 }
 
-export async function markDone(app: RunningApp, stepId: string): Promise<void> {
+export async function markStepDone(app: RunningApp, stepId: string): Promise<void> {
   changeDinner(
     app.store,
-    readDinner(app).id,
+    getStoredDinner(app).id,
     (dinner, appliances, now) => completeStep(dinner, appliances, { stepId, now }),
     { undoLabel: 'Done' }
+  );
+  await flushPromises();
+}
+
+/** Pushes dinner back by 30 minutes. */
+export async function pushBackServing(host: RunningApp): Promise<void> {
+  changeDinner(
+    host.store,
+    HOST_DINNER.id,
+    (dinner, appliances, now) => pushBackDinner(dinner, appliances, { serveAt: dinner.serveAt + 30 * MINUTE_MS, now }),
+    { undoLabel: 'Pushed back' }
   );
   await flushPromises();
 }
@@ -99,7 +97,7 @@ export function listRingingSteps(app: RunningApp): string[] {
 
 /** The open, future steps of `assigneeIds` in the plan of `app`, in the format of `listRingingSteps`. */
 export function listUpcomingSteps(app: RunningApp, ...assigneeIds: (string | null)[]): string[] {
-  return readPlan(app)
+  return getStoredPlan(app)
     .steps.filter((step) => assigneeIds.includes(step.assigneeId) && step.needsAction && step.doneAt === null)
     .filter((step) => step.plannedStart > app.services.clock.now())
     .map((step) => `${step.id}@${step.plannedStart}`)
