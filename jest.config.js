@@ -45,6 +45,8 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
+  // A worker retains the modules of each screen test, and would otherwise grow to the heap limit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,

@@ -2,7 +2,10 @@ import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // The first test of a file transpiles every route that it renders.
-jest.setTimeout(120_000);
+jest.setTimeout(300_000);
+
+// In development React captures a stack for each element, and Jest's default depth of 100 makes that slow.
+Error.stackTraceLimit = 10;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
