@@ -4,9 +4,6 @@ import 'react-native-gesture-handler/jestSetup';
 // The first test of a file transpiles every route that it renders.
 jest.setTimeout(300_000);
 
-// In development React captures a stack for each element, and Jest's default depth of 100 makes that slow.
-Error.stackTraceLimit = 10;
-
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
