@@ -14,19 +14,10 @@ type StepperProps = {
   range: Range;
   onChange: (value: number) => void;
   step?: number;
-  formatValue?: (value: number) => string;
   isDisabled?: boolean;
 };
 
-export function Stepper({
-  label,
-  value,
-  range,
-  onChange,
-  step = 1,
-  formatValue = String,
-  isDisabled = false,
-}: StepperProps): ReactElement {
+export function Stepper({ label, value, range, onChange, step = 1, isDisabled = false }: StepperProps): ReactElement {
   return (
     <HStack gap="xs" justify="space-between">
       <IconButton
@@ -37,7 +28,7 @@ export function Stepper({
         onPress={() => onChange(clampToRange(value - step, range))}
       />
       <Text variant="heading" align="center" isTabular aria-live="polite" style={styles.value}>
-        {formatValue(value)}
+        {value}
       </Text>
       <IconButton
         icon="plusCircle"

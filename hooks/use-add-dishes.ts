@@ -9,7 +9,7 @@ import { useMenuEdits } from './use-menu-edits';
 import type { SheetController } from './use-sheet';
 import { useToast } from './use-toast';
 
-export type AddDishes = {
+type AddDishes = {
   /** The id of each dish that was added since the sheet opened, by the key of its row. */
   addedDishIds: Record<string, string | undefined>;
   refusalMessage: string | undefined;

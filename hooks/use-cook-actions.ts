@@ -4,7 +4,7 @@ import type { DinnerChange } from '@/store/dinner-actions';
 
 import { useDinnerActions } from './use-dinner-actions';
 
-export type CookActions = {
+type CookActions = {
   markDone(step: PlanStep, movesFollowing?: boolean): void;
   addTime(step: PlanStep, minutes: number): void;
   changeServingTime(serveAt: number): void;

@@ -13,7 +13,7 @@ const RING_SCALE_RANGE = { min: 1, max: 1.3 };
 /** The header, a footer of one row and the body's padding. */
 const SHORT_CHROME_HEIGHT = 180;
 
-export type CookLayout = {
+type CookLayout = {
   /** The step and its details are side by side. */
   hasTwoPanes: boolean;
   /** The footer has room only for Done and Undo. */

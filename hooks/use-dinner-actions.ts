@@ -5,7 +5,7 @@ import { applyDinnerEdit, changeDinner, type ChangeOptions, type DinnerChange } 
 import { deleteDinner, saveDinner } from '@/store/dinners';
 import type { SaveResult } from '@/store/storage/persistence';
 
-export type DinnerActions = {
+type DinnerActions = {
   addDinner(dinner: Dinner): SaveResult;
   deleteDinner(dinnerId: string): void;
   /** For edits to the menu; refused on a helper's copy. */

@@ -16,7 +16,7 @@ import { useUndo } from './use-undo';
 
 export const FIX_UNDO_LABEL = 'Clash fix';
 
-export type FixActions = {
+type FixActions = {
   applyFix(fix: ClashFix): void;
   applyResolution(resolution: Resolution): void;
   /** Pushes back a dinner that is cooking, and fixes its clashes at the new time. */

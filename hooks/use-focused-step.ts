@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { isCheckDue, type CookState } from '@/lib/cooking';
 import type { PlanStep } from '@/lib/model';
 
-export type FocusedStep = { step: PlanStep | null; focusStep(stepId: string): void };
+type FocusedStep = { step: PlanStep | null; focusStep(stepId: string): void };
 
 /**
  * The step that Cook Mode shows large: the one that the cook tapped or that an alarm opened, until the current step

@@ -10,7 +10,7 @@ import { useServices } from './use-services';
 import { useToast } from './use-toast';
 import { useUndo } from './use-undo';
 
-export type LateStartActions = {
+type LateStartActions = {
   /** Replaces the draft with `replanned`. */
   applyReplan(replanned: Dinner): void;
   /** Marks Done the steps of `phase` that the plan puts in the past. */

@@ -5,8 +5,7 @@ import type { AppStore } from '@/store/app-store';
 import { openStore } from '@/store/open-store';
 import { startOutputs } from '@/store/outputs';
 
-export type Launch =
-  { status: 'loading' } | { status: 'failed'; retryLaunch(): void } | { status: 'ready'; store: AppStore };
+type Launch = { status: 'loading' } | { status: 'failed'; retryLaunch(): void } | { status: 'ready'; store: AppStore };
 
 /** Opens the store, and runs the output subscribers for as long as the caller is mounted. */
 export function useLaunch(services: Services): Launch {

@@ -8,7 +8,7 @@ import { getDinnerAtom } from '@/store/dinners';
 import { toastAtom } from './use-toast';
 
 /** With an `undoLabel`, a toast names the edit and offers Undo. */
-export type MenuEdits = {
+type MenuEdits = {
   editMenu(edit: (dinner: Dinner) => Dinner, undoLabel?: string): void;
   /** For an edit that can be refused. The caller shows the refusal. */
   tryMenuEdit(edit: (dinner: Dinner) => EditResult<Dinner>, undoLabel?: string): EditResult<Dinner>;

@@ -12,7 +12,7 @@ import { useDinnerActions } from './use-dinner-actions';
 import { useServices } from './use-services';
 import { useToast } from './use-toast';
 
-export type ShoppingList = {
+type ShoppingList = {
   items: ShoppingItem[];
   setChecked(item: ShoppingItem, isChecked: boolean): void;
   clearChecks(): void;

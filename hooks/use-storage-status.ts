@@ -2,7 +2,7 @@ import { useAtom, useAtomValue, useStore } from 'jotai';
 
 import { flushWrites, hasFailedWritesAtom, refusalMessageAtom } from '@/store/storage/persistence';
 
-export type StorageStatus = {
+type StorageStatus = {
   /** Some changes exist only in memory. They are retried every few seconds. */
   hasFailedWrites: boolean;
   retryWrites(): void;

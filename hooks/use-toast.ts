@@ -1,6 +1,6 @@
 import { atom, useSetAtom } from 'jotai';
 
-export type Toast = { message: string; onUndo?: () => void };
+type Toast = { message: string; onUndo?: () => void };
 
 export const toastAtom = atom<Toast | null>(null);
 

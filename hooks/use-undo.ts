@@ -2,7 +2,7 @@ import { useAtomValue, useStore } from 'jotai';
 
 import { getUndoLabelAtom, undoLastChange } from '@/store/dinner-actions';
 
-export type Undo = {
+type Undo = {
   /** Names the change that `undoLastChange` reverts; `null` when there is none. */
   undoLabel: string | null;
   undoLastChange(): void;

@@ -7,7 +7,7 @@ export type FetchFailure =
   | { status: 'failed'; cause: 'timeout' | 'unreachable' | 'tooLarge' | 'notRecipe' }
   | { status: 'failed'; cause: 'httpError'; statusCode: number };
 
-export type FetchResult = { status: 'loaded'; html: string } | { status: 'cancelled' } | FetchFailure;
+type FetchResult = { status: 'loaded'; html: string } | { status: 'cancelled' } | FetchFailure;
 
 type FetchOptions = {
   /** Cancels the request. */

@@ -2,7 +2,7 @@ import { runInNewContext } from 'node:vm';
 
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 
-export type LayoutNode = { type: string; props: Record<string, any> };
+type LayoutNode = { type: string; props: Record<string, any> };
 
 /** The views that expo-widgets' `WidgetsDynamicView` can draw and the layouts use. */
 const VIEW_NAMES = [

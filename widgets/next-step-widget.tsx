@@ -23,7 +23,7 @@ import type { DisplayCard } from '@/lib/snapshot';
 import type { WidgetColors } from './widget-colors';
 
 /** WidgetKit renders its placeholder with no props. */
-export type NextStepWidgetProps = { card?: DisplayCard; colors?: Record<ColorScheme, WidgetColors> };
+type NextStepWidgetProps = { card?: DisplayCard; colors?: Record<ColorScheme, WidgetColors> };
 
 /** All five widget families. The restrictions described at `CookingActivity` apply here too. */
 export function NextStepWidget(props: NextStepWidgetProps, environment: WidgetEnvironment): ReactElement {

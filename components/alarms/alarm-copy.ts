@@ -5,7 +5,7 @@ import type { IconName } from '../icon';
 
 export type Outcome = 'Rings' | 'May be late' | 'May be silent' | 'Silent';
 
-export type AlarmCopy = {
+type AlarmCopy = {
   tone: 'success' | 'warning' | 'danger' | 'info';
   icon: IconName;
   badge: string;

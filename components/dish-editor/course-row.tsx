@@ -4,8 +4,9 @@ import { CourseSheet } from '@/components/editing/course-sheet';
 import type { DishDraft } from '@/hooks/use-dish-draft';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
 import { useSheet } from '@/hooks/use-sheet';
-import { clearWaits, sortCourses } from '@/lib/editing';
+import { sortCourses } from '@/lib/editing';
 import type { Dinner } from '@/lib/model';
+import { clearWaits } from '@/lib/scheduling';
 import { formatTime } from '@/lib/time';
 
 import { OptionRow, type Option } from './option-row';

@@ -8,7 +8,7 @@ import { DAY_MIN } from '@/lib/time';
 /** A new or imported step may have no time or temperature yet. */
 export type InitialStepValues = Omit<StepValues, 'durationMin'> & { durationMin?: number };
 
-export type StepFormValues = Pick<StepValues, 'title' | 'phase' | 'location' | 'passive' | 'pausePoint'> & {
+type StepFormValues = Pick<StepValues, 'title' | 'phase' | 'location' | 'passive' | 'pausePoint'> & {
   instruction: string;
   duration: string;
   temperature: string;

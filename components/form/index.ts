@@ -8,7 +8,7 @@ export { FieldLayout } from './field-layout';
 export { SearchField } from './search-field';
 export { TextInput } from './text-input';
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { TextField, NumberField },

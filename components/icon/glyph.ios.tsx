@@ -88,8 +88,6 @@ const SYMBOLS: Record<IconName, SFSymbol> = {
   eyeOff: 'eye.slash',
   leave: 'rectangle.portrait.and.arrow.right',
   shield: 'checkmark.shield',
-  leaf: 'leaf',
-  flower: 'camera.macro',
 };
 
 export function Glyph({ name, size, color }: GlyphProps): ReactElement {

@@ -33,14 +33,12 @@ import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import FanIcon from 'lucide-react-native/icons/fan';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FlameIcon from 'lucide-react-native/icons/flame';
-import Flower2Icon from 'lucide-react-native/icons/flower-2';
 import GripVerticalIcon from 'lucide-react-native/icons/grip-vertical';
 import HandIcon from 'lucide-react-native/icons/hand';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import ImageIcon from 'lucide-react-native/icons/image';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LayersIcon from 'lucide-react-native/icons/layers';
-import LeafIcon from 'lucide-react-native/icons/leaf';
 import LightbulbIcon from 'lucide-react-native/icons/lightbulb';
 import LinkIcon from 'lucide-react-native/icons/link';
 import ListIcon from 'lucide-react-native/icons/list';
@@ -169,8 +167,6 @@ const LUCIDE_ICONS = {
   eyeOff: EyeOffIcon,
   leave: LogOutIcon,
   shield: ShieldCheckIcon,
-  leaf: LeafIcon,
-  flower: Flower2Icon,
 };
 
 export type IconName = keyof typeof LUCIDE_ICONS;

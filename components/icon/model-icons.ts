@@ -1,4 +1,4 @@
-import type { ApplianceKind, Season, StepLocation } from '@/lib/model';
+import type { ApplianceKind, StepLocation } from '@/lib/model';
 
 import type { IconName } from './glyph';
 
@@ -10,5 +10,3 @@ export const APPLIANCE_ICONS: Record<ApplianceKind, IconName> = {
 };
 
 export const LOCATION_ICONS: Record<StepLocation, IconName> = { ...APPLIANCE_ICONS, counter: 'hand', fridge: 'fridge' };
-
-export const SEASON_ICONS: Record<Season, IconName> = { harvest: 'leaf', winter: 'snowflake', spring: 'flower' };

@@ -10,7 +10,6 @@ import { useStartedStepIds } from '@/hooks/use-started-step-ids';
 import { useToast } from '@/hooks/use-toast';
 import {
   addDish,
-  clearWaits,
   copyDish,
   getCourseDishes,
   hasDishStarted,
@@ -22,6 +21,7 @@ import {
 } from '@/lib/editing';
 import { findDinnerChangeFeature } from '@/lib/entitlement';
 import { getDishName, type Dinner, type Dish, type Plan } from '@/lib/model';
+import { clearWaits } from '@/lib/scheduling';
 
 type DishActionsSheetProps = { controller: SheetController; dinner: Dinner; plan: Plan; dish: Dish };
 

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-export type ScreenPadding = { paddingTop: number; paddingBottom: number; paddingLeft: number; paddingRight: number };
+type ScreenPadding = { paddingTop: number; paddingBottom: number; paddingLeft: number; paddingRight: number };
 
 export const ScreenPaddingContext = createContext<ScreenPadding | null>(null);
 

@@ -46,7 +46,7 @@ function ShareFooter({ planExport }: { planExport: PlanExport }): ReactElement {
   );
 }
 
-function ClashBanner({ dinnerId, clashCount }: { dinnerId: string; clashCount: number }): ReactElement {
+function OpenClashesBanner({ dinnerId, clashCount }: { dinnerId: string; clashCount: number }): ReactElement {
   const router = useRouter();
   return (
     <Banner
@@ -94,7 +94,7 @@ export function ShareScreen({ dinner, plan }: DinnerScreenProps): ReactElement {
       actions={<CookModeButton dinner={dinner} />}
       footer={<ShareFooter planExport={planExport} />}
     >
-      {model.clashCount > 0 && <ClashBanner dinnerId={dinner.id} clashCount={model.clashCount} />}
+      {model.clashCount > 0 && <OpenClashesBanner dinnerId={dinner.id} clashCount={model.clashCount} />}
       {!dinner.membership && <CookTogetherRow dinnerId={dinner.id} />}
       <VStack gap="sm">
         <ChoiceChips

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
 import type { Helper } from '@/lib/model';
-
-import { formatHelperNames } from './helper-names';
+import { joinWords } from '@/lib/text';
 
 /** A phone that is asleep keeps its old alarms, so the host sees who has not confirmed a change. */
 export function OutdatedHelpersBanner({ helpers }: { helpers: Helper[] }): ReactElement {
@@ -11,7 +10,7 @@ export function OutdatedHelpersBanner({ helpers }: { helpers: Helper[] }): React
     <Banner
       tone="info"
       icon="phone"
-      title={`Waiting for ${formatHelperNames(helpers)}`}
+      title={`Waiting for ${joinWords(helpers.map((helper) => helper.displayName))}`}
       message="Their alarms are out of date, so changed steps ring on this phone too. Ask them to open Ovenbell."
     />
   );

@@ -4,6 +4,7 @@ import { ListRow, type ListRowProps } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { CheckboxRow } from '@/components/toggle-rows';
 import { formatItemName, type ShoppingItem } from '@/lib/shopping';
+import { joinWords } from '@/lib/text';
 
 const MAX_NAMED_DISH_COUNT = 6;
 
@@ -16,8 +17,7 @@ type ShoppingRowProps = {
 function describeUse({ dishNames, note }: ShoppingItem): string {
   if (note) return note;
   if (dishNames.length <= MAX_NAMED_DISH_COUNT) return dishNames.join(', ');
-  const namedDishes = dishNames.slice(0, MAX_NAMED_DISH_COUNT - 1);
-  return `${namedDishes.join(', ')} and ${dishNames.length - namedDishes.length} more`;
+  return joinWords(dishNames, MAX_NAMED_DISH_COUNT);
 }
 
 export function ShoppingRow({ item, onChange }: ShoppingRowProps): ReactElement {

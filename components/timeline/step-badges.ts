@@ -4,7 +4,7 @@ import type { TimelineStatus } from '@/hooks/use-step-statuses';
 import type { PlanStep } from '@/lib/model';
 import { formatDialSetting } from '@/lib/timeline';
 
-export type StepBadge = { label: string; icon: IconName; tone?: Tone };
+type StepBadge = { label: string; icon: IconName; tone?: Tone };
 
 export const STATUS_BADGES: Partial<Record<TimelineStatus, StepBadge>> = {
   active: { label: 'Now', icon: 'play', tone: 'info' },

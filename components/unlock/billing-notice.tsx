@@ -6,7 +6,7 @@ import { Note } from '@/components/note';
 import type { ColorName } from '@/constants/colors';
 import type { BillingRequest } from '@/hooks/use-billing-request';
 
-export type Notice = { icon: IconName; color: ColorName; message: string };
+type Notice = { icon: IconName; color: ColorName; message: string };
 
 const STORE_NAME = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
 

@@ -28,7 +28,7 @@ export const CAPABILITY_PRESETS = {
   inAppOnly: { ...CURRENT_IPHONE, notifications: 'denied', systemAlarms: 'unsupported' },
 } satisfies Record<string, AlarmCapability>;
 
-export type AlarmSchedulerStandInOptions = {
+type AlarmSchedulerStandInOptions = {
   clock: Clock;
   lifecycle: Lifecycle;
   capability?: AlarmCapability;

@@ -9,7 +9,7 @@ export type BillingStandInOptions = {
   purchaseResult?: 'purchased' | 'pending' | 'cancelled' | 'error';
 };
 
-export type BillingStandIn = Billing & {
+type BillingStandIn = Billing & {
   configure(options: BillingStandInOptions): void;
   /** Completes a pending payment, or a purchase made on another device. */
   completePurchase(): void;

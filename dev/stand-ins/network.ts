@@ -1,7 +1,7 @@
 import { createListeners } from '@/services/listeners';
 import type { Network } from '@/services/network';
 
-export type NetworkStandIn = Network & { setOnline(isOnline: boolean): void };
+type NetworkStandIn = Network & { setOnline(isOnline: boolean): void };
 
 export function createNetworkStandIn(isInitiallyOnline = true): NetworkStandIn {
   const listeners = createListeners<[isOnline: boolean]>();

@@ -29,13 +29,13 @@ export type PlanShareStandInOptions = {
   plans?: Record<string, PlanRecord>;
 };
 
-export type PlanShareStandIn = PlanShare & {
+type PlanShareStandIn = PlanShare & {
   setFailure(reason: ShareFailureReason | null, retryAfterMs?: number): void;
   /** Acts as a tap on an invite outside the app. */
   tapInvite(url: string): void;
 };
 
-export function getStandInInviteUrl(inviteId: string): string {
+function getStandInInviteUrl(inviteId: string): string {
   return URL_PREFIX + inviteId;
 }
 

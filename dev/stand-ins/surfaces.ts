@@ -2,7 +2,7 @@ import type { Command, Snapshot } from '@/lib/snapshot';
 import { createListeners } from '@/services/listeners';
 import type { Surfaces } from '@/services/surfaces/surfaces';
 
-export type SurfacesStandIn = Surfaces & {
+type SurfacesStandIn = Surfaces & {
   snapshot: Snapshot | null;
   publishCount: number;
   /** Makes `publish` reject. */

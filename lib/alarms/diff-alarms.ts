@@ -14,14 +14,14 @@ const PAST_ALARM_RETENTION_MS = HOUR_MS;
 /** Replacing an alarm this close to its time could cancel it and then be too late to schedule it. */
 const MIN_REPLACEMENT_LEAD_MS = 2 * SECOND_MS;
 
-export type AlarmDiffOptions = {
+type AlarmDiffOptions = {
   now: number;
   capability: AlarmCapability;
   /** Schedules unchanged alarms again, for when their path may have changed or the system may have dropped them. */
   replacesAll: boolean;
 };
 
-export type AlarmDiff = { toSchedule: Alarm[]; toCancel: Alarm[] };
+type AlarmDiff = { toSchedule: Alarm[]; toCancel: Alarm[] };
 
 function getSignature(alarm: Alarm): string {
   const { fireAt, title, critical, kind, heading, body, stepIds, completableStepIds, sound } = alarm;

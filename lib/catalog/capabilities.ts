@@ -7,7 +7,7 @@ import { findChartRange, getRoastDurationMin, isRoastedFromFrozen } from './roas
 
 export type ThawMethod = NonNullable<Dish['thawMethod']>;
 
-export type DishCapabilities = {
+type DishCapabilities = {
   /** Weight, `frozen` and `thawMethod` apply. */
   hasWeight: boolean;
   methods: CookingMethod[];
@@ -21,7 +21,7 @@ export type DishCapabilities = {
   alternateTempsF: number[];
 };
 
-export type ChartRange = Range & {
+type ChartRange = Range & {
   /** The chart's long end exceeds the formula, so `usesChartTime` plans a longer roast. */
   exceedsFormula: boolean;
 };

@@ -7,7 +7,7 @@ export type CatalogStep = Omit<Step, 'id' | 'dishId' | 'catalogStepKey'> & { key
 export const COOK_STEP_KEY = 'cook';
 export const REHEAT_STEP_KEY = 'reheat';
 
-export type CatalogIngredient = readonly [qty: number, unit: string, name: string];
+type CatalogIngredient = readonly [qty: number, unit: string, name: string];
 
 export type TimePoint = readonly [weightLb: number, durationMin: number];
 

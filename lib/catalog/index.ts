@@ -1,6 +1,6 @@
 export { getChartRange, getDishCapabilities } from './capabilities';
-export type { ChartRange, DishCapabilities, ThawMethod } from './capabilities';
-export { CATALOG, findCatalogEntry } from './catalog';
+export type { ThawMethod } from './capabilities';
+export { CATALOG } from './catalog';
 export { COOK_STEP_KEY, type CatalogEntry } from './catalog-entry';
 export { configureDish, resetStep, type DishChanges } from './configure-dish';
 export { createCustomDish, createDish, type NewDishOptions } from './create-dish';

@@ -2,7 +2,7 @@ import type { Hold, StepLocation } from '../model';
 import { HOUR_MIN } from '../time';
 import type { CatalogStep } from './catalog-entry';
 
-export const CHECK_STEP_KEY = 'check';
+const CHECK_STEP_KEY = 'check';
 export const TOOTHPICK_TEST = 'A toothpick must come out clean. If it does not, leave it in for a few more minutes.';
 const CHECK_DURATION_MIN = 5;
 

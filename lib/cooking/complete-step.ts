@@ -11,7 +11,7 @@ import { pinStartedSteps, updateStepProgress } from './pin-steps';
 const GRACE_MIN = 2;
 const CHECK_MIN = 5;
 
-export type CompleteOptions = {
+type CompleteOptions = {
   stepId: string;
   now: number;
   /** Whether a late step delays what follows it. The default is true for a check and false otherwise. */

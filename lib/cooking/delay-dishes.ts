@@ -1,5 +1,5 @@
 import type { Appliance, Course, Dinner, StepProgress } from '../model';
-import { encodeLayout, getHold, isHeatedStep, layOutDinner, type DishLayout } from '../scheduling';
+import { getHold, isHeatedStep, layOutDinner, type DishLayout, storeLayouts } from '../scheduling';
 import { getElapsedMin } from '../time';
 import { updateStepProgress } from './pin-steps';
 
@@ -27,11 +27,6 @@ export function findMovableIndex({ steps }: DishLayout): number {
   return steps.findIndex(
     ({ step, isPinned }, index) => !isPinned && step.phase === 'servingDay' && (steps[index - 1]?.canWaitAfter ?? true)
   );
-}
-
-export function storeLayouts(dinner: Dinner, layouts: DishLayout[]): Dinner {
-  const dishesById = new Map(layouts.map((layout) => [layout.dish.id, encodeLayout(layout)]));
-  return { ...dinner, dishes: dinner.dishes.map((dish) => dishesById.get(dish.id) ?? dish) };
 }
 
 export function replaceCourses(dinner: Dinner, courses: Course[]): Dinner {

@@ -4,7 +4,7 @@ import { clearPins } from './cooking-status';
 import { pinStartedSteps } from './pin-steps';
 import { replanFromNow } from './replan';
 
-export type EditOptions = {
+type EditOptions = {
   now: number;
   edit: (dinner: Dinner) => Dinner;
   /** The appliances after the edit, when they change with it. */

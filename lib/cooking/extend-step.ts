@@ -4,7 +4,7 @@ import { floorToMinute, MINUTE_MS } from '../time';
 import { lengthenStep } from './lengthen-step';
 import { updateStepProgress } from './pin-steps';
 
-export type ExtendOptions = { stepId: string; minutes: number; now: number };
+type ExtendOptions = { stepId: string; minutes: number; now: number };
 
 /**
  * Adds `minutes` to a recipe step that has not finished. A check that is overdue gains them from `now`,

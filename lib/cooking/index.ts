@@ -1,6 +1,6 @@
 export { getAdvanceJobs } from './advance-jobs';
 export { getBlockingChecks } from './blocking-checks';
-export { completeStep, getLatenessMin, opensCheckEarly, reopenStep, type CompleteOptions } from './complete-step';
+export { completeStep, getLatenessMin, opensCheckEarly, reopenStep } from './complete-step';
 export {
   getCookState,
   getCookStateChangeTimes,
@@ -11,8 +11,8 @@ export {
 } from './cook-state';
 export { finishDinner, startCooking, stopCooking } from './cooking-status';
 export { findEarlyRoast } from './early-roast';
-export { editDinner, type EditOptions } from './edit-dinner';
-export { extendStep, type ExtendOptions } from './extend-step';
+export { editDinner } from './edit-dinner';
+export { extendStep } from './extend-step';
 export { updateStepProgress } from './pin-steps';
 export { getEarliestServeAt, pushBackDinner } from './push-back';
 export { getPutAwayDeadline, type PutAwayDeadline } from './put-away';

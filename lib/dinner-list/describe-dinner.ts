@@ -12,7 +12,7 @@ import {
 } from '../time';
 import type { DinnerState } from './dinner-state';
 
-export type StateDescription = { label: string; headline: string; title: string; detail: string };
+type StateDescription = { label: string; headline: string; title: string; detail: string };
 
 type DescribeOptions = { now: number; hourCycle: HourCycle };
 

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../time';
 /** The time after the last course for which a dinner stays current, because it may be running late. */
 const GRACE_PERIODS_MS = { draft: 2 * HOUR_MS, cooking: 6 * HOUR_MS };
 
-export type DinnerGroups = {
+type DinnerGroups = {
   next: Dinner | null;
   /** Earliest first. */
   later: Dinner[];

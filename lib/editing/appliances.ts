@@ -8,12 +8,12 @@ import {
   type Dish,
   type Step,
 } from '../model';
-import { clearWaits } from './dishes';
+import { clearWaits } from '../scheduling';
 import { isSameName } from './names';
 
 export type AddableApplianceKind = 'oven' | 'airFryer' | 'microwave';
 
-export type ApplianceMove = { dinner: Dinner; /** As they are after the move. */ movedDishes: Dish[] };
+type ApplianceMove = { dinner: Dinner; /** As they are after the move. */ movedDishes: Dish[] };
 
 const APPLIANCE_NAMES: Record<AddableApplianceKind, string[]> = {
   oven: ['Second oven', 'Third oven', 'Extra oven'],

@@ -6,7 +6,7 @@ import { getCourseDishes, getMainCourseId, moveDishToCourse } from './dishes';
 import { acceptEdit, refuseEdit, type EditResult, type Refusal } from './edit-result';
 import { normalizeName } from './names';
 
-export type CourseValues = Pick<Course, 'name' | 'serveAt'>;
+type CourseValues = Pick<Course, 'name' | 'serveAt'>;
 
 /** The courses in the order in which they are served. `dinner.courses` itself keeps the main course first. */
 export function sortCourses(dinner: Dinner): Course[] {

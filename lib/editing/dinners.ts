@@ -8,7 +8,7 @@ import { normalizeName } from './names';
 const WEEK_DAYS = 7;
 const COPY_SUFFIX = ' (copy)';
 
-export type DuplicateOptions = { now: number; appliances: Appliance[]; createId: CreateId };
+type DuplicateOptions = { now: number; appliances: Appliance[]; createId: CreateId };
 
 export function renameDinner(dinner: Dinner, name: string): Dinner {
   return { ...dinner, name: normalizeName(name) };

@@ -1,7 +1,7 @@
 import { configureDish, createDish, type NewDishOptions } from '../catalog';
 import type { Appliance, CreateId, Dinner, Dish } from '../model';
-import { layOutDinner, type TimedStep } from '../scheduling';
-import { clearWaits, copyDish, isCustomDish, renameDish } from './dishes';
+import { clearWaits, layOutDinner, type TimedStep } from '../scheduling';
+import { copyDish, isCustomDish, renameDish } from './dishes';
 import { assignDish, getDishAssignment } from './helpers';
 import { getSafeTargetF, rebuildChecks } from './meat';
 

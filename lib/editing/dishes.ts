@@ -1,6 +1,5 @@
-import { produce } from 'immer';
-
 import { CUSTOM_CATALOG_KEY, MAX_DISH_COUNT, type CreateId, type Dinner, type Dish, type Step } from '../model';
+import { clearWaits } from '../scheduling';
 import { acceptEdit, refuseEdit, type EditResult, type Refusal } from './edit-result';
 import { normalizeName } from './names';
 import { sortByIds } from './ordering';
@@ -65,14 +64,6 @@ export function moveDishToCourse(dinner: Dinner, dishId: string, courseId: strin
 /** `dishIds` is the new order of the dishes of one course. */
 export function reorderDishes(dinner: Dinner, dishIds: string[]): Dinner {
   return setDishes(dinner, sortByIds(dinner.dishes, dishIds));
-}
-
-/** Drops the waits of applied fixes, which only suit the course and appliance that they were computed for. */
-export function clearWaits(dish: Dish): Dish {
-  return produce(dish, (draft) => {
-    delete draft.finishDelayMin;
-    for (const step of draft.steps) delete step.waitMin;
-  });
 }
 
 export function isCustomDish(dish: Dish): boolean {

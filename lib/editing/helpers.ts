@@ -5,7 +5,7 @@ import { acceptEdit, refuseEdit, type EditResult, type Refusal } from './edit-re
 import { isSameName, normalizeName } from './names';
 
 /** Who does the steps of a dish. `helperId` is absent for the host. */
-export type DishAssignment = { kind: 'single'; helperId?: string } | { kind: 'shared' };
+type DishAssignment = { kind: 'single'; helperId?: string } | { kind: 'shared' };
 
 function findNameRefusal(dinner: Dinner, name: string, ownId?: string): Refusal | null {
   const namesake = dinner.helpers.find((helper) => helper.id !== ownId && isSameName(helper.displayName, name));

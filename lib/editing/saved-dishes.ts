@@ -2,7 +2,8 @@ import Fuse from 'fuse.js';
 
 import type { NewDishOptions } from '../catalog';
 import { getDishName, type CreateId, type Dish } from '../model';
-import { clearWaits, copyDish } from './dishes';
+import { clearWaits } from '../scheduling';
+import { copyDish } from './dishes';
 import { acceptEdit, refuseEdit, type EditResult } from './edit-result';
 import { assignDish } from './helpers';
 import { isSameName, normalizeName } from './names';

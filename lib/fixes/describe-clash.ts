@@ -2,12 +2,12 @@ import plur from 'plur';
 
 import { formatRoastSize } from '../catalog';
 import type { Clash, ClashKind, Dinner, Plan } from '../model';
-import { capitalizeText } from '../text';
+import { capitalizeText, joinWords } from '../text';
 import { formatTime, type HourCycle } from '../time';
 import { getClashSides, getClashSteps, getStepDishes } from './clash-steps';
-import { findHelperName, formatAction, formatAppliance, formatDishes, isPlural, joinWords } from './wording';
+import { findHelperName, formatAction, formatAppliance, formatDishes, isPlural, MAX_LISTED_COUNT } from './wording';
 
-export type ClashDescription = { title: string; message: string };
+type ClashDescription = { title: string; message: string };
 
 const TITLES: Record<ClashKind, string> = {
   temperature: 'Oven clash',
@@ -39,7 +39,7 @@ function describeCapacityClash(clash: Clash, dinner: Dinner, plan: Plan): string
   const steps = getClashSteps(plan, clash);
   if (clash.kind === 'hands') {
     const helperName = findHelperName(dinner, clash.assigneeId);
-    return `${helperName ?? 'You'} would have to ${joinWords(steps.map(formatAction))} at the same time.`;
+    return `${helperName ?? 'You'} would have to ${joinWords(steps.map(formatAction), MAX_LISTED_COUNT)} at the same time.`;
   }
   const dishes = getStepDishes(dinner, steps);
   const subject = capitalizeText(formatDishes(dishes));
@@ -67,6 +67,6 @@ export function summarizeClashes(clashes: Clash[]): ClashDescription {
   const summaries = [...new Set(clashes.map((clash) => SUMMARIES[clash.kind]))];
   return {
     title: `${clashes.length} ${plur('clash', clashes.length)}`,
-    message: `${capitalizeText(joinWords(summaries))}.`,
+    message: `${capitalizeText(joinWords(summaries, MAX_LISTED_COUNT))}.`,
   };
 }

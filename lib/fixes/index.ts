@@ -1,9 +1,9 @@
-export { suggestClashFix, type ClashFix, type ClashSuggestion, type FixStrategy } from './clash-fix';
+export { suggestClashFix, type ClashFix, type ClashSuggestion } from './clash-fix';
 export { describeChanges, type DishChange } from './describe-changes';
-export { describeClash, summarizeClashes, type ClashDescription } from './describe-clash';
+export { describeClash, summarizeClashes } from './describe-clash';
 export { describeHelp, describeSuggestion, describeUnplacedDishes } from './describe-suggestion';
 export { findHelp, type Help } from './help';
 export { ignoreClash, restoreClash } from './ignore-clash';
 export { findLateStart, suggestServingTimes, suggestThawRescues } from './late-start';
 export type { LateStart, LateStartOption, ThawRescue } from './late-start';
-export { formatDishes, joinWords } from './wording';
+export { formatDishes } from './wording';

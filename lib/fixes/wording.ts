@@ -1,16 +1,8 @@
 import type { Dinner, Dish, PlanStep } from '../model';
+import { joinWords } from '../text';
 import { formatShortTime, type HourCycle } from '../time';
 
-const MAX_LISTED_COUNT = 4;
-
-/** "a", "a and b", "a, b and c", or "a, b, c and 5 more". */
-export function joinWords(words: string[]): string {
-  const listed =
-    words.length > MAX_LISTED_COUNT
-      ? [...words.slice(0, MAX_LISTED_COUNT - 1), `${words.length - MAX_LISTED_COUNT + 1} more`]
-      : words;
-  return listed.length > 1 ? `${listed.slice(0, -1).join(', ')} and ${listed.at(-1)}` : (listed[0] ?? '');
-}
+export const MAX_LISTED_COUNT = 4;
 
 /** A step title for the middle of a sentence: "carve the turkey". */
 export function formatAction(step: PlanStep): string {
@@ -19,7 +11,7 @@ export function formatAction(step: PlanStep): string {
 
 /** "the rolls and dressing". */
 export function formatDishes(dishes: Dish[]): string {
-  return `the ${joinWords([...new Set(dishes.map((dish) => dish.shortName))])}`;
+  return `the ${joinWords([...new Set(dishes.map((dish) => dish.shortName))], MAX_LISTED_COUNT)}`;
 }
 
 /** Whether `formatDishes(dishes)` takes a plural verb: "rolls" and "pigs in blankets" do, "asparagus" does not. */

@@ -13,7 +13,7 @@ import { getDishTraits } from './dish-traits';
 import { findDraftRefusal, type RecipeDraft } from './draft';
 import { findLastMeatStep } from './meat';
 
-export type ThermometerCheck = { afterStepId: string; targetTempF: number };
+type ThermometerCheck = { afterStepId: string; targetTempF: number };
 
 /** Applies to reheated meat and to dressing. */
 const REHEAT_TARGET_F = 165;

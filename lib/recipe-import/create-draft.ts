@@ -17,7 +17,7 @@ import { PUT_AWAY_MIN, setDraftWeight, type DraftStep, type RecipeDraft } from '
 import { createDraftSteps } from './draft-steps';
 import { OVERNIGHT_MIN } from './duration';
 import { findMeat, type Meat } from './meat';
-import { normalizeNumbers, NUMBER_SOURCE, parseNumber } from './numbers';
+import { normalizeNumbers, NUMBER_SOURCE, parseMixedNumber } from './numbers';
 import type { ParsedRecipe } from './recipe';
 import { truncateText } from './text';
 
@@ -36,7 +36,7 @@ function findWeightLb({ title, ingredients, steps }: ParsedRecipe): number | und
   const lines = [...ingredients, { text: title ?? '' }, ...steps].map(({ text }) => text);
   const meatText = lines.filter((line) => findMeat(line)).join('\n');
   const [, amount, unit = ''] = WEIGHT.exec(normalizeNumbers(meatText)) ?? [];
-  const weightLb = amount && convertUnit(parseNumber(amount), unit.toLowerCase(), 'pound');
+  const weightLb = amount && convertUnit(parseMixedNumber(amount), unit.toLowerCase(), 'pound');
   return weightLb ? clampToRange(Math.round(weightLb * 10) / 10, WEIGHT_RANGE_LB) : undefined;
 }
 

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH, type DishCategory, type DishIcon } from '../model';
 import { buildWordPattern } from './text';
 
-export type DishTraits = { shortName: string; icon: DishIcon; category: DishCategory };
+type DishTraits = { shortName: string; icon: DishIcon; category: DishCategory };
 
 /** The first match wins, so kinds of dish precede their ingredients. */
 const TRAIT_RULES: [words: string, icon: DishIcon, category: DishCategory][] = [

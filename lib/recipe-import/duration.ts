@@ -1,5 +1,5 @@
 import { DAY_MIN, HOUR_MIN } from '../time';
-import { normalizeNumbers, NUMBER_SOURCE, parseNumber, replaceNumberWords } from './numbers';
+import { normalizeNumbers, NUMBER_SOURCE, parseMixedNumber, replaceNumberWords } from './numbers';
 import { buildAlternation, buildWordPattern } from './text';
 import { ACTION_VERB } from './vocabulary';
 
@@ -11,7 +11,7 @@ export type MinuteRange = { min: number; max: number };
  */
 type DurationRole = 'sequential' | 'total' | 'perPound' | 'reference' | 'ignored';
 
-export type DurationMention = MinuteRange & { role: DurationRole; index: number };
+type DurationMention = MinuteRange & { role: DurationRole; index: number };
 
 export const OVERNIGHT_MIN = 8 * HOUR_MIN;
 
@@ -89,7 +89,7 @@ function normalizeTimes(text: string): string {
 function parseMinutes(time: string): number {
   const terms = [...time.matchAll(TERM_PARTS)];
   return terms.reduce(
-    (total, [, amount = '', unit = '']) => total + parseNumber(amount) * (UNIT_MINUTES[unit] ?? 0),
+    (total, [, amount = '', unit = '']) => total + parseMixedNumber(amount) * (UNIT_MINUTES[unit] ?? 0),
     0
   );
 }

@@ -4,7 +4,7 @@ import type { RecipeSource } from './recipe';
 
 type JsonObject = Record<string, unknown>;
 
-export type JsonLdResult = { source: RecipeSource | null; isTooDeep: boolean };
+type JsonLdResult = { source: RecipeSource | null; isTooDeep: boolean };
 
 /** A script holds raw text up to its end tag, so it can be found without tokenizing the rest of the page. */
 const JSON_LD_SCRIPT = /<script(?=[^<>]*ld(?:\+|&#x2b;|&#43;)json)[^<>]*>([^]*?)(?:<\/script|$)/gi;

@@ -70,7 +70,7 @@ export function normalizeNumbers(text: string): string {
 }
 
 /** The value of a match of `NUMBER_SOURCE`. */
-export function parseNumber(text: string): number {
+export function parseMixedNumber(text: string): number {
   return text.split(' ').reduce((total, term) => {
     const [numerator, denominator = '1'] = term.split('/');
     return total + Number(numerator) / Number(denominator);

@@ -1,7 +1,7 @@
 export { getCapacity, getStepAppliance } from './appliances';
 export { buildPlan } from './build-plan';
 export { CLASH_KINDS, getUpcomingClashes } from './find-clashes';
-export { clearWaits, encodeLayout, getDayBeforeEnd, getPlannedDurationMin, layOutDinner } from './layout';
+export { clearWaits, encodeLayout, getDayBeforeEnd, getPlannedDurationMin, layOutDinner, storeLayouts } from './layout';
 export type { DishLayout, TimedStep } from './layout';
 export { findOvenBand } from './oven-plan';
 export { canShareOven, getDialTempF, getPreheatMin, getRampMin, hasTemperatureConflict } from './oven-rules';

@@ -159,12 +159,18 @@ export function encodeLayout({ dish, steps, serveUpStart, dayBeforeEnd }: DishLa
   return isUnchanged ? dish : { ...dish, steps: encodedSteps, finishDelayMin };
 }
 
+/** Replaces each dish of `dinner` that has one of `layouts` with that layout's encoding. */
+export function storeLayouts(dinner: Dinner, layouts: DishLayout[]): Dinner {
+  const dishesById = new Map(layouts.map((layout) => [layout.dish.id, encodeLayout(layout)]));
+  return { ...dinner, dishes: dinner.dishes.map((dish) => dishesById.get(dish.id) ?? dish) };
+}
+
 /** Returns `dish` to its plain backward schedule. Remedies such as `reheat` stay. */
 export function clearWaits(dish: Dish): Dish {
   if (!dish.finishDelayMin && dish.steps.every((step) => !step.waitMin)) return dish;
   return {
     ...dish,
-    finishDelayMin: 0,
-    steps: dish.steps.map((step) => (step.waitMin ? { ...step, waitMin: 0 } : step)),
+    finishDelayMin: undefined,
+    steps: dish.steps.map((step) => (step.waitMin ? { ...step, waitMin: undefined } : step)),
   };
 }

@@ -2,7 +2,7 @@ import type { Appliance } from '../model';
 import { MINUTE_MS } from '../time';
 
 /** Dishes whose recipe temperatures differ by at most this much can share an oven. */
-export const SHARED_TEMP_TOLERANCE_F = 25;
+const SHARED_TEMP_TOLERANCE_F = 25;
 /** An oven that is idle for longer is turned off and preheated again. */
 export const MAX_IDLE_MIN = 45;
 

@@ -9,7 +9,7 @@ export const MESSAGE_VERSION = 1;
 /** DEFLATE expands at most about 1,000 times, so one chunk adds at most about 1 MB. */
 const INFLATE_CHUNK_BYTES = 1024;
 
-export type MessageFormat<Message> = MessageLimits & { schema: z.ZodMiniType<Message> };
+type MessageFormat<Message> = MessageLimits & { schema: z.ZodMiniType<Message> };
 
 export type EncodeResult = { status: 'encoded'; payload: string } | { status: 'failed'; reason: 'tooLarge' };
 export type DecodeFailureReason = 'damaged' | 'tooLarge' | 'newerVersion';

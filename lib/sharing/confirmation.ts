@@ -5,10 +5,10 @@ import type { Confirmation } from './messages';
 import { getStepChecksum } from './schedule-checksum';
 
 /** By `getStepChecksum`, the revision since which every revision has had that step open and unchanged. */
-export type StepRevisions = Record<string, number>;
+type StepRevisions = Record<string, number>;
 
 /** What the host knows about the alarms on the helpers' phones. */
-export type HelperAlarms = { participants: Participant[]; stepRevisions: StepRevisions };
+type HelperAlarms = { participants: Participant[]; stepRevisions: StepRevisions };
 
 /** The steps that ring on a helper's phone, if that helper has one. */
 function listAssignedSteps(dinner: Dinner, plan: Plan): PlanStep[] {

@@ -12,7 +12,7 @@ export const participantSchema = z.extend(z.omit(helperProgressSchema, { changes
 /** The latest progress record that the host has handled from one phone. */
 export type Participant = z.infer<typeof participantSchema>;
 
-export type ReceivedProgress = {
+type ReceivedProgress = {
   participants: Participant[];
   /** The changes that the host has not seen before and that concern the sender's own steps. */
   changes: StepChange[];

@@ -1,5 +1,5 @@
 export { getChecksum } from './checksum';
-export type { DecodeFailureReason, EncodeResult } from './codec';
+export type { EncodeResult } from './codec';
 export * from './confirmation';
 export * from './helper';
 export * from './host';

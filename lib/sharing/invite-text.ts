@@ -8,7 +8,7 @@ const INVITE_URL = /https:\/\/(?:www\.)?icloud\.com(?:\.cn)?\/share\/[\w-]{1,200
 const COPY_LINK = /ovenbell:\/\/join\?copy=([^&]*)&?([^]{0,40})/i;
 const WRAPPING = /[\s>]/g;
 
-export type ParsedInvite =
+type ParsedInvite =
   | { status: 'live'; url: string }
   | { status: 'copy'; plan: SharedPlan }
   | { status: 'failed'; reason: DecodeFailureReason | 'notAnInvite' };

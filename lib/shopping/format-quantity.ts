@@ -27,11 +27,6 @@ function roundToFraction(qty: number): { value: number; text: string } {
   return { value, text: `${value >= 1 ? Math.floor(value) : ''}${glyph}` };
 }
 
-/** The nearest kitchen fraction, such as "2½" or "⅓". Empty for 0; any other amount is at least "⅛". */
-export function formatFraction(qty: number): string {
-  return qty > 0 ? roundToFraction(qty).text : '';
-}
-
 /** "2½ cups", "¾ cup" or "5", in the given unit. Empty for an unmeasured amount. */
 export function formatQuantity({ qty, unit }: Quantity): string {
   if (qty <= 0) return '';

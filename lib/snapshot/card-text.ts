@@ -14,7 +14,7 @@ export const MAX_WEEKDAY_LEAD_DAYS = 6;
 const MAX_TEXT_LENGTH = 72;
 
 /** Swift's JSON decoder rejects a lone surrogate, so this removes those and truncates between code points. */
-export function truncateText(text: string): string {
+export function toCardText(text: string): string {
   const line = text.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim();
   if (line.length <= MAX_TEXT_LENGTH) return line;
   const codePoints = [...line];
@@ -53,7 +53,7 @@ export function formatSpokenInstant(instant: number, context: CardContext): stri
 }
 
 export function getStepTitle(dinner: Dinner, step: PlanStep): string {
-  return truncateText(getShortTitle(dinner, step));
+  return toCardText(getShortTitle(dinner, step));
 }
 
 /** The `next` field of a card, and the sentence that ends the card's `speech`. */

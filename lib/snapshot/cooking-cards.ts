@@ -6,7 +6,7 @@ import {
   describeNextStep,
   formatInstant,
   formatShortInstant,
-  truncateText,
+  toCardText,
   type CardContext,
   type NextDescription,
 } from './card-text';
@@ -27,7 +27,7 @@ function describeUpcoming(dinner: Dinner, state: CookState, context: CardContext
 }
 
 function getDinnerFields(dinner: Dinner): Pick<Card, 'kind' | 'label' | 'url'> {
-  return { kind: 'cooking', label: truncateText(dinner.name), url: getDinnerUrl(dinner, 'cook') };
+  return { kind: 'cooking', label: toCardText(dinner.name), url: getDinnerUrl(dinner, 'cook') };
 }
 
 function createBreakCard(dinner: Dinner, state: CookState, context: CardContext): Card {

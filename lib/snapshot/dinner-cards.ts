@@ -8,7 +8,7 @@ import {
   formatInstant,
   formatShortInstant,
   formatSpokenInstant,
-  truncateText,
+  toCardText,
   type CardContext,
 } from './card-text';
 import { getDinnerUrl, HOME_URL } from './links';
@@ -47,7 +47,7 @@ export function listPlannedJobs(dinner: Dinner, plan: Plan): PlanStep[] {
 
 /** The card of a dinner that is not in Cook Mode. `jobs` comes from `listPlannedJobs`. */
 export function createPlannedCard(dinner: Dinner, jobs: PlanStep[], context: CardContext): Card {
-  const name = truncateText(dinner.name);
+  const name = toCardText(dinner.name);
   const common = { kind: 'planned', symbol: 'fork.knife', label: name } as const;
   const servingSentence = `${name} is ${formatSpokenInstant(dinner.serveAt, context)}.`;
   const startAt = jobs.at(-1)?.plannedStart;
@@ -98,12 +98,12 @@ export function createPlannedCard(dinner: Dinner, jobs: PlanStep[], context: Car
 
 export function createServedCard(dinner: Dinner, putAway: PutAwayDeadline | null, context: CardContext): Card {
   const detail = putAway
-    ? `By ${formatInstant(putAway.deadline, context)}, put away the ${truncateText(putAway.shortName)}`
+    ? `By ${formatInstant(putAway.deadline, context)}, put away the ${toCardText(putAway.shortName)}`
     : 'Go and sit down';
   return {
     kind: 'served',
     symbol: 'fork.knife',
-    label: truncateText(dinner.name),
+    label: toCardText(dinner.name),
     ...createMessageText('Dinner is served', detail),
     url: getDinnerUrl(dinner, 'cook'),
   };

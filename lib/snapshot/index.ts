@@ -9,4 +9,4 @@ export {
 export { getStartCookingPath } from './dinner-window';
 export { getUrlPath, NEXT_URL } from './links';
 export { getLiveActivityContent, getWidgetEntries, type DisplayCard, type LiveActivityContent } from './projections';
-export type { Card, Snapshot } from './snapshot';
+export type { Snapshot } from './snapshot';

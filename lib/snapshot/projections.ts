@@ -3,7 +3,7 @@ import type { Card, NextStep, Snapshot } from './snapshot';
 /** The part of a card that widgets and the Live Activity display. */
 export type DisplayCard = Omit<Card, 'speech' | 'done'>;
 
-export type WidgetEntry = { startAt: number; card: DisplayCard };
+type WidgetEntry = { startAt: number; card: DisplayCard };
 
 export type LiveActivityContent = {
   card: DisplayCard;

@@ -2,7 +2,7 @@ import { isCheckDue, opensCheckEarly } from '../cooking';
 import { getDialSetting, type Dinner, type Plan, type PlanStep, type StepLocation } from '../model';
 import { findOvenBand } from '../scheduling';
 import { HOUR_MS } from '../time';
-import { formatInstant, getStepTitle, truncateText, type CardContext, type NextDescription } from './card-text';
+import { formatInstant, getStepTitle, toCardText, type CardContext, type NextDescription } from './card-text';
 import { canCompleteRemotely } from './command';
 import { getDinnerUrl } from './links';
 import type { Card, CardSymbol, CheckPrompt } from './snapshot';
@@ -32,7 +32,7 @@ function isOverdue(step: PlanStep, time: number): boolean {
 }
 
 /** The setting of a shared oven can change during a step, so a dish's dial comes from the oven's band. */
-function getDialTempF(plan: Plan, step: PlanStep, time: number): number | null {
+function getDialSettingAt(plan: Plan, step: PlanStep, time: number): number | null {
   const band = step.dishId === null ? undefined : findOvenBand(plan.ovenBands, step.applianceId, time);
   return band?.dialTempF ?? getDialSetting(step);
 }
@@ -54,7 +54,7 @@ function getReading(plan: Plan, step: PlanStep, context: CardContext): StepReadi
   }
 
   const endAt = step.recheckAt ?? step.plannedEnd;
-  const dialTempF = getDialTempF(plan, step, time);
+  const dialTempF = getDialSettingAt(plan, step, time);
   return {
     detail: `${getEndLabel(plan, step, time)} ${formatInstant(endAt, context)}`,
     ...(endAt - step.plannedStart < MAX_COUNTDOWN_MS && { countdown: { startAt: step.plannedStart, endAt } }),
@@ -63,7 +63,7 @@ function getReading(plan: Plan, step: PlanStep, context: CardContext): StepReadi
 }
 
 function createCheckPrompt({ targetTempF, probeLocation }: PlanStep): CheckPrompt {
-  const location = truncateText(probeLocation ?? 'in the thickest part');
+  const location = toCardText(probeLocation ?? 'in the thickest part');
   if (targetTempF === null) return { target: 'Is it done?', instruction: location, confirmLabel: 'It’s done' };
   return { target: `${targetTempF}°F`, instruction: location, confirmLabel: `It’s ${targetTempF}°F` };
 }
@@ -77,9 +77,9 @@ export function createStepCard(
   context: CardContext
 ): Card {
   const state = isOverdue(step, context.time) ? 'Overdue' : step.kind === 'wait' ? 'Waiting' : 'Now';
-  const subject = truncateText(step.dishName ?? step.applianceName ?? dinner.name);
+  const subject = toCardText(step.dishName ?? step.applianceName ?? dinner.name);
   const isExtended = step.isThermometerCheck && !isCheckDue(step, context.time);
-  const title = isExtended ? truncateText(`Keep cooking: ${subject}`) : getStepTitle(dinner, step);
+  const title = isExtended ? toCardText(`Keep cooking: ${subject}`) : getStepTitle(dinner, step);
   const reading = getReading(plan, step, context);
   const check = step.isThermometerCheck && { check: createCheckPrompt(step) };
   const sentences = [`${state}: ${title}.`, reading.dial && `${reading.dial}.`, `${reading.detail}.`];

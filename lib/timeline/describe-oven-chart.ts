@@ -1,7 +1,7 @@
 import { formatTime, type HourCycle } from '../time';
 import type { Interval, OvenChart } from './oven-chart';
 
-export type ChartLine = { label: string; text: string };
+type ChartLine = { label: string; text: string };
 
 function formatInterval({ start, end }: Interval, hourCycle: HourCycle): string {
   return `${formatTime(start, hourCycle)} to ${formatTime(end, hourCycle)}`;

@@ -53,7 +53,7 @@ export type LaneLayout = {
   height: number;
 };
 
-export type LaneLayoutOptions = {
+type LaneLayoutOptions = {
   availableWidth: number;
   textScale: number;
   /** Leaves out the blocks that have ended by this time, and cuts off the top of those that started before it. */

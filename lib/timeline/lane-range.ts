@@ -6,7 +6,7 @@ const FINAL_STRETCH_MIN = 90;
 const RECENT_MIN = 15;
 
 /** A later start for the time axis. */
-export type LaneRange = { kind: 'fromNow' | 'finalStretch'; label: string; startAt: number };
+type LaneRange = { kind: 'fromNow' | 'finalStretch'; label: string; startAt: number };
 
 /**
  * The part of `sortedSteps` that is worth a view of its own: from `liveNow` once cooking is under way, otherwise the

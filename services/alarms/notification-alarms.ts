@@ -8,7 +8,7 @@ import type { AlarmResponse } from './alarm-scheduler';
 const DONE_ACTION_ID = 'done';
 const COMPLETABLE_CATEGORY_ID = 'completable';
 
-export type NotificationPermissions = { state: PermissionState; allowsCriticalAlerts: boolean; isSoundOff: boolean };
+type NotificationPermissions = { state: PermissionState; allowsCriticalAlerts: boolean; isSoundOff: boolean };
 
 /** The name under which the expo-notifications plugin bundles the alarm's sound. */
 export function getSoundFile(alarm: Alarm): string {

@@ -8,7 +8,7 @@ import { listPlannedAlarms } from './planned-alarms';
 import { alarmCapabilityAtom } from './reconciler';
 import { listScheduledOrNone } from './scheduled-alarms';
 
-export type RingingAlarm = { alarm: Alarm; source: 'system' | 'app' };
+type RingingAlarm = { alarm: Alarm; source: 'system' | 'app' };
 
 /** The alarms that the app displays. There is more than one only when two dinners have an alarm at the same time. */
 export const ringingAlarmsAtom = atom<RingingAlarm[]>([]);

@@ -12,7 +12,7 @@ import { hostedSharesAtom, queueClosing, setEntry, syncStatusesAtom, type SyncRe
 const MAX_LINK_MESSAGE_LENGTH = 30_000;
 
 export type CopyFormat = 'link' | 'file';
-export type SendCopyResult = { status: 'presented' } | { status: 'failed' | 'tooLarge' };
+type SendCopyResult = { status: 'presented' } | { status: 'failed' | 'tooLarge' };
 
 /** Copies the live share's state into the dinner, where it decides which steps ring for the host. */
 export function applyLiveShare(store: AppStore, dinner: Dinner): void {

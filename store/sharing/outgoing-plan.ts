@@ -20,7 +20,7 @@ import { hostedSharesAtom, setEntry, type HostedShare } from './state';
 
 const NEW_SHARE: HostedShare = { revision: 0, contentChecksum: '', stepRevisions: {}, copyChecksum: null, live: null };
 
-export type OutgoingPlan = { revision: number; encodePayload(): EncodeResult };
+type OutgoingPlan = { revision: number; encodePayload(): EncodeResult };
 
 const getContentAtom = memoizeById((dinnerId) =>
   atom((get) => {

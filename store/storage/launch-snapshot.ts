@@ -5,11 +5,11 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import { decodeRecord, type RecordFormat, type UnreadableReason } from './record';
 
 /** Every stored key at launch, with its text, or `null` where the read failed. */
-export type LaunchSnapshot = ReadonlyMap<string, string | null>;
+type LaunchSnapshot = ReadonlyMap<string, string | null>;
 
 export type UnreadableRecord = { key: string; reason: UnreadableReason };
 
-export type OpenedRecord<T> = {
+type OpenedRecord<T> = {
   value: T | undefined;
   /** The key that changes are written to. */
   writableKey: string;

@@ -10,7 +10,7 @@ export type RecordFormat<T> = {
 };
 
 export type UnreadableReason = 'damaged' | 'newerVersion';
-export type DecodeResult<T> = { status: 'decoded'; value: T } | { status: 'unreadable'; reason: UnreadableReason };
+type DecodeResult<T> = { status: 'decoded'; value: T } | { status: 'unreadable'; reason: UnreadableReason };
 export type EncodeResult = { status: 'encoded'; text: string } | { status: 'invalid' | 'tooLarge' };
 
 /** Android reads a row through a 2 MB cursor window, so it accepts a larger value but can never read it back. */

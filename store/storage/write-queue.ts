@@ -5,7 +5,7 @@ import { createListeners, type Unsubscribe } from '@/services/listeners';
 
 export const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
-export type WriteQueue = {
+type WriteQueue = {
   /** A `text` of `null` removes the key. */
   enqueue(key: string, text: string | null): void;
   /** Tries every waiting write, failed ones included, and resolves to whether all of them are stored. */

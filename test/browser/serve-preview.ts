@@ -8,7 +8,7 @@ const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const CONTENT_TYPES: Record<string, string> = { '.html': 'text/html', '.js': 'text/javascript', '.css': 'text/css' };
 
-export type PreviewServer = { url: string; close(): void };
+type PreviewServer = { url: string; close(): void };
 
 /** Exports the dev entry for the web and serves it on a free local port, with `index.html` for every route. */
 export async function servePreview(): Promise<PreviewServer> {

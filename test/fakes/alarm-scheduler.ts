@@ -5,7 +5,7 @@ import type { Lifecycle } from '@/services/lifecycle';
 
 export { CAPABILITY_PRESETS } from '@/dev/stand-ins/alarm-scheduler';
 
-export type FakeAlarmScheduler = AlarmSchedulerStandIn & {
+type FakeAlarmScheduler = AlarmSchedulerStandIn & {
   /** Every alarm that the system has sounded, with the clock's time at that moment. */
   fired: (ScheduledAlarm & { firedAt: number })[];
   openedSettings: AlarmSetting[];

@@ -1,6 +1,6 @@
 import type { SharedImage, SharedPdf, SharedText, ShareResult, ShareSheet } from '@/services/share-sheet/share-sheet';
 
-export type FakeShareSheet = ShareSheet & {
+type FakeShareSheet = ShareSheet & {
   texts: SharedText[];
   pdfs: SharedPdf[];
   images: SharedImage[];

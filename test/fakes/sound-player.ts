@@ -1,7 +1,7 @@
 import type { AlarmSound } from '@/lib/model';
 import type { SoundPlayer } from '@/services/alarms/sound-player';
 
-export type FakeSoundPlayer = SoundPlayer & {
+type FakeSoundPlayer = SoundPlayer & {
   played: { sound: AlarmSound; loop: boolean }[];
   isPlaying(): boolean;
 };

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-export type FakeStorage = KeyValueStorage & {
+type FakeStorage = KeyValueStorage & {
   records: Map<string, string>;
   /** The key of every successful write or removal, in order. */
   writtenKeys: string[];

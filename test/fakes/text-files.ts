@@ -1,7 +1,7 @@
 import type { SharedText } from '@/services/share-sheet/share-sheet';
 import type { PickedText, TextFiles } from '@/services/text-files/text-files';
 
-export type FakeTextFiles = TextFiles & { sharedFiles: SharedText[]; pickResult: PickedText };
+type FakeTextFiles = TextFiles & { sharedFiles: SharedText[]; pickResult: PickedText };
 
 export function createFakeTextFiles(): FakeTextFiles {
   const textFiles: FakeTextFiles = {

@@ -20,7 +20,7 @@ const SHORTER_FINISH_DELAYS_MIN = [0, 5, 10];
 /** Building the network costs about this much for each step, as measured against scanning one activity. */
 const SETUP_WORK_UNITS_PER_STEP = 20;
 
-export type ScheduleOptions = SearchLimits &
+type ScheduleOptions = SearchLimits &
   Exemptions & {
     listExtraConstraints?: (layouts: DishLayout[], getBlock: GetBlock) => Constraint[];
   };

@@ -1,12 +1,12 @@
 import type { DishChanges } from '../../catalog';
 import type { Appliance, ClashKind, Dinner, Plan } from '../../model';
-import type { DishLayout } from '../layout';
+import { type DishLayout, storeLayouts } from '../layout';
 import type { Exemptions } from './conflicts';
 import { getStartPoint, type GetBlock } from './dish-constraints';
 import { findSchedule } from './find-schedule';
 import { createProblem, hasPinnedStep } from './problem';
 import { applyRemedy } from './remedies';
-import { getLiveOptions, keepPastOvenActions, storeLayouts } from './resolve-all-clashes';
+import { getLiveOptions, keepPastOvenActions } from './resolve-all-clashes';
 import { createOrdering, type Constraint } from './temporal-network';
 
 const SEARCH_LIMITS = { maxNodeCount: 100, improvementNodeCount: 30 };

@@ -3,7 +3,7 @@ import type { Appliance, Clash, Dinner, OvenAction, Plan } from '../../model';
 import { floorToMinute } from '../../time';
 import { buildPlan } from '../build-plan';
 import { getUpcomingClashes } from '../find-clashes';
-import { encodeLayout, type DishLayout } from '../layout';
+import { storeLayouts } from '../layout';
 import { createProblem, type ProblemOptions } from './problem';
 import { solveMenu, type MenuSolution } from './solve-menu';
 import { splitOversizedRoasts } from './split-roasts';
@@ -30,10 +30,6 @@ export function getLiveOptions(plan: Plan, now: number = -Infinity): Required<Pr
     isFixed: ({ start }) => start <= now,
     pastOvenActions: plan.ovenActions.filter((action) => action.start <= now),
   };
-}
-
-export function storeLayouts(dinner: Dinner, layouts: DishLayout[]): Dinner {
-  return { ...dinner, dishes: layouts.map(encodeLayout) };
 }
 
 function getDialHistory(actions: OvenAction[]): string {

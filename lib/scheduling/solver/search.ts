@@ -19,7 +19,7 @@ export type SearchLimits = {
   improvementNodeCount: number;
 };
 
-export type SearchResult = {
+type SearchResult = {
   /** The shifts of `blocks` in the best schedule; `null` if none was found. */
   shiftsMs: number[] | null;
   /** How often each dish took part in a conflict that no ordering resolved. */

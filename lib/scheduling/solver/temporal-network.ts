@@ -23,7 +23,7 @@ export type TimePoint = { block: Block; time: number };
 type BlockState = Pick<Block, 'shiftMs' | 'cause'> & { block: Block };
 
 /** An added constraint. `violation` is the constraint at which propagation found the network inconsistent. */
-export type Addition = { constraint: Constraint; previousStates: BlockState[]; violation: Constraint | null };
+type Addition = { constraint: Constraint; previousStates: BlockState[]; violation: Constraint | null };
 
 export function createFixedBlock(): Block {
   return { dishId: null, shiftMs: 0, minShiftMs: 0, constraints: [], cause: null };
