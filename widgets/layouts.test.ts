@@ -3,7 +3,7 @@ import { createCookingThanksgiving } from '@/test/fixtures/cooking';
 import { createTemplateDinner } from '@/test/fixtures/menus';
 import { createSnapshot } from '@/test/fixtures/surfaces';
 import { listModifiers, listNodes, listTexts, renderLayout } from '@/test/render-layout';
-import { DEFAULT_NOW, getThanksgivingTime as at } from '@/test/times';
+import { DEFAULT_NOW, getThanksgivingTime as getTime } from '@/test/times';
 
 import { CookingActivity } from './cooking-activity';
 import { NextStepWidget } from './next-step-widget';
@@ -16,7 +16,7 @@ jest.mock('@expo/ui/swift-ui', () => ({}));
 
 const cooking = createCookingThanksgiving();
 const draft = createTemplateDinner('thanksgiving');
-const ROAST_TIMER = `timer:${at(15)}`;
+const ROAST_TIMER = `timer:${getTime(15)}`;
 
 describe('the Live Activity', () => {
   function renderActivity(publishedAt: number, environment = {}, renderedAt = publishedAt) {
@@ -25,7 +25,7 @@ describe('the Live Activity', () => {
   }
 
   it('shows the step, countdown, dial and next step on the Lock Screen', () => {
-    expect(listTexts(renderActivity(at(12)).banner)).toEqual([
+    expect(listTexts(renderActivity(getTime(12)).banner)).toEqual([
       'Now · Whole turkey',
       'Roast the turkey',
       'Check at 3:00 PM',
@@ -37,14 +37,14 @@ describe('the Live Activity', () => {
   });
 
   it('shows the same in the expanded island', () => {
-    const { expandedTrailing, expandedBottom } = renderActivity(at(12));
+    const { expandedTrailing, expandedBottom } = renderActivity(getTime(12));
     expect(listTexts([expandedTrailing, expandedBottom])).toEqual(
       expect.arrayContaining([ROAST_TIMER, 'Roast the turkey', 'Dial 325°F', 'Next · 1:00 PM'])
     );
   });
 
   it('shows a symbol and the countdown in the compact and minimal island', () => {
-    const { compactLeading, compactTrailing, minimal } = renderActivity(at(12));
+    const { compactLeading, compactTrailing, minimal } = renderActivity(getTime(12));
     expect(listNodes([compactLeading, minimal]).map(({ props }) => props.systemName)).toEqual([
       'flame.fill',
       'flame.fill',
@@ -53,22 +53,22 @@ describe('the Live Activity', () => {
   });
 
   it('shows the target of a due check in place of a countdown', () => {
-    const { banner, compactTrailing } = renderActivity(at(15));
+    const { banner, compactTrailing } = renderActivity(getTime(15));
     expect(listTexts(banner)).toContain('165°F');
     expect(listTexts(compactTrailing)).toEqual(['165°']);
   });
 
   it.each([
-    ['the system marks it stale', { isStale: true }, at(12)],
-    ['it is drawn after its stale date', {}, at(13)],
+    ['the system marks it stale', { isStale: true }, getTime(12)],
+    ['it is drawn after its stale date', {}, getTime(13)],
   ])('shows no step as current in any region when %s', (_, environment, renderedAt) => {
-    const texts = listTexts(Object.values(renderActivity(at(12), environment, renderedAt)));
+    const texts = listTexts(Object.values(renderActivity(getTime(12), environment, renderedAt)));
     expect(texts.join('\n')).not.toMatch(/Roast the turkey|Now ·|timer:|Dial/);
     expect(texts).toEqual(expect.arrayContaining(['1:00 PM', '1:15 PM', '1:25 PM', 'Tap to see what’s due now']));
   });
 
   it('puts no padding on a Text, which the extension would apply twice', () => {
-    const texts = listNodes(Object.values(renderActivity(at(12)))).filter(({ type }) => type === 'Text');
+    const texts = listNodes(Object.values(renderActivity(getTime(12)))).filter(({ type }) => type === 'Text');
     expect(listModifiers(texts, 'padding')).toEqual([]);
   });
 });
@@ -76,7 +76,9 @@ describe('the Live Activity', () => {
 describe.each(['systemSmall', 'systemMedium', 'accessoryRectangular', 'accessoryInline', 'accessoryCircular'])(
   'the %s widget',
   (widgetFamily) => {
-    const entries = [createSnapshot([draft], DEFAULT_NOW), createSnapshot([cooking], at(9))].flatMap(getWidgetEntries);
+    const entries = [createSnapshot([draft], DEFAULT_NOW), createSnapshot([cooking], getTime(9))].flatMap(
+      getWidgetEntries
+    );
 
     function renderWidget(card: object | undefined, environment = {}) {
       return renderLayout(NextStepWidget, { card, colors: WIDGET_COLORS }, { widgetFamily, ...environment });

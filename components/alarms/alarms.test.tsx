@@ -9,14 +9,14 @@ import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
 import { createRollsDinner } from '@/test/fixtures/alarms';
 import { renderApp, settleApp, showApp } from '@/test/render-app';
 import { startApp } from '@/test/start-app';
-import { DEFAULT_NOW, getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '@/test/times';
+import { DEFAULT_NOW, getThanksgivingTime as getTime, THANKSGIVING_SERVE_AT } from '@/test/times';
 
 import { Button } from '../button';
 import { ThemeProvider } from '../theme-provider';
 import { AlarmReadinessSheet } from './alarm-readiness-sheet';
 import { AlarmSoundSection } from './alarm-sound-section';
 
-const dinner = createRollsDinner(at(15), [{ title: 'Shape the rolls', durationMin: 20 }]);
+const dinner = createRollsDinner(getTime(15), [{ title: 'Shape the rolls', durationMin: 20 }]);
 const draft = createSampleDinner('thanksgiving', THANKSGIVING_SERVE_AT);
 
 async function renderComponent(element, setup = {}) {
@@ -32,8 +32,12 @@ async function renderComponent(element, setup = {}) {
 
 describe('the in-app alarm', () => {
   async function renderRingingApp() {
-    const app = await renderApp({ now: at(14, 59), dinners: [dinner], alarmCapability: CAPABILITY_PRESETS.inAppOnly });
-    await app.setTime(at(15));
+    const app = await renderApp({
+      now: getTime(14, 59),
+      dinners: [dinner],
+      alarmCapability: CAPABILITY_PRESETS.inAppOnly,
+    });
+    await app.setTime(getTime(15));
     return app;
   }
 
@@ -62,7 +66,7 @@ test.each([
 });
 
 test('the alarm that launched the app opens its step', async () => {
-  const app = await startApp({ now: at(14), dinners: [dinner] });
+  const app = await startApp({ now: getTime(14), dinners: [dinner] });
   app.services.alarmScheduler.emitResponse({ action: 'open', alarm: app.services.alarmScheduler.getPending()[0] });
   await showApp(app);
   expect(screen).toHavePathnameWithParams(`/dinner/${dinner.id}/cook?stepId=rolls.0`);
@@ -135,9 +139,9 @@ test('allowing reminders on Day Before schedules them and removes the prompt', a
 });
 
 test('Cook Mode reports a failure to schedule, and Try again clears it', async () => {
-  const app = await renderApp({ url: `/dinner/${dinner.id}/cook`, now: at(14), dinners: [dinner] });
+  const app = await renderApp({ url: `/dinner/${dinner.id}/cook`, now: getTime(14), dinners: [dinner] });
   jest.spyOn(app.services.alarmScheduler, 'listScheduled').mockRejectedValueOnce(new Error('Native failure'));
-  await app.setTime(at(14, 1));
+  await app.setTime(getTime(14, 1));
   await pressButton('Try again');
   expect(screen.queryByText('Some alarms couldn’t be set')).toBeNull();
 });
@@ -158,10 +162,10 @@ describe('the alarm sound setting', () => {
   });
 
   test('the end of a preview does not stop an alarm that began during it', async () => {
-    const setup = { now: at(14, 59), dinners: [dinner], alarmCapability: CAPABILITY_PRESETS.inAppOnly };
+    const setup = { now: getTime(14, 59), dinners: [dinner], alarmCapability: CAPABILITY_PRESETS.inAppOnly };
     const app = await renderComponent(<AlarmSoundSection />, setup);
     await pressButton('Play Chime');
-    await app.setTime(at(15));
+    await app.setTime(getTime(15));
     await settleApp(() => jest.advanceTimersByTime(5000));
     expect(app.services.soundPlayer.isPlaying()).toBe(true);
   });

@@ -4,7 +4,7 @@ import { extendStep, startCooking } from '@/lib/cooking';
 import { getStoredDinner } from '@/test/drivers/app-state';
 import { pressButton } from '@/test/drivers/controls';
 import { listStepLabels, renderTimeline } from '@/test/drivers/timeline';
-import { getStep } from '@/test/fixtures/cooking';
+import { getStepByTitle } from '@/test/fixtures/cooking';
 import { createHelperCopy } from '@/test/fixtures/helpers';
 import {
   createLargeDinner,
@@ -13,7 +13,7 @@ import {
   createUnsolvableDinner,
   OVENS,
 } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 const thanksgiving = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
@@ -52,13 +52,13 @@ describe('Fix everything', () => {
   });
 
   it('leaves started steps in place while cooking', async () => {
-    const cooking = startCooking(thanksgiving, OVENS, { now: at(9) });
-    const app = await renderTimeline(cooking, { now: at(12) + 30_000 });
+    const cooking = startCooking(thanksgiving, OVENS, { now: getTime(9) });
+    const app = await renderTimeline(cooking, { now: getTime(12) + 30_000 });
     await pressButton('Fix everything');
     await pressButton('Confirm');
 
     expect(screen.getByText('No clashes')).toBeOnTheScreen();
-    expect(getStep(getStoredDinner(app), 'Roast the turkey').plannedStart).toBe(at(11, 34));
+    expect(getStepByTitle(getStoredDinner(app), 'Roast the turkey').plannedStart).toBe(getTime(11, 34));
   });
 
   it('names the dish that does not fit', async () => {
@@ -111,7 +111,7 @@ describe('single clashes', () => {
   });
 
   it('applies a fix while cooking', async () => {
-    await renderTimeline(startCooking(thanksgiving, OVENS, { now: at(9) }), { now: at(12) });
+    await renderTimeline(startCooking(thanksgiving, OVENS, { now: getTime(9) }), { now: getTime(12) });
     await pressButton('Apply');
 
     expect(listStepLabels()).toContainEqual(expect.stringContaining('3:15 PM, Bake the rolls'));
@@ -126,10 +126,10 @@ describe('single clashes', () => {
 
 describe('in Cook Mode', () => {
   it('offers a way out of the clash that an extended roast causes', async () => {
-    const cooking = startCooking(createSolvedThanksgiving(), OVENS, { now: at(9) });
-    const stepId = getStep(cooking, 'Check the turkey').id;
-    const extended = extendStep(cooking, OVENS, { stepId, minutes: 10, now: at(15, 1) });
-    await renderTimeline(extended, { url: `/dinner/${extended.id}/cook`, now: at(15, 3) });
+    const cooking = startCooking(createSolvedThanksgiving(), OVENS, { now: getTime(9) });
+    const stepId = getStepByTitle(cooking, 'Check the turkey').id;
+    const extended = extendStep(cooking, OVENS, { stepId, minutes: 10, now: getTime(15, 1) });
+    await renderTimeline(extended, { url: `/dinner/${extended.id}/cook`, now: getTime(15, 3) });
     await pressButton(/^(Apply|Serve at)/);
 
     expect(screen.getByText(/^(Clash fixed|Dinner is now at)/)).toBeOnTheScreen();

@@ -10,26 +10,26 @@ import { pressButton, pressRadio } from '@/test/drivers/controls';
 import { confirmAlarmReadiness, listStepLabels, renderTimeline } from '@/test/drivers/timeline';
 import { createSolvedThanksgiving, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { settleApp } from '@/test/render-app';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 const thanksgiving = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
-const EVE_AT_5_PM = addCalendarDays(at(17), -1);
+const EVE_AT_5_PM = addCalendarDays(getTime(17), -1);
 
 describe('a plan that starts in the past', () => {
   it('shows the warning in place of the clashes', async () => {
-    await renderTimeline(sundayRoast, { now: at(13) });
+    await renderTimeline(sundayRoast, { now: getTime(13) });
 
     expect(screen.getByText('“Prepare the chicken” was due today at 12:47 PM.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Fix everything' })).toBeNull();
   });
 
   it('moves only the serving time on Push back', async () => {
-    const app = await renderTimeline(sundayRoast, { now: at(13) });
+    const app = await renderTimeline(sundayRoast, { now: getTime(13) });
     await pressButton('Push back');
     await pressButton('Use this plan');
 
-    expect(getStoredDinner(app)).toEqual(moveServingTime(sundayRoast, at(16, 15)));
+    expect(getStoredDinner(app)).toEqual(moveServingTime(sundayRoast, getTime(16, 15)));
   });
 
   it('replans a forgotten thaw in cold water', async () => {
@@ -54,7 +54,7 @@ describe('a plan that starts in the past', () => {
   });
 
   it('drops the warning once the thaw and the day-before work are confirmed', async () => {
-    await renderTimeline(createSolvedThanksgiving(), { now: at(9) });
+    await renderTimeline(createSolvedThanksgiving(), { now: getTime(9) });
     await pressButton('It went in on time');
     await pressButton('Already done');
 
@@ -62,7 +62,7 @@ describe('a plan that starts in the past', () => {
   });
 
   it('offers only Push back once the serving time has passed', async () => {
-    await renderTimeline(sundayRoast, { now: at(20) });
+    await renderTimeline(sundayRoast, { now: getTime(20) });
 
     expect(screen.getByRole('button', { name: 'Push back' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'I’m on schedule' })).toBeNull();
@@ -71,7 +71,7 @@ describe('a plan that starts in the past', () => {
 
 describe('Start cooking', () => {
   it('fixes the remaining clashes on the way to Cook Mode', async () => {
-    const app = await renderTimeline(sundayRoast, { now: at(9) });
+    const app = await renderTimeline(sundayRoast, { now: getTime(9) });
     await pressButton('Start cooking');
     await pressButton('Fix and continue');
     await confirmAlarmReadiness();
@@ -81,7 +81,7 @@ describe('Start cooking', () => {
   });
 
   it('starts with the clashes in place on Keep as is', async () => {
-    const app = await renderTimeline(sundayRoast, { now: at(9) });
+    const app = await renderTimeline(sundayRoast, { now: getTime(9) });
     await pressButton('Start cooking');
     await pressButton('Keep as is');
     await confirmAlarmReadiness();
@@ -100,7 +100,7 @@ describe('Start cooking', () => {
   });
 
   it('goes on to the clashes after a late start is pushed back', async () => {
-    await renderTimeline(sundayRoast, { now: at(13) });
+    await renderTimeline(sundayRoast, { now: getTime(13) });
     await pressButton('Start cooking');
     await pressRadio(/^Push dinner back/);
     await pressButton('Use this plan');
@@ -126,8 +126,8 @@ describe('Start cooking', () => {
   });
 
   it('opens Cook Mode from that link when the dinner is already cooking', async () => {
-    const cooking = startCooking(sundayRoast, OVENS, { now: at(9) });
-    const app = await renderTimeline(cooking, { url: `/dinner/${cooking.id}/timeline?start=1`, now: at(10) });
+    const cooking = startCooking(sundayRoast, OVENS, { now: getTime(9) });
+    const app = await renderTimeline(cooking, { url: `/dinner/${cooking.id}/timeline?start=1`, now: getTime(10) });
 
     expect(app.getPathname()).toBe(`/dinner/${cooking.id}/cook`);
   });

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { startCooking } from '@/lib/cooking';
 import { pressButton, pressRadio } from '@/test/drivers/controls';
 import { listStepLabels, renderTimeline, TABLET_SIZE } from '@/test/drivers/timeline';
-import { getStep } from '@/test/fixtures/cooking';
+import { getStepByTitle } from '@/test/fixtures/cooking';
 import { addHelperSam, createHelperCopy } from '@/test/fixtures/helpers';
 import { createMenu, createSolvedThanksgiving, OVENS } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 const dinner = createSolvedThanksgiving();
-const roast = getStep(dinner, 'Roast the turkey');
+const roast = getStepByTitle(dinner, 'Roast the turkey');
 
 describe('the step list', () => {
   it('says what to do when the menu is empty', async () => {
@@ -68,17 +68,17 @@ describe('the step list', () => {
 });
 
 describe('while cooking', () => {
-  const cooking = startCooking(dinner, OVENS, { now: at(9) });
+  const cooking = startCooking(dinner, OVENS, { now: getTime(9) });
 
   it('marks a step as current when its time comes', async () => {
-    const app = await renderTimeline(cooking, { now: at(11) });
-    await app.setTime(at(12, 30));
+    const app = await renderTimeline(cooking, { now: getTime(11) });
+    await app.setTime(getTime(12, 30));
 
     expect(listStepLabels()[0]).toMatch(/Roast the turkey.*, Now, /);
   });
 
   it('shows the finished steps on request', async () => {
-    await renderTimeline(cooking, { now: at(12, 30) });
+    await renderTimeline(cooking, { now: getTime(12, 30) });
     await pressButton(/^Show \d+ finished steps$/);
 
     expect(listStepLabels()).toContainEqual(expect.stringMatching(/thaw.*, Done$/));

@@ -1,6 +1,6 @@
-import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, getStepStart, markDone } from '@/test/fixtures/cooking';
 import { addCustomDish, createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { extendStep, pushBackDinner, startCooking } from '../cooking';
 import { DEFAULT_OVEN, moveServingTime } from '../model';
@@ -13,7 +13,7 @@ function getAlarms(dinner, appliances = OVENS) {
 }
 
 function getStepAlarm(dinner, title, appliances = OVENS) {
-  const { id } = getStep(dinner, title);
+  const { id } = getStepByTitle(dinner, title);
   return getAlarms(dinner, appliances).find((alarm) => alarm.stepIds.includes(id));
 }
 
@@ -75,12 +75,12 @@ describe('while cooking', () => {
   });
 
   test('a wait in which the food stays as it is has no alarm', () => {
-    const pushed = pushBackDinner(dinner, OVENS, { serveAt: at(16, 20), now: at(12) });
+    const pushed = pushBackDinner(dinner, OVENS, { serveAt: getTime(16, 20), now: getTime(12) });
     expect(getStepAlarm(pushed, 'Keep resting under foil')).toBeUndefined();
   });
 
   test('a dish in a shared oven gets the shared dial setting', () => {
-    const step = getStep(dinner, 'Bake the dressing');
+    const step = getStepByTitle(dinner, 'Bake the dressing');
     expect(step.dialTempF).toBe(350);
     expect(getStepAlarm(dinner, 'Bake the dressing').body).toContain('Bake the dressing, dial 325°F');
   });
@@ -93,11 +93,11 @@ describe('while cooking', () => {
   });
 
   test('a Done step has no alarm', () => {
-    expect(getStepAlarm(markDone(dinner, 'Prepare the turkey', at(10)), 'Prepare the turkey')).toBeUndefined();
+    expect(getStepAlarm(markDone(dinner, 'Prepare the turkey', getTime(10)), 'Prepare the turkey')).toBeUndefined();
   });
 
   test('an extended check rings at recheckAt', () => {
-    const { id, plannedStart } = getStep(dinner, 'Check the turkey');
+    const { id, plannedStart } = getStepByTitle(dinner, 'Check the turkey');
     const extended = extendStep(dinner, OVENS, { stepId: id, minutes: 10, now: plannedStart });
     expect(getStepAlarm(extended, 'Check the turkey').fireAt).toBe(plannedStart + 10 * MINUTE_MS);
   });
@@ -109,7 +109,7 @@ describe('while cooking', () => {
   });
 
   test('the warning goes once the check has passed', () => {
-    const passed = markDone(dinner, 'Check the turkey', getStart(dinner, 'Check the turkey'));
+    const passed = markDone(dinner, 'Check the turkey', getStepStart(dinner, 'Check the turkey'));
     expect(getStepAlarm(passed, 'Make the gravy').title).not.toContain('Check the turkey');
   });
 
@@ -119,7 +119,7 @@ describe('while cooking', () => {
     ['Check the turkey', false],
     ['Carve the turkey', false],
   ])('whether the alarm’s Done action completes "%s" is %s', (title, expected) => {
-    expect(getStepAlarm(dinner, title).completableStepIds.includes(getStep(dinner, title).id)).toBe(expected);
+    expect(getStepAlarm(dinner, title).completableStepIds.includes(getStepByTitle(dinner, title).id)).toBe(expected);
   });
 
   test('no reminder repeats a step alarm', () => {
@@ -198,7 +198,7 @@ describe('before cooking', () => {
   });
 
   test('the host is asked to start cooking 15 minutes before the first step and at that step', () => {
-    const firstStepAt = getStart(dinner, 'Prepare the turkey');
+    const firstStepAt = getStepStart(dinner, 'Prepare the turkey');
     expect(getAlarmsOfKind(dinner, 'startCooking').map((alarm) => alarm.fireAt)).toEqual([
       firstStepAt - 15 * MINUTE_MS,
       firstStepAt,
@@ -221,7 +221,7 @@ test.each(['draft', 'cooking'])('each water change of a cold-water thaw rings in
 
 test.each(['draft', 'cooking', 'done'])('a %s dinner has its leftovers reminder two hours after serveAt', (status) => {
   const dinner = { ...createTemplateDinner('thanksgiving'), status };
-  expect(getAlarms(dinner).at(-1)).toMatchObject({ kind: 'leftovers', fireAt: at(18) });
+  expect(getAlarms(dinner).at(-1)).toMatchObject({ kind: 'leftovers', fireAt: getTime(18) });
 });
 
 describe('putting food away', () => {
@@ -229,7 +229,7 @@ describe('putting food away', () => {
 
   test('the first reminder comes 10 minutes before the turkey has been out for 2 hours', () => {
     expect(getAlarmsOfKind(dinner, 'leftovers')[0]).toMatchObject({
-      fireAt: at(16, 55),
+      fireAt: getTime(16, 55),
       body: expect.stringContaining('Refrigerate the turkey within 10 minutes'),
     });
   });
@@ -240,7 +240,7 @@ describe('putting food away', () => {
 
   test('an earlier course has a reminder of its own', () => {
     const menu = createMenu(['roast-chicken', 'deviled-eggs']);
-    const course = { id: 'starter', dinnerId: menu.id, name: 'Starter', serveAt: at(14) };
+    const course = { id: 'starter', dinnerId: menu.id, name: 'Starter', serveAt: getTime(14) };
     const dishes = [menu.dishes[0], { ...menu.dishes[1], courseId: course.id }];
     const alarms = getAlarmsOfKind({ ...menu, courses: [...menu.courses, course], dishes }, 'leftovers');
     expect(alarms.map((alarm) => /^Refrigerate the (.*) within/.exec(alarm.body)?.[1])).toEqual([
@@ -252,7 +252,7 @@ describe('putting food away', () => {
 });
 
 describe('with a helper', () => {
-  const dinner = startCooking(createTemplateDinner('thanksgiving'), OVENS, { now: at(9) });
+  const dinner = startCooking(createTemplateDinner('thanksgiving'), OVENS, { now: getTime(9) });
 
   test('the host keeps the steps of a helper who has not joined', () => {
     expect(getStepAlarm(assignGravy(dinner), 'Make the gravy')).toBeDefined();

@@ -1,5 +1,11 @@
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, getStart, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import {
+  createCookingThanksgiving,
+  getCookStateAt,
+  getStepByTitle,
+  getStepStart,
+  markDone,
+} from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -16,20 +22,20 @@ test('Done early on an ordinary step leaves all times alone', () => {
 });
 
 test('Done early on the roast opens its check', () => {
-  const state = getState(markDone(dinner, 'Roast the turkey', getTime(14, 40)), getTime(14, 40));
+  const state = getCookStateAt(markDone(dinner, 'Roast the turkey', getTime(14, 40)), getTime(14, 40));
   expect(state.current).toMatchObject({ isThermometerCheck: true, plannedStart: getTime(14, 40) });
 });
 
 test('a roast that passes early rests longer and is carved on time', () => {
   const passed = markDone(markDone(dinner, 'Roast the turkey', getTime(14, 40)), 'Check the turkey', getTime(14, 42));
-  expect([getStart(passed, 'Rest the turkey'), getStart(passed, 'Carve the turkey')]).toEqual([
+  expect([getStepStart(passed, 'Rest the turkey'), getStepStart(passed, 'Carve the turkey')]).toEqual([
     getTime(14, 45),
     getTime(15, 35),
   ]);
 });
 
 test('Done late on a hands-on step reports its lateness', () => {
-  expect(getLatenessMin(getStep(dinner, 'Prepare the turkey'), getTime(11, 44))).toBe(10);
+  expect(getLatenessMin(getStepByTitle(dinner, 'Prepare the turkey'), getTime(11, 44))).toBe(10);
 });
 
 test('Done late on a hands-on step moves nothing unless asked', () => {
@@ -38,13 +44,13 @@ test('Done late on a hands-on step moves nothing unless asked', () => {
 
 test('Done late on the preparation can delay the roast and what waits for it', () => {
   const late = markDone(dinner, 'Prepare the turkey', getTime(11, 44), true);
-  const starts = ['Roast the turkey', 'Make the gravy', 'Bake the rolls'].map((title) => getStart(late, title));
+  const starts = ['Roast the turkey', 'Make the gravy', 'Bake the rolls'].map((title) => getStepStart(late, title));
   expect(starts).toEqual([getTime(11, 44), getTime(15, 40), getTime(15, 25)]);
 });
 
 test('a check that passes late starts the full rest from then', () => {
   const late = markDone(dinner, 'Check the turkey', getTime(15, 15));
-  expect([getStart(late, 'Rest the turkey'), getStart(late, 'Carve the turkey')]).toEqual([
+  expect([getStepStart(late, 'Rest the turkey'), getStepStart(late, 'Carve the turkey')]).toEqual([
     getTime(15, 15),
     getTime(15, 45),
   ]);
@@ -61,5 +67,7 @@ test('a repeated Done changes nothing', () => {
 
 test('reopening a step removes its Done mark', () => {
   const done = markDone(dinner, 'Prepare the turkey', getTime(11, 20));
-  expect(getStep(reopenStep(done, getStep(done, 'Prepare the turkey').id), 'Prepare the turkey').doneAt).toBeNull();
+  expect(
+    getStepByTitle(reopenStep(done, getStepByTitle(done, 'Prepare the turkey').id), 'Prepare the turkey').doneAt
+  ).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { createCookingThanksgiving, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getCookStateAt, getStepByTitle, markDone } from '@/test/fixtures/cooking';
 import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -9,7 +9,7 @@ import { pushBackDinner } from './push-back';
 const dinner = createCookingThanksgiving();
 
 function getStatus(title, now, subject = dinner) {
-  return getState(subject, now).statuses.get(getStep(subject, title).id);
+  return getCookStateAt(subject, now).statuses.get(getStepByTitle(subject, title).id);
 }
 
 test('a step becomes active at its planned start without any action', () => {
@@ -18,8 +18,8 @@ test('a step becomes active at its planned start without any action', () => {
 });
 
 test('a step that ran out 10 minutes ago is overdue and not done', () => {
-  const { id, plannedEnd } = getStep(dinner, 'Prepare the turkey');
-  const state = getState(dinner, plannedEnd + 10 * 60_000);
+  const { id, plannedEnd } = getStepByTitle(dinner, 'Prepare the turkey');
+  const state = getCookStateAt(dinner, plannedEnd + 10 * 60_000);
   expect(state.statuses.get(id)).toBe('active');
   expect(state.overdue.map((step) => step.id)).toContain(id);
 });
@@ -29,7 +29,7 @@ test('an ordinary step counts as done once it has been overdue for 45 minutes', 
 });
 
 test('a thermometer check stays current hours after its time', () => {
-  expect(getState(dinner, getTime(20)).current.title).toMatch(/^Check the turkey/);
+  expect(getCookStateAt(dinner, getTime(20)).current.title).toMatch(/^Check the turkey/);
 });
 
 test.each(['Rest the turkey', 'Make the gravy', 'Bake the rolls', 'Turn the oven up', 'Serve up'])(
@@ -50,25 +50,25 @@ test('the rest starts after the check has passed', () => {
 });
 
 test('taking a dish out leads the steps of its minute', () => {
-  expect(getState(markDone(dinner, 'Check the turkey', getTime(15, 2)), getTime(15, 5)).current.title).toBe(
+  expect(getCookStateAt(markDone(dinner, 'Check the turkey', getTime(15, 2)), getTime(15, 5)).current.title).toBe(
     'Take out the turkey'
   );
 });
 
 test('dinner is served at the serving time once every check has passed', () => {
   const checked = markDone(markDone(dinner, 'Check the turkey', getTime(15, 2)), 'Check the dressing', getTime(15, 42));
-  expect([getTime(15, 59), getTime(16)].map((now) => getState(checked, now).isServed)).toEqual([false, true]);
+  expect([getTime(15, 59), getTime(16)].map((now) => getCookStateAt(checked, now).isServed)).toEqual([false, true]);
 });
 
 test('a thaw that began days ago is not the current step', () => {
-  expect(getState(dinner, getTime(10)).current).toBeNull();
+  expect(getCookStateAt(dinner, getTime(10)).current).toBeNull();
 });
 
 test('a wait that needs no action is never the next step', () => {
   const pushed = pushBackDinner(dinner, OVENS, { serveAt: getTime(16, 20), now: getTime(12) });
-  const wait = getStep(pushed, 'Keep resting under foil');
+  const wait = getStepByTitle(pushed, 'Keep resting under foil');
   const passed = markDone(pushed, 'Check the turkey', getTime(15));
-  expect(getState(passed, wait.plannedStart - 1).next.id).not.toBe(wait.id);
+  expect(getCookStateAt(passed, wait.plannedStart - 1).next.id).not.toBe(wait.id);
 });
 
 test.each([
@@ -88,5 +88,5 @@ test.each([
   const solved = resolveAllClashes(createTemplateDinner('christmas'), OVENS).dinner;
   const checked = markDone(startCooking(solved, OVENS, { now: getTime(9) }), 'Check the prime rib', getTime(14, 36));
   const served = markDone(checked, 'Serve up', getTime(15, 45));
-  expect(getState(served, getTime(hour, minute)).isServed).toBe(expected);
+  expect(getCookStateAt(served, getTime(hour, minute)).isServed).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, getStepStart, markDone } from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -8,11 +8,11 @@ import { extendStep } from './extend-step';
 const dinner = createCookingThanksgiving();
 
 function extendCheck(minutes, now = getTime(15), subject = dinner) {
-  return extendStep(subject, OVENS, { stepId: getStep(subject, 'Check the turkey').id, minutes, now });
+  return extendStep(subject, OVENS, { stepId: getStepByTitle(subject, 'Check the turkey').id, minutes, now });
 }
 
 function getShiftMin(changed, title) {
-  return (getStart(changed, title) - getStart(dinner, title)) / 60_000;
+  return (getStepStart(changed, title) - getStepStart(dinner, title)) / 60_000;
 }
 
 test.each(['Rest the turkey', 'Carve the turkey', 'Make the gravy', 'Bake the rolls'])(
@@ -40,11 +40,11 @@ test('a pan that needs the rack space of the turkey waits for it', () => {
 });
 
 test('the check is due again the extension after the tap', () => {
-  expect(getStep(extendCheck(10, getTime(15, 4)), 'Check the turkey').recheckAt).toBe(getTime(15, 14));
+  expect(getStepByTitle(extendCheck(10, getTime(15, 4)), 'Check the turkey').recheckAt).toBe(getTime(15, 14));
 });
 
 test('an overdue check gains the extension from now', () => {
-  expect(getStart(extendCheck(10, getTime(15, 12)), 'Rest the turkey')).toBe(getTime(15, 22));
+  expect(getStepStart(extendCheck(10, getTime(15, 12)), 'Rest the turkey')).toBe(getTime(15, 22));
 });
 
 test('two extensions add up', () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { configureDish } from '../catalog';
 import { TEMPLATE_IDS } from '../model';
 import { buildPlan, hasTemperatureConflict } from '../scheduling';
-import { getState } from '@/test/fixtures/cooking';
+import { getCookStateAt } from '@/test/fixtures/cooking';
 import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -23,7 +23,7 @@ const scenarioArbitrary = fc.record({
 });
 
 function applyAction(dinner, previous, { type, choice }, now) {
-  const { current, running, overdue } = getState(dinner, now);
+  const { current, running, overdue } = getCookStateAt(dinner, now);
   const openSteps = [...(current ? [current] : []), ...running, ...overdue];
   const stepId = openSteps[choice % openSteps.length]?.id ?? 'unknown';
   const minutes = 5 * (1 + (choice % 3));
@@ -65,9 +65,9 @@ function getRecipeSteps(plan, dishId) {
 
 test('finished steps never move', () => {
   checkTransitions(({ action, now, dinner, next, plan, nextPlan }) => {
-    const { statuses } = getState(dinner, now);
+    const { statuses } = getCookStateAt(dinner, now);
     // Undoing a passed check withdraws the steps that followed it.
-    const { blockingChecks } = getState(next, now);
+    const { blockingChecks } = getCookStateAt(next, now);
     // Reporting a step as late says that the steps which the clock started after it had not begun.
     const isFinished = (step) => (action.type === 'doneLate' ? step.doneAt !== null : statuses.get(step.id) === 'done');
     const nextStarts = new Map(nextPlan.steps.map((step) => [step.id, step.plannedStart]));
@@ -107,7 +107,7 @@ test('no dish waits in a hot oven or between its cooking and its check', () => {
 
 test('no check completes by itself', () => {
   checkTransitions(({ now, next, nextPlan }) => {
-    const { statuses } = getState(next, now + 600 * MINUTE_MS);
+    const { statuses } = getCookStateAt(next, now + 600 * MINUTE_MS);
     const unpassedChecks = nextPlan.steps.filter((step) => step.isThermometerCheck && step.doneAt === null);
     expect(unpassedChecks.filter((check) => statuses.get(check.id) === 'done')).toEqual([]);
   });
@@ -115,8 +115,8 @@ test('no check completes by itself', () => {
 
 test('no change skips an unstarted step by putting it in the past', () => {
   checkTransitions(({ action, now, dinner, next, plan, nextPlan }) => {
-    const before = getState(dinner, now);
-    const after = getState(next, now);
+    const before = getCookStateAt(dinner, now);
+    const after = getCookStateAt(next, now);
     const futureIds = new Set(plan.steps.filter((step) => step.plannedStart > now).map((step) => step.id));
     const skipped = nextPlan.steps.filter(
       (step) =>

@@ -1,5 +1,11 @@
 import { buildPlan } from '../scheduling';
-import { createCookingThanksgiving, getStart, getState, getStep, markDone } from '@/test/fixtures/cooking';
+import {
+  createCookingThanksgiving,
+  getCookStateAt,
+  getStepByTitle,
+  getStepStart,
+  markDone,
+} from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 import { getThanksgivingTime as getTime } from '@/test/times';
 
@@ -24,11 +30,11 @@ function getDialSteps(subject, from) {
 }
 
 test('a dish that has not started moves by the delta', () => {
-  expect(getStart(pushBack(getTime(16, 30), getTime(12)), 'Boil the potatoes')).toBe(getTime(15, 30));
+  expect(getStepStart(pushBack(getTime(16, 30), getTime(12)), 'Boil the potatoes')).toBe(getTime(15, 30));
 });
 
 test('a roast in the oven comes out as planned', () => {
-  expect(getStart(pushBack(getTime(16, 30), getTime(12)), 'Take out the turkey')).toBe(getTime(15, 5));
+  expect(getStepStart(pushBack(getTime(16, 30), getTime(12)), 'Take out the turkey')).toBe(getTime(15, 5));
 });
 
 test('the preview shows the roast waiting after its rest', () => {
@@ -38,7 +44,7 @@ test('the preview shows the roast waiting after its rest', () => {
 
 test('a dish has the status waiting during its wait', () => {
   const pushed = markDone(pushBack(getTime(16, 30), getTime(12)), 'Check the turkey', getTime(15, 1));
-  expect(getState(pushed, getTime(15, 40)).statuses.get(getTurkeyWait(pushed).wait.id)).toBe('waiting');
+  expect(getCookStateAt(pushed, getTime(15, 40)).statuses.get(getTurkeyWait(pushed).wait.id)).toBe('waiting');
 });
 
 test('a wait past its limit says to hold the dish at 140°F', () => {
@@ -80,5 +86,5 @@ test('no earlier serving time is offered while the roast needs all its time', ()
 
 test('serving earlier never shortens the rest of a roast', () => {
   const earlier = pushBack(getTime(15), getTime(12));
-  expect(getStart(earlier, 'Carve the turkey')).toBe(getStep(earlier, 'Rest the turkey').plannedEnd);
+  expect(getStepStart(earlier, 'Carve the turkey')).toBe(getStepByTitle(earlier, 'Rest the turkey').plannedEnd);
 });

@@ -1,21 +1,11 @@
-import { createDinnerFromTemplate, getNextServeAt, getTemplate } from '../catalog';
-import { DEFAULT_OVEN, type Appliance, type Dinner, type TemplateId } from '../model';
+import { getNextServeAt, getTemplate } from '../catalog';
+import type { Appliance, TemplateId } from '../model';
 import { buildPlan } from '../scheduling';
 import { addCalendarDays, HOUR_MS } from '../time';
+import { createPreviewDinner } from './preview-dinner';
 
 /** Time before the first step, in which to review the plan and for a clash fix to start a dish earlier. */
 const START_MARGIN_MS = HOUR_MS;
-
-export function getMainOvenId(appliances: Appliance[]): string {
-  return (appliances[0] ?? DEFAULT_OVEN).id;
-}
-
-/** A template's dinner for display only: its ids are the same on every call, so it must not be stored. */
-export function createPreviewDinner(templateId: TemplateId, serveAt: number, appliances: Appliance[]): Dinner {
-  let idCount = 0;
-  const createId = (): string => `preview-${idCount++}`;
-  return createDinnerFromTemplate(templateId, { serveAt, ovenId: getMainOvenId(appliances), createId });
-}
 
 /**
  * The next Sunday that leaves time for the first step, or the next holiday. A holiday that is too close keeps its

@@ -1,4 +1,4 @@
-import { createCookingThanksgiving, getStart, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepStart, markDone } from '@/test/fixtures/cooking';
 import { createEmptyDinner } from '@/test/fixtures/editing';
 import { createHelperCopy } from '@/test/fixtures/helpers';
 import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
@@ -11,7 +11,7 @@ import { getDinnerState } from './dinner-state';
 
 const THAW_TITLE = 'Move the turkey';
 const dinner = createTemplateDinner('thanksgiving');
-const thawStart = getStart(dinner, THAW_TITLE);
+const thawStart = getStepStart(dinner, THAW_TITLE);
 
 function getState(subject: Dinner, now: number) {
   return getDinnerState(subject, buildPlan(subject, OVENS), now);
@@ -43,7 +43,7 @@ it('counts down to the day-before work once the thaw is Done', () => {
 
 it('reports the current step of a cooking dinner', () => {
   const cooking = createCookingThanksgiving();
-  expect(getState(cooking, getStart(cooking, 'Roast the turkey'))).toMatchObject({ kind: 'active' });
+  expect(getState(cooking, getStepStart(cooking, 'Roast the turkey'))).toMatchObject({ kind: 'active' });
 });
 
 describe('on a helper’s copy', () => {

@@ -1,7 +1,7 @@
 import { getAllowedRemedies, getTemplateFeature } from '../entitlement';
 import type { Appliance, Dinner, Plan, TemplateId } from '../model';
 import { buildPlan, resolveAllClashes } from '../scheduling';
-import { createPreviewDinner } from './default-serving-time';
+import { createPreviewDinner } from './preview-dinner';
 
 export type TemplatePreview = { dinner: Dinner; plan: Plan };
 

@@ -5,7 +5,7 @@ import { DEFAULT_OVEN, moveServingTime, type Appliance, type Dinner } from '@/li
 import { resolveAllClashes, type ResolveOptions } from '@/lib/scheduling';
 import { kitchenArbitrary } from '@/test/fixtures/kitchens';
 import { addCustomDish, createMenu, createTemplateDinner, OVENS, SECOND_OVEN } from '@/test/fixtures/menus';
-import { editStep, getSpan, planDinner } from '@/test/fixtures/plan-steps';
+import { editStep, formatStepSpan, planDinner } from '@/test/fixtures/plan-steps';
 import { findDishViolations, findTemperatureConflicts } from '@/test/fixtures/plan-validator';
 import { getThanksgivingTime } from '@/test/times';
 import { describeSuggestion, ignoreClash, restoreClash, suggestClashFix } from '.';
@@ -30,7 +30,7 @@ describe('a temperature clash', () => {
       text: 'Bake them at 3:15 while it rests.',
       clashes: [],
     });
-    expect([getSpan(plan, 'whole-turkey.cook'), getSpan(plan, 'dinner-rolls.cook')]).toEqual([
+    expect([formatStepSpan(plan, 'whole-turkey.cook'), formatStepSpan(plan, 'dinner-rolls.cook')]).toEqual([
       '11:34-15:00',
       '15:15-15:35',
     ]);
@@ -45,7 +45,7 @@ describe('a temperature clash', () => {
 
   test('stores a fix that moves with the serving time', () => {
     const plan = planDinner(moveServingTime(getFirstFix(turkeyAndRolls).dinner, getThanksgivingTime(18)));
-    expect(getSpan(plan, 'dinner-rolls.cook')).toBe('17:15-17:35');
+    expect(formatStepSpan(plan, 'dinner-rolls.cook')).toBe('17:15-17:35');
   });
 
   test('starts the roast earlier when its rest must grow', () => {
@@ -61,7 +61,7 @@ describe('a temperature clash', () => {
   test('without a roast, takes the first matching slot before the time of the dish', () => {
     const menu = addCustomDish(createMenu([]), 'gratin', [{ durationMin: 30, tempF: 350 }]);
     const { strategy, plan } = getFirstFix(addCustomDish(menu, 'toast', [{ durationMin: 10, tempF: 400 }]));
-    expect([strategy, getSpan(plan, 'gratin.0')]).toEqual(['matchingSlot', '14:55-15:25']);
+    expect([strategy, formatStepSpan(plan, 'gratin.0')]).toEqual(['matchingSlot', '14:55-15:25']);
   });
 
   test('uses another oven when no slot fits', () => {

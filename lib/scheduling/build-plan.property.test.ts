@@ -12,7 +12,8 @@ import {
   findTemperatureConflicts,
   findUnreadyOvenSteps,
 } from '@/test/fixtures/plan-validator';
-import { buildPlan, encodeLayout, layOutDinner, resolveAllClashes } from '.';
+import { buildPlan, layOutDinner, resolveAllClashes } from '.';
+import { encodeLayout } from './stored-waits';
 
 const kitchens = fc.sample(kitchenArbitrary, { seed: 2, numRuns: 120 }).map((kitchen) => ({
   ...kitchen,

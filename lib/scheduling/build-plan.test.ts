@@ -2,7 +2,7 @@ import { configureDish } from '@/lib/catalog';
 import { DEFAULT_OVEN, moveServingTime } from '@/lib/model';
 import { HOUR_MS } from '@/lib/time';
 import { addCustomDish, CONVECTION_OVEN, createMenu } from '@/test/fixtures/menus';
-import { editStep, getPlanStep, getSpan, planDinner } from '@/test/fixtures/plan-steps';
+import { editStep, formatStepSpan, getPlanStep, planDinner } from '@/test/fixtures/plan-steps';
 import { getThanksgivingTime } from '@/test/times';
 
 const turkey = createMenu([['whole-turkey', { weightLb: 16, frozen: true }]]);
@@ -15,13 +15,9 @@ test('taking out an egg casserole repeats its safe temperature', () => {
 describe('times', () => {
   test('chains a roast backward from the serve-up', () => {
     const plan = planDinner(turkey);
-    expect(['prepare', 'cook', 'check', 'rest', 'carve'].map((key) => getSpan(plan, `whole-turkey.${key}`))).toEqual([
-      '11:14-11:34',
-      '11:34-15:00',
-      '15:00-15:05',
-      '15:05-15:35',
-      '15:35-15:45',
-    ]);
+    expect(
+      ['prepare', 'cook', 'check', 'rest', 'carve'].map((key) => formatStepSpan(plan, `whole-turkey.${key}`))
+    ).toEqual(['11:14-11:34', '11:34-15:00', '15:00-15:05', '15:05-15:35', '15:35-15:45']);
   });
 
   test('ends with plate warming outside the oven and a 15-minute serve-up', () => {
@@ -75,7 +71,7 @@ describe('times', () => {
     const dinner = addCustomDish({ ...menu, courses: [...menu.courses, course] }, 'crisp', [{ durationMin: 45 }], {
       courseId: course.id,
     });
-    expect(getSpan(planDinner(dinner), 'crisp.0')).toBe('16:30-17:15');
+    expect(formatStepSpan(planDinner(dinner), 'crisp.0')).toBe('16:30-17:15');
   });
 
   test('keeps an edited time after a change of weight and oven type', () => {
@@ -88,7 +84,7 @@ describe('times', () => {
     const noon = Date.parse('2027-03-14T12:00:00-04:00');
     const menu = addCustomDish(createMenu([]), 'roast', [{ durationMin: 16 * 60, tempF: 250 }]);
     const plan = planDinner(moveServingTime(menu, noon + HOUR_MS / 4));
-    expect(getSpan(plan, 'roast.0')).toBe('19:00-12:00');
+    expect(formatStepSpan(plan, 'roast.0')).toBe('19:00-12:00');
     expect(getPlanStep(plan, 'roast.0').plannedStart).toBe(Date.parse('2027-03-13T19:00:00-05:00'));
   });
 });
@@ -115,7 +111,7 @@ describe('waits', () => {
 
   test('shows the last wait as a step that ends when the serve-up starts', () => {
     const plan = planDinner(mash);
-    expect(getSpan(plan, 'mashed-potatoes.mash.wait')).toBe('15:25-15:45');
+    expect(formatStepSpan(plan, 'mashed-potatoes.mash.wait')).toBe('15:25-15:45');
     expect(getPlanStep(plan, 'mashed-potatoes.mash.wait')).toMatchObject({
       title: 'Keep warm on low, lid on',
       location: 'stovetop',
@@ -123,19 +119,19 @@ describe('waits', () => {
   });
 
   test('moves a stored wait with the serving time', () => {
-    expect(getSpan(planDinner(moveServingTime(mash, getThanksgivingTime(18))), 'mashed-potatoes.mash')).toBe(
+    expect(formatStepSpan(planDinner(moveServingTime(mash, getThanksgivingTime(18))), 'mashed-potatoes.mash')).toBe(
       '17:15-17:25'
     );
   });
 
   test('ignores a wait after a step that is no pause point', () => {
     const dinner = addCustomDish(createMenu([]), 'sauce', [{ durationMin: 10, waitMin: 10 }, { durationMin: 10 }]);
-    expect(getSpan(planDinner(dinner), 'sauce.0')).toBe('15:25-15:35');
+    expect(formatStepSpan(planDinner(dinner), 'sauce.0')).toBe('15:25-15:35');
   });
 
   test('never lets meat wait before its check, whatever the pause flag says', () => {
     const dinner = editStep(turkey, 'whole-turkey.cook', { pausePoint: true, waitMin: 15 });
-    expect(getSpan(planDinner(dinner), 'whole-turkey.cook')).toBe('11:34-15:00');
+    expect(formatStepSpan(planDinner(dinner), 'whole-turkey.cook')).toBe('11:34-15:00');
   });
 
   test('never lets a dish wait inside the oven', () => {
@@ -143,7 +139,7 @@ describe('waits', () => {
       { durationMin: 10, tempF: 350, pausePoint: true, waitMin: 10 },
       { durationMin: 10, tempF: 350 },
     ];
-    expect(getSpan(planDinner(addCustomDish(createMenu([]), 'bake', steps)), 'bake.0')).toBe('15:25-15:35');
+    expect(formatStepSpan(planDinner(addCustomDish(createMenu([]), 'bake', steps)), 'bake.0')).toBe('15:25-15:35');
   });
 
   test('refrigerates raw custom food while it waits, for at most 20 minutes', () => {
@@ -161,6 +157,6 @@ describe('waits', () => {
   });
 
   test('first plans a dish that goes straight to the table to end at the serve-up', () => {
-    expect(getSpan(planDinner(createMenu(['dinner-rolls'])), 'dinner-rolls.cool')).toBe('15:25-15:45');
+    expect(formatStepSpan(planDinner(createMenu(['dinner-rolls'])), 'dinner-rolls.cool')).toBe('15:25-15:45');
   });
 });

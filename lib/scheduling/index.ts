@@ -1,7 +1,7 @@
 export { getCapacity, getStepAppliance } from './appliances';
 export { buildPlan } from './build-plan';
 export { CLASH_KINDS, getUpcomingClashes } from './find-clashes';
-export { clearWaits, encodeLayout, getDayBeforeEnd, getPlannedDurationMin, layOutDinner, storeLayouts } from './layout';
+export { getDayBeforeEnd, getPlannedDurationMin, layOutDinner } from './layout';
 export type { DishLayout, TimedStep } from './layout';
 export { findOvenBand } from './oven-plan';
 export { canShareOven, getDialTempF, getPreheatMin, getRampMin, hasTemperatureConflict } from './oven-rules';
@@ -9,4 +9,5 @@ export { moveDishes, type Move } from './solver/move-dishes';
 export { listOtherAppliances } from './solver/remedies';
 export { hasFewerClashes, resolveAllClashes, scheduleDraft } from './solver/resolve-all-clashes';
 export type { Resolution, ResolveOptions } from './solver/resolve-all-clashes';
+export { clearWaits, storeLayouts } from './stored-waits';
 export { getHold, getWaitPoints, isHeatedStep, isHotHold } from './waits';

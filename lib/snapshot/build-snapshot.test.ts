@@ -2,7 +2,7 @@ import { deflateRawSync } from 'node:zlib';
 
 import { createSampleDinner } from '@/dev/sample-dinners';
 import { createRollsDinner } from '@/test/fixtures/alarms';
-import { createCookingThanksgiving, getStart, getState } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getCookStateAt, getStepStart } from '@/test/fixtures/cooking';
 import { createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import {
   applyLongestNames,
@@ -13,7 +13,7 @@ import {
   getCurrentCard,
   SNAPSHOT_OPTIONS,
 } from '@/test/fixtures/surfaces';
-import { DEFAULT_NOW, getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '@/test/times';
+import { DEFAULT_NOW, getThanksgivingTime as getTime, THANKSGIVING_SERVE_AT } from '@/test/times';
 
 import { completeStep, isCheckDue, pushBackDinner, startCooking } from '../cooking';
 import type { Dinner } from '../model';
@@ -43,11 +43,11 @@ function assignToJoinedHelper(dinner: Dinner, shortName: string, assigneeId: str
 describe('a simulated Thanksgiving', () => {
   it('shows the current and next step of Cook Mode at every minute, with the app opened only to pass checks', () => {
     let dinner = cooking;
-    let snapshot = createSnapshot([dinner], at(9));
+    let snapshot = createSnapshot([dinner], getTime(9));
     const currentStepIds = new Set<string>();
 
-    for (const time of listMinutes(at(9), THANKSGIVING_SERVE_AT)) {
-      const { current, next } = getState(dinner, time);
+    for (const time of listMinutes(getTime(9), THANKSGIVING_SERVE_AT)) {
+      const { current, next } = getCookStateAt(dinner, time);
       const card = getCardAt(snapshot, time);
       expect(card.title).toBe(current ? getStepTitle(dinner, current) : 'Take a break');
       expect(card.next?.startAt).toBe(next?.plannedStart);
@@ -79,12 +79,12 @@ describe('a simulated Thanksgiving', () => {
   });
 
   it('ends every frame with a card that has no Done', () => {
-    const lastCards = createSnapshot([cooking], at(9)).frames.map(({ cards }) => cards.at(-1));
+    const lastCards = createSnapshot([cooking], getTime(9)).frames.map(({ cards }) => cards.at(-1));
     expect(lastCards.filter((card) => card?.done)).toEqual([]);
   });
 
   it('has no countdown that is over or has not begun while its frame applies', () => {
-    const { frames } = createSnapshot([cooking], at(9));
+    const { frames } = createSnapshot([cooking], getTime(9));
     frames.forEach(({ startAt, cards }, index) => {
       for (const { countdown } of cards.filter((card) => card.countdown)) {
         expect(countdown?.startAt).toBeLessThanOrEqual(startAt);
@@ -96,23 +96,25 @@ describe('a simulated Thanksgiving', () => {
 
 describe('after a change', () => {
   it('moves with a dinner that is pushed back', () => {
-    const pushed = pushBackDinner(cooking, OVENS, { serveAt: THANKSGIVING_SERVE_AT + 30 * MINUTE_MS, now: at(9) });
-    expect(getCurrentCard(pushed, at(9)).next?.startAt).toBe(getStart(cooking, 'Prepare the turkey') + 30 * MINUTE_MS);
+    const pushed = pushBackDinner(cooking, OVENS, { serveAt: THANKSGIVING_SERVE_AT + 30 * MINUTE_MS, now: getTime(9) });
+    expect(getCurrentCard(pushed, getTime(9)).next?.startAt).toBe(
+      getStepStart(cooking, 'Prepare the turkey') + 30 * MINUTE_MS
+    );
   });
 
   it('is empty without a dinner, and still has a spoken answer', () => {
-    const { frames } = createSnapshot([], at(9));
+    const { frames } = createSnapshot([], getTime(9));
     expect(frames).toMatchObject([
       { startAt: 0, cards: [{ kind: 'empty', speech: expect.stringContaining('no dinner') }] },
     ]);
   });
 
   it('ignores a finished dinner', () => {
-    expect(getCurrentCard({ ...cooking, status: 'done' }, at(12)).kind).toBe('empty');
+    expect(getCurrentCard({ ...cooking, status: 'done' }, getTime(12)).kind).toBe('empty');
   });
 
   it('drops a dinner that was left in Cook Mode', () => {
-    expect(getCardAt(createSnapshot([cooking], at(9)), at(19)).kind).toBe('empty');
+    expect(getCardAt(createSnapshot([cooking], getTime(9)), getTime(19)).kind).toBe('empty');
   });
 });
 
@@ -129,10 +131,10 @@ describe('a draft', () => {
   });
 
   it.each([
-    [addCalendarDays(at(0), -6), 'Start Thursday'],
-    [at(0) - 1, 'Start tomorrow'],
-    [at(0), 'Start today'],
-    [at(12), 'Time to start cooking'],
+    [addCalendarDays(getTime(0), -6), 'Start Thursday'],
+    [getTime(0) - 1, 'Start tomorrow'],
+    [getTime(0), 'Start today'],
+    [getTime(12), 'Time to start cooking'],
     [THANKSGIVING_SERVE_AT, 'No dinner planned'],
   ])('at %d is titled "%s"', (time, title) => {
     expect(getCardAt(snapshot, time).title).toBe(title);
@@ -145,22 +147,27 @@ describe('a draft', () => {
 });
 
 describe('two dinners', () => {
-  const otherDraft = { ...createSampleDinner('sunday-roast', at(20)), name: 'Supper' };
+  const otherDraft = { ...createSampleDinner('sunday-roast', getTime(20)), name: 'Supper' };
 
   it('shows the dinner in Cook Mode before an earlier draft', () => {
-    const earlierDraft = createSampleDinner('sunday-roast', at(13));
-    expect(createSnapshot([earlierDraft, cooking], at(9)).frames[0].cards[0].url).toContain(`/${cooking.id}/cook`);
+    const earlierDraft = createSampleDinner('sunday-roast', getTime(13));
+    expect(createSnapshot([earlierDraft, cooking], getTime(9)).frames[0].cards[0].url).toContain(`/${cooking.id}/cook`);
   });
 
   it('moves on to the later draft when the first has been served', () => {
-    const snapshot = createSnapshot([otherDraft, draft], at(9));
-    expect([getCardAt(snapshot, at(15)).label, getCardAt(snapshot, at(16)).label]).toEqual([draft.name, 'Supper']);
+    const snapshot = createSnapshot([otherDraft, draft], getTime(9));
+    expect([getCardAt(snapshot, getTime(15)).label, getCardAt(snapshot, getTime(16)).label]).toEqual([
+      draft.name,
+      'Supper',
+    ]);
   });
 
   it('shows whichever cooking dinner started a step last, and a due check before that', () => {
-    const other = createRollsDinner(at(12), [{ durationMin: 170 }, { durationMin: 11 }, { durationMin: 10 }]);
-    const snapshot = createSnapshot([cooking, other], at(9));
-    const urls = [at(11, 59), at(12), at(13), at(15, 1)].map((time) => getCardAt(snapshot, time).url);
+    const other = createRollsDinner(getTime(12), [{ durationMin: 170 }, { durationMin: 11 }, { durationMin: 10 }]);
+    const snapshot = createSnapshot([cooking, other], getTime(9));
+    const urls = [getTime(11, 59), getTime(12), getTime(13), getTime(15, 1)].map(
+      (time) => getCardAt(snapshot, time).url
+    );
     expect(urls).toEqual([cooking, other, cooking, cooking].map(({ id }) => `ovenbell://dinner/${id}/cook`));
   });
 });
@@ -170,7 +177,7 @@ describe('cook together', () => {
   const copy = { ...shared, membership: { helperId: 'sam', appliances: OVENS } };
 
   function listLabels(dinner: Dinner) {
-    return createSnapshot([dinner], at(9)).frames.flatMap(({ cards }) =>
+    return createSnapshot([dinner], getTime(9)).frames.flatMap(({ cards }) =>
       cards.filter((card) => card.done).map(({ label }) => label)
     );
   }
@@ -185,7 +192,7 @@ describe('cook together', () => {
   });
 
   it('ignores a copy in which the helper has no step', () => {
-    expect(getCurrentCard({ ...draft, membership: copy.membership }, at(12)).kind).toBe('empty');
+    expect(getCurrentCard({ ...draft, membership: copy.membership }, getTime(12)).kind).toBe('empty');
   });
 });
 
@@ -195,7 +202,7 @@ describe('limits', () => {
       createSampleDinner('sunday-roast', addCalendarDays(THANKSGIVING_SERVE_AT, index - 100), `dinner-${index}`)
     );
     const getPlan = jest.fn((dinner: Dinner) => buildPlan(dinner, OVENS));
-    const options = { ...SNAPSHOT_OPTIONS, now: at(9) };
+    const options = { ...SNAPSHOT_OPTIONS, now: getTime(9) };
 
     const { frames } = buildSnapshot(dinners, getPlan, options);
 
@@ -206,9 +213,11 @@ describe('limits', () => {
   it('expires early and fits a 64 KB watch transfer for the largest dinner with the longest names', () => {
     let seed = 1;
     const getCharacter = () => String.fromCharCode(97 + ((seed = (seed * 48271) % 2147483647) % 26));
-    const dinner = startCooking(applyLongestNames(createStaggeredDinner(draft), getCharacter), OVENS, { now: at(9) });
+    const dinner = startCooking(applyLongestNames(createStaggeredDinner(draft), getCharacter), OVENS, {
+      now: getTime(9),
+    });
 
-    const snapshot = createSnapshot([dinner], at(9));
+    const snapshot = createSnapshot([dinner], getTime(9));
 
     expect(snapshot.frames.length).toBeLessThanOrEqual(MAX_CHANGE_TIME_COUNT + 2);
     expect(snapshot.frames.at(-1)?.cards[0].kind).toBe('expired');
@@ -217,7 +226,7 @@ describe('limits', () => {
 
   it('contains no null, control character or lone surrogate', () => {
     const dinner = { ...applyLongestNames(cooking, () => '🦃'), name: 'Big\n\u0007day \ud83e' };
-    const json = JSON.stringify(createSnapshot([dinner], at(9)));
+    const json = JSON.stringify(createSnapshot([dinner], getTime(9)));
     expect(json).toContain('"Big day"');
     expect(json).not.toMatch(/:null|\\u|\\n/);
   });

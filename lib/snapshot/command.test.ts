@@ -1,7 +1,7 @@
-import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, getStepStart, markDone } from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 import { createDoneCommand, createSnapshot } from '@/test/fixtures/surfaces';
-import { getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '@/test/times';
+import { getThanksgivingTime as getTime, THANKSGIVING_SERVE_AT } from '@/test/times';
 
 import { extendStep, pushBackDinner, stopCooking } from '../cooking';
 import type { Dinner } from '../model';
@@ -9,8 +9,8 @@ import { MINUTE_MS } from '../time';
 import { applyCompleteStep, selectNewCommands, type CompleteStepCommand } from './command';
 
 const cooking = createCookingThanksgiving();
-const PREPARE_AT = getStart(cooking, 'Prepare the turkey');
-const CHECK_AT = getStart(cooking, 'Check the turkey');
+const PREPARE_AT = getStepStart(cooking, 'Prepare the turkey');
+const CHECK_AT = getStepStart(cooking, 'Check the turkey');
 const prepareCommand = createDoneCommand(cooking, 'Prepare the turkey', PREPARE_AT + MINUTE_MS);
 
 function applyCommand(dinner: Dinner, command: CompleteStepCommand, now = command.issuedAt) {
@@ -52,7 +52,7 @@ describe('applyCompleteStep', () => {
   });
 
   it('accepts the Done of every card in a snapshot, given the checks before it', () => {
-    for (const { startAt, cards } of createSnapshot([cooking], at(9)).frames) {
+    for (const { startAt, cards } of createSnapshot([cooking], getTime(9)).frames) {
       const passedAt = Math.min(startAt, CHECK_AT);
       const dinner = cards[0].done?.check
         ? applyCommand(cooking, createDoneCommand(cooking, 'Check the turkey', passedAt))
@@ -66,7 +66,7 @@ describe('applyCompleteStep', () => {
 
   it('changes nothing on a replay', () => {
     const completed = applyCommand(cooking, prepareCommand);
-    expect(applyCommand(completed, prepareCommand, at(14))).toBe(completed);
+    expect(applyCommand(completed, prepareCommand, getTime(14))).toBe(completed);
   });
 
   it('changes nothing for an unknown step', () => {
@@ -79,40 +79,40 @@ describe('applyCompleteStep', () => {
   });
 
   it.each([0, 90])('does not shorten a roast %d minutes after it went in', (elapsedMin) => {
-    const issuedAt = getStart(cooking, 'Roast the turkey') + elapsedMin * MINUTE_MS;
+    const issuedAt = getStepStart(cooking, 'Roast the turkey') + elapsedMin * MINUTE_MS;
     expect(applyCommand(cooking, createDoneCommand(cooking, 'Roast the turkey', issuedAt))).toBe(cooking);
   });
 
   it('does not delay dinner for a punctual check that is delivered late', () => {
-    const completed = applyCommand(cooking, createDoneCommand(cooking, 'Check the turkey', CHECK_AT), at(15, 40));
-    expect(getStep(completed, 'Check the turkey').doneAt).toBe(CHECK_AT);
+    const completed = applyCommand(cooking, createDoneCommand(cooking, 'Check the turkey', CHECK_AT), getTime(15, 40));
+    expect(getStepByTitle(completed, 'Check the turkey').doneAt).toBe(CHECK_AT);
     expect(completed.serveAt).toBe(THANKSGIVING_SERVE_AT);
   });
 
   it('delays the rest of the roast for a check that passed late', () => {
     const completed = applyCommand(cooking, createDoneCommand(cooking, 'Check the turkey', CHECK_AT + 20 * MINUTE_MS));
-    expect(getStart(completed, 'Rest the turkey')).toBe(CHECK_AT + 20 * MINUTE_MS);
+    expect(getStepStart(completed, 'Rest the turkey')).toBe(CHECK_AT + 20 * MINUTE_MS);
   });
 
   it('does not pass a check that the cook has extended since', () => {
     const command = createDoneCommand(cooking, 'Check the turkey', CHECK_AT);
     const extended = extendStep(cooking, OVENS, { stepId: command.stepId, minutes: 10, now: CHECK_AT + MINUTE_MS });
-    expect(applyCommand(extended, command, at(15, 30))).toBe(extended);
+    expect(applyCommand(extended, command, getTime(15, 30))).toBe(extended);
   });
 
   it('does not complete a step that waits for a check', () => {
-    expect(applyCommand(cooking, createDoneCommand(cooking, 'Carve the turkey', at(15, 40)))).toBe(cooking);
+    expect(applyCommand(cooking, createDoneCommand(cooking, 'Carve the turkey', getTime(15, 40)))).toBe(cooking);
   });
 
   it('keeps the alarm of a step that was pushed back while the watch was out of reach', () => {
-    const pushed = pushBackDinner(cooking, OVENS, { serveAt: at(17), now: at(10) });
-    expect(applyCommand(pushed, prepareCommand, at(11, 30))).toBe(pushed);
+    const pushed = pushBackDinner(cooking, OVENS, { serveAt: getTime(17), now: getTime(10) });
+    expect(applyCommand(pushed, prepareCommand, getTime(11, 30))).toBe(pushed);
   });
 
   it('moves no time when the plan has changed since the command was issued', () => {
     const command = createDoneCommand(cooking, 'Check the turkey', CHECK_AT + 20 * MINUTE_MS);
-    const pushed = pushBackDinner(cooking, OVENS, { serveAt: at(17), now: CHECK_AT + 25 * MINUTE_MS });
-    const completed = applyCommand(pushed, command, at(15, 30));
+    const pushed = pushBackDinner(cooking, OVENS, { serveAt: getTime(17), now: CHECK_AT + 25 * MINUTE_MS });
+    const completed = applyCommand(pushed, command, getTime(15, 30));
     expect(completed.dishes).toBe(pushed.dishes);
     expect(completed.progress.steps[command.stepId]).toEqual({
       ...pushed.progress.steps[command.stepId],
@@ -121,7 +121,7 @@ describe('applyCompleteStep', () => {
   });
 
   it('does not complete a future step for a device whose clock is ahead', () => {
-    expect(applyCommand(cooking, prepareCommand, at(10))).toBe(cooking);
+    expect(applyCommand(cooking, prepareCommand, getTime(10))).toBe(cooking);
   });
 
   it('does not let a helper complete the host’s step', () => {

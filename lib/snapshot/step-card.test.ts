@@ -1,8 +1,8 @@
 import { createRollsDinner } from '@/test/fixtures/alarms';
-import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, getStepStart, markDone } from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 import { createSnapshot, getCardAt, getCardsAt, getCurrentCard, SNAPSHOT_OPTIONS } from '@/test/fixtures/surfaces';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { extendStep, updateStepProgress } from '../cooking';
 import { DEFAULT_OVEN } from '../model';
@@ -11,10 +11,10 @@ import { MINUTE_MS } from '../time';
 import { buildSnapshot } from './build-snapshot';
 
 const cooking = createCookingThanksgiving();
-const CHECK_AT = getStart(cooking, 'Check the turkey');
+const CHECK_AT = getStepStart(cooking, 'Check the turkey');
 
 describe('a step', () => {
-  const roast = getStep(cooking, 'Roast the turkey');
+  const roast = getStepByTitle(cooking, 'Roast the turkey');
 
   it('counts down to the check of a roast, and offers no Done', () => {
     const card = getCurrentCard(cooking, roast.plannedStart);
@@ -51,16 +51,16 @@ describe('a step', () => {
   });
 
   it('is labelled overdue once its time has run out', () => {
-    const dinner = createRollsDinner(at(12), [{ durationMin: 10, passive: false }]);
-    const startedEarly = updateStepProgress(dinner, { 'rolls.0': { actualStart: at(11) } });
-    const card = getCurrentCard(startedEarly, at(11, 20));
+    const dinner = createRollsDinner(getTime(12), [{ durationMin: 10, passive: false }]);
+    const startedEarly = updateStepProgress(dinner, { 'rolls.0': { actualStart: getTime(11) } });
+    const card = getCurrentCard(startedEarly, getTime(11, 20));
     expect(card).toMatchObject({ label: 'Overdue · Rolls', detail: 'Was due at 11:10 AM' });
     expect(card.countdown).toBeUndefined();
   });
 });
 
 describe('a thermometer check', () => {
-  const snapshot = createSnapshot([cooking], at(9));
+  const snapshot = createSnapshot([cooking], getTime(9));
 
   it('stays current until it has passed', () => {
     expect(getCardAt(snapshot, CHECK_AT + 50 * MINUTE_MS)).toMatchObject({
@@ -79,7 +79,7 @@ describe('a thermometer check', () => {
   });
 
   it('counts down without Done after an extension, and is then due again', () => {
-    const stepId = getStep(cooking, 'Check the turkey').id;
+    const stepId = getStepByTitle(cooking, 'Check the turkey').id;
     const extended = extendStep(cooking, OVENS, { stepId, minutes: 10, now: CHECK_AT });
     const extendedSnapshot = createSnapshot([extended], CHECK_AT);
     const waitingCard = getCardsAt(extendedSnapshot, CHECK_AT).find(({ title }) => title.startsWith('Keep cooking'));

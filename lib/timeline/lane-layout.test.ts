@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createLargeDinner, createMenuArbitrary, createSolvedThanksgiving, OVENS } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import type { Dinner, StepPhase } from '../model';
 import { buildPlan } from '../scheduling';
@@ -46,7 +46,7 @@ describe('layOutLanes', () => {
     const { blocks } = layOutLanes(dinner, steps, ovenBands, {
       availableWidth: 1076,
       textScale: 1,
-      startAt: at(14, 30),
+      startAt: getTime(14, 30),
     });
     expect(blocks.find(({ title }) => title === 'Roast the turkey')?.y).toBe(0);
     expect(blocks.map(({ title }) => title)).not.toContain('Prepare the turkey');

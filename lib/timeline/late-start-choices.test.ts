@@ -1,5 +1,5 @@
 import { createMenu, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { findLateStart } from '../fixes';
 import { type Dinner, moveServingTime } from '../model';
@@ -10,7 +10,7 @@ import { confirmPastSteps, listLateStartChoices } from './late-start-choices';
 
 const thanksgiving = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
-const EVE_AT_5_PM = addCalendarDays(at(17), -1);
+const EVE_AT_5_PM = addCalendarDays(getTime(17), -1);
 
 function findChoice(dinner: Dinner, now: number, kind: string) {
   return listLateStartChoices(dinner, OVENS, { now }).find((choice) => choice.kind === kind)!;
@@ -18,16 +18,16 @@ function findChoice(dinner: Dinner, now: number, kind: string) {
 
 describe('listLateStartChoices', () => {
   it('is empty for a plan that is on time', () => {
-    expect(listLateStartChoices(sundayRoast, OVENS, { now: at(9) })).toEqual([]);
+    expect(listLateStartChoices(sundayRoast, OVENS, { now: getTime(9) })).toEqual([]);
   });
 
   it('pushes back to the next quarter hour that works and changes nothing else', () => {
     const now = buildPlan(sundayRoast, OVENS).steps[0]!.plannedStart + 20 * 60_000;
-    expect(findChoice(sundayRoast, now, 'pushBack').dinner).toEqual(moveServingTime(sundayRoast, at(16, 30)));
+    expect(findChoice(sundayRoast, now, 'pushBack').dinner).toEqual(moveServingTime(sundayRoast, getTime(16, 30)));
   });
 
   it('keeps the time of day when dinner has to move to another day', () => {
-    expect(findChoice(thanksgiving, EVE_AT_5_PM, 'pushBack').dinner.serveAt).toBe(addCalendarDays(at(16), 4));
+    expect(findChoice(thanksgiving, EVE_AT_5_PM, 'pushBack').dinner.serveAt).toBe(addCalendarDays(getTime(16), 4));
   });
 
   it('offers both faster thaws before a push back', () => {
@@ -46,16 +46,19 @@ describe('listLateStartChoices', () => {
     );
   });
 
-  it.each([at(9), at(15), at(21), addCalendarDays(at(12), 40)])('offers only plans that start after %d', (now) => {
-    const choices = listLateStartChoices(thanksgiving, OVENS, { now });
-    expect(choices.map(({ kind }) => kind)).toContain('pushBack');
-    expect(choices.filter(({ dinner }) => findLateStart(dinner, buildPlan(dinner, OVENS), now))).toEqual([]);
-  });
+  it.each([getTime(9), getTime(15), getTime(21), addCalendarDays(getTime(12), 40)])(
+    'offers only plans that start after %d',
+    (now) => {
+      const choices = listLateStartChoices(thanksgiving, OVENS, { now });
+      expect(choices.map(({ kind }) => kind)).toContain('pushBack');
+      expect(choices.filter(({ dinner }) => findLateStart(dinner, buildPlan(dinner, OVENS), now))).toEqual([]);
+    }
+  );
 });
 
 describe('confirmPastSteps', () => {
   it('confirms the thaw and leaves the missed day-before work open', () => {
-    const confirmed = confirmPastSteps(thanksgiving, buildPlan(thanksgiving, OVENS), 'thaw', at(9));
-    expect(findLateStart(confirmed, buildPlan(confirmed, OVENS), at(9))?.firstStep.phase).toBe('dayBefore');
+    const confirmed = confirmPastSteps(thanksgiving, buildPlan(thanksgiving, OVENS), 'thaw', getTime(9));
+    expect(findLateStart(confirmed, buildPlan(confirmed, OVENS), getTime(9))?.firstStep.phase).toBe('dayBefore');
   });
 });

@@ -8,7 +8,7 @@ import {
   createTemplateDinner,
   OVENS,
 } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import type { Dinner } from '../model';
 import { buildPlan } from '../scheduling';
@@ -38,13 +38,13 @@ describe('buildOvenCharts', () => {
   it('joins a roast and its check into one load, followed by the rest', () => {
     expect(getLastChart(createSolvedThanksgiving()).rows[0]).toMatchObject({
       name: 'Turkey',
-      loads: [{ start: at(11, 34), end: at(15, 5), tempF: 325 }],
-      rest: { start: at(15, 5), end: at(15, 35) },
+      loads: [{ start: getTime(11, 34), end: getTime(15, 5), tempF: 325 }],
+      rest: { start: getTime(15, 5), end: getTime(15, 35) },
     });
   });
 
   it('skips the hours in which the roast is alone', () => {
-    expect(getLastChart(createSolvedThanksgiving()).start).toBe(at(14, 40));
+    expect(getLastChart(createSolvedThanksgiving()).start).toBe(getTime(14, 40));
   });
 
   it('shows a lone roast from its preheat', () => {
@@ -56,7 +56,7 @@ describe('buildOvenCharts', () => {
 describe('layOutOvenChart', () => {
   it('draws the clash window between its start and end times', () => {
     const { ticks, clashes } = layOutOvenChart(getLastChart(createTemplateDinner('thanksgiving')), WIDTH);
-    expect([ticks[0]?.time, ticks.at(-1)?.time]).toEqual([at(14, 30), at(15, 45)]);
+    expect([ticks[0]?.time, ticks.at(-1)?.time]).toEqual([getTime(14, 30), getTime(15, 45)]);
     expect(clashes).toEqual([{ x: expect.closeTo(80), width: expect.closeTo(60) }]);
   });
 

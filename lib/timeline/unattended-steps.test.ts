@@ -1,4 +1,4 @@
-import { createCookingThanksgiving, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, markDone } from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 
 import { buildPlan } from '../scheduling';
@@ -7,7 +7,7 @@ import { listUnattendedSteps } from './unattended-steps';
 const cooking = createCookingThanksgiving();
 
 function listTitlesAfterDone(title: string, time: 'plannedStart' | 'plannedEnd') {
-  const step = getStep(cooking, title);
+  const step = getStepByTitle(cooking, title);
   const dinner = markDone(cooking, title, step.plannedStart);
   return listUnattendedSteps(dinner, buildPlan(dinner, OVENS), step[time]).map((unattended) => unattended.title);
 }

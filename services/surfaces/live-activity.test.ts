@@ -1,12 +1,12 @@
 import { getLiveActivityContent } from '@/lib/snapshot';
 import { createCookingThanksgiving } from '@/test/fixtures/cooking';
 import { createSnapshot } from '@/test/fixtures/surfaces';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { createLiveActivityUpdater, RESTART_AGE_MS } from './live-activity';
 
-const roasting = getLiveActivityContent(createSnapshot([createCookingThanksgiving()], at(12)))!;
-const kneading = getLiveActivityContent(createSnapshot([createCookingThanksgiving()], at(13)))!;
+const roasting = getLiveActivityContent(createSnapshot([createCookingThanksgiving()], getTime(12)))!;
+const kneading = getLiveActivityContent(createSnapshot([createCookingThanksgiving()], getTime(13)))!;
 
 type FakeActivity = { id: number; title: string; staleAt?: number };
 
@@ -35,49 +35,49 @@ function createFakeSystem() {
 async function startActivity() {
   const { system, createUpdater } = createFakeSystem();
   const updateActivity = createUpdater();
-  await updateActivity(roasting, at(12));
+  await updateActivity(roasting, getTime(12));
   return { system, createUpdater, updateActivity };
 }
 
 it('starts an activity that goes stale at the next step', async () => {
   const { system } = await startActivity();
-  expect(system.activities).toEqual([{ id: 1, title: 'Roast the turkey', staleAt: at(13) }]);
+  expect(system.activities).toEqual([{ id: 1, title: 'Roast the turkey', staleAt: getTime(13) }]);
 });
 
 it('updates a recent activity in place', async () => {
   const { system, updateActivity } = await startActivity();
-  await updateActivity(kneading, at(12) + RESTART_AGE_MS - 1);
+  await updateActivity(kneading, getTime(12) + RESTART_AGE_MS - 1);
   expect(system.activities).toEqual([{ id: 1, title: kneading.card.title, staleAt: kneading.staleAt }]);
 });
 
 it('replaces an older activity before the 8-hour limit', async () => {
   const { system, updateActivity } = await startActivity();
-  await updateActivity(kneading, at(12) + RESTART_AGE_MS);
+  await updateActivity(kneading, getTime(12) + RESTART_AGE_MS);
   expect(system.activities).toMatchObject([{ id: 2 }]);
 });
 
 it('replaces the activity of an earlier launch', async () => {
   const { system, createUpdater } = await startActivity();
-  await createUpdater()(roasting, at(12));
+  await createUpdater()(roasting, getTime(12));
   expect(system.activities).toMatchObject([{ id: 2 }]);
 });
 
 it('starts again after the system has ended the activity', async () => {
   const { system, updateActivity } = await startActivity();
   system.activities = [];
-  await updateActivity(roasting, at(12, 1));
+  await updateActivity(roasting, getTime(12, 1));
   expect(system.activities).toMatchObject([{ id: 2 }]);
 });
 
 it('updates an older activity when the app is in the background and cannot start one', async () => {
   const { system, updateActivity } = await startActivity();
   system.canStart = false;
-  await updateActivity(kneading, at(14));
+  await updateActivity(kneading, getTime(14));
   expect(system.activities).toMatchObject([{ id: 1, title: kneading.card.title }]);
 });
 
 it('ends the activity when nothing is cooking', async () => {
   const { system, updateActivity } = await startActivity();
-  await updateActivity(null, at(16));
+  await updateActivity(null, getTime(16));
   expect(system.activities).toEqual([]);
 });

@@ -4,34 +4,34 @@ import { getPendingTimes, setAppTime } from '@/test/drivers/app-state';
 import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
 import { createRollsDinner } from '@/test/fixtures/alarms';
 import { flushPromises, restartApp, startApp } from '@/test/start-app';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { deleteDinner, saveDinner } from '../dinners';
 import { updateSettings } from '../settings-actions';
 import { hasAlarmFailureAtom, reconcileAlarms } from './reconciler';
 
-const dinner = createRollsDinner(at(14), [{ durationMin: 30 }, { durationMin: 20 }]);
+const dinner = createRollsDinner(getTime(14), [{ durationMin: 30 }, { durationMin: 20 }]);
 
 function getPendingValues(app, key) {
   return new Set(app.services.alarmScheduler.getPending().map((alarm) => alarm[key]));
 }
 
 test('a pass without a change calls neither schedule nor cancel', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   const spies = ['schedule', 'cancel'].map((method) => jest.spyOn(app.services.alarmScheduler, method));
   await reconcileAlarms(app.store);
   expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });
 
 test('a new sound is applied to every alarm', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   updateSettings(app.store, { alarmSound: 'chime' });
   await flushPromises();
   expect(getPendingValues(app, 'sound')).toEqual(new Set(['chime']));
 });
 
 test('a permission granted in the settings moves the alarms to the better path on resume', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner], alarmCapability: CAPABILITY_PRESETS.mayBeLate });
+  const app = await startApp({ now: getTime(13), dinners: [dinner], alarmCapability: CAPABILITY_PRESETS.mayBeLate });
   app.services.alarmScheduler.setCapability({ systemAlarms: 'granted' });
   app.services.lifecycle.resume();
   await flushPromises();
@@ -39,14 +39,14 @@ test('a permission granted in the settings moves the alarms to the better path o
 });
 
 test('a launch schedules every alarm again, since the system may list alarms that it has dropped', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   const schedule = jest.spyOn(app.services.alarmScheduler, 'schedule');
   await restartApp(app);
   expect(schedule).toHaveBeenCalledTimes(app.services.alarmScheduler.getPending().length);
 });
 
 test('deleting a dinner calls cancelAll', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   const cancelAll = jest.spyOn(app.services.alarmScheduler, 'cancelAll');
   deleteDinner(app.store, dinner.id);
   await flushPromises();
@@ -54,7 +54,7 @@ test('deleting a dinner calls cancelAll', async () => {
 });
 
 test('alarms that outlived their dinner are cancelled at the next launch', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   app.stop();
   deleteDinner(app.store, dinner.id);
   await restartApp(app);
@@ -62,7 +62,7 @@ test('alarms that outlived their dinner are cancelled at the next launch', async
 });
 
 test('a delete during a running pass leaves no alarm', async () => {
-  const app = await startApp({ now: at(13) });
+  const app = await startApp({ now: getTime(13) });
   const { schedule } = app.services.alarmScheduler;
   jest.spyOn(app.services.alarmScheduler, 'schedule').mockImplementationOnce(async (...parameters) => {
     deleteDinner(app.store, dinner.id);
@@ -77,7 +77,7 @@ test('a delete during a running pass leaves no alarm', async () => {
 
 describe('when scheduling one alarm fails', () => {
   async function startWithFailure() {
-    const app = await startApp({ now: at(13) });
+    const app = await startApp({ now: getTime(13) });
     jest.spyOn(app.services.alarmScheduler, 'schedule').mockRejectedValueOnce(new Error('Native failure'));
     saveDinner(app.store, dinner);
     await flushPromises();
@@ -85,7 +85,7 @@ describe('when scheduling one alarm fails', () => {
   }
 
   test('the later alarms are still scheduled', async () => {
-    expect(getPendingTimes(await startWithFailure(), 'rolls.1')).toEqual([at(14, 30)]);
+    expect(getPendingTimes(await startWithFailure(), 'rolls.1')).toEqual([getTime(14, 30)]);
   });
 
   test('the failure is reported', async () => {
@@ -94,14 +94,14 @@ describe('when scheduling one alarm fails', () => {
 
   test('the next minute retries it', async () => {
     const app = await startWithFailure();
-    await setAppTime(app, at(13, 1));
-    expect([getPendingTimes(app, 'rolls.0'), app.store.get(hasAlarmFailureAtom)]).toEqual([[at(14)], false]);
+    await setAppTime(app, getTime(13, 1));
+    expect([getPendingTimes(app, 'rolls.0'), app.store.get(hasAlarmFailureAtom)]).toEqual([[getTime(14)], false]);
   });
 });
 
 describe('when the system has room for only one alarm', () => {
   async function startAtLimit() {
-    const app = await startApp({ now: at(13) });
+    const app = await startApp({ now: getTime(13) });
     app.services.alarmScheduler.setSystemAlarmLimit(1);
     saveDinner(app.store, dinner);
     await flushPromises();
@@ -114,22 +114,22 @@ describe('when the system has room for only one alarm', () => {
 
   test('that alarm becomes a system alarm once a slot is free', async () => {
     const app = await startAtLimit();
-    await setAppTime(app, at(14, 1));
-    expect(app.services.alarmScheduler.getPending()[0]).toMatchObject({ fireAt: at(14, 30), path: 'systemAlarm' });
+    await setAppTime(app, getTime(14, 1));
+    expect(app.services.alarmScheduler.getPending()[0]).toMatchObject({ fireAt: getTime(14, 30), path: 'systemAlarm' });
   });
 });
 
 test('a failure to list the alarms does not stop later passes', async () => {
-  const app = await startApp({ now: at(13) });
+  const app = await startApp({ now: getTime(13) });
   jest.spyOn(app.services.alarmScheduler, 'listScheduled').mockRejectedValueOnce(new Error('Native failure'));
   await reconcileAlarms(app.store);
   saveDinner(app.store, dinner);
   await flushPromises();
-  expect(getPendingTimes(app, 'rolls.0')).toEqual([at(14)]);
+  expect(getPendingTimes(app, 'rolls.0')).toEqual([getTime(14)]);
 });
 
 test('an app that is suspended while it moves the alarms has moved the earliest and kept the others', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   const { cancel } = app.services.alarmScheduler;
   jest
     .spyOn(app.services.alarmScheduler, 'cancel')
@@ -137,25 +137,28 @@ test('an app that is suspended while it moves the alarms has moved the earliest 
     .mockReturnValue(new Promise(() => {}));
   saveDinner(app.store, moveServingTime(dinner, dinner.serveAt + 5 * MINUTE_MS));
   await flushPromises();
-  expect([getPendingTimes(app, 'rolls.0'), getPendingTimes(app, 'rolls.1')]).toEqual([[at(14, 5)], [at(14, 30)]]);
+  expect([getPendingTimes(app, 'rolls.0'), getPendingTimes(app, 'rolls.1')]).toEqual([
+    [getTime(14, 5)],
+    [getTime(14, 30)],
+  ]);
 });
 
 test('the alarms return when a clock that was days ahead is corrected', async () => {
-  const app = await startApp({ now: addCalendarDays(at(13), 3), dinners: [dinner] });
-  await setAppTime(app, at(13));
-  expect(getPendingTimes(app, 'rolls.0')).toEqual([at(14)]);
+  const app = await startApp({ now: addCalendarDays(getTime(13), 3), dinners: [dinner] });
+  await setAppTime(app, getTime(13));
+  expect(getPendingTimes(app, 'rolls.0')).toEqual([getTime(14)]);
 });
 
 test('a dinner that one launch cannot read keeps its alarms', async () => {
-  const app = await startApp({ now: at(13), dinners: [dinner] });
+  const app = await startApp({ now: getTime(13), dinners: [dinner] });
   jest.spyOn(app.services.storage, 'getItem').mockRejectedValue(new Error('database is locked'));
-  expect(getPendingTimes(await restartApp(app), 'rolls.0')).toEqual([at(14)]);
+  expect(getPendingTimes(await restartApp(app), 'rolls.0')).toEqual([getTime(14)]);
 });
 
 test('an open app schedules the alarms beyond the pending limit as earlier ones fire', async () => {
   const steps = Array.from({ length: 70 }, () => ({ durationMin: 2 }));
-  const app = await startApp({ now: at(13), dinners: [createRollsDinner(at(14), steps)] });
+  const app = await startApp({ now: getTime(13), dinners: [createRollsDinner(getTime(14), steps)] });
   expect(getPendingTimes(app, 'rolls.69')).toEqual([]);
-  await setAppTime(app, at(14, 30));
-  expect(getPendingTimes(app, 'rolls.69')).toEqual([at(16, 18)]);
+  await setAppTime(app, getTime(14, 30));
+  expect(getPendingTimes(app, 'rolls.69')).toEqual([getTime(16, 18)]);
 });

@@ -3,22 +3,22 @@ import { setAppTime } from '@/test/drivers/app-state';
 import { CAPABILITY_PRESETS } from '@/test/fakes/alarm-scheduler';
 import { createRollsDinner } from '@/test/fixtures/alarms';
 import { flushPromises, restartApp, startApp } from '@/test/start-app';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { changeDinner } from '../dinner-actions';
 import { deleteDinner, getDinnerAtom } from '../dinners';
 import { openedAlarmAtom } from './responses';
 import { dismissAlarm, ringingAlarmsAtom } from './ringer';
 
-const dinner = createRollsDinner(at(14), [{ durationMin: 30, passive: false }, { durationMin: 20 }]);
+const dinner = createRollsDinner(getTime(14), [{ durationMin: 30, passive: false }, { durationMin: 20 }]);
 
 function startCookingApp(preset: keyof typeof CAPABILITY_PRESETS, dinners = [dinner]) {
-  return startApp({ now: at(13, 59), dinners, alarmCapability: CAPABILITY_PRESETS[preset] });
+  return startApp({ now: getTime(13, 59), dinners, alarmCapability: CAPABILITY_PRESETS[preset] });
 }
 
 async function startRingingApp(preset: keyof typeof CAPABILITY_PRESETS) {
   const app = await startCookingApp(preset);
-  await setAppTime(app, at(14));
+  await setAppTime(app, getTime(14));
   return app;
 }
 
@@ -54,25 +54,25 @@ test('an alarm whose scheduling failed rings in the app', async () => {
   const app = await startCookingApp('ringsWhenMuted');
   jest.spyOn(app.services.alarmScheduler, 'schedule').mockRejectedValue(new Error('Native failure'));
   await app.services.alarmScheduler.cancelAll(dinner.id);
-  await setAppTime(app, at(14));
+  await setAppTime(app, getTime(14));
   expect(getSoundCounts(app)).toEqual({ system: 0, app: 1 });
 });
 
 test('a notification that sounded in the background does not ring again on resume', async () => {
   const app = await startCookingApp('needsSound');
-  await resumeAt(app, at(14, 1));
+  await resumeAt(app, getTime(14, 1));
   expect(getSoundCounts(app)).toEqual({ system: 1, app: 0 });
 });
 
 test('without notifications, an alarm that was missed a moment ago rings on resume', async () => {
   const app = await startCookingApp('inAppOnly');
-  await resumeAt(app, at(14, 1));
+  await resumeAt(app, getTime(14, 1));
   expect(getSoundCounts(app)).toEqual({ system: 0, app: 1 });
 });
 
 test('an alarm that was missed long ago does not ring on resume', async () => {
   const app = await startCookingApp('inAppOnly');
-  await resumeAt(app, at(14, 10));
+  await resumeAt(app, getTime(14, 10));
   expect(getDisplayedAlarms(app)).toEqual([]);
 });
 
@@ -83,7 +83,7 @@ test('a restart does not ring an in-app alarm again', async () => {
 
 test('a system alarm that is still ringing is displayed on resume, and can be stopped', async () => {
   const app = await startCookingApp('ringsWhenMuted');
-  await resumeAt(app, at(14, 1));
+  await resumeAt(app, getTime(14, 1));
   const [{ id }] = getDisplayedAlarms(app);
   dismissAlarm(app.store, id);
   expect((await app.services.alarmScheduler.listScheduled()).map((alarm) => alarm.id)).not.toContain(id);
@@ -92,25 +92,25 @@ test('a system alarm that is still ringing is displayed on resume, and can be st
 test('a system alarm that was stopped outside the app is hidden', async () => {
   const app = await startRingingApp('ringsWhenMuted');
   await app.services.alarmScheduler.cancel(getDisplayedAlarms(app)[0].id);
-  await setAppTime(app, at(14) + 1000);
+  await setAppTime(app, getTime(14) + 1000);
   expect(getDisplayedAlarms(app)).toEqual([]);
 });
 
 test('an unanswered in-app alarm falls silent after two minutes and stays displayed', async () => {
   const app = await startRingingApp('inAppOnly');
-  await setAppTime(app, at(14, 2));
+  await setAppTime(app, getTime(14, 2));
   expect([app.services.soundPlayer.isPlaying(), getDisplayedAlarms(app).length]).toEqual([false, 1]);
 });
 
 test('the next alarm replaces an unanswered one', async () => {
   const app = await startRingingApp('inAppOnly');
-  await setAppTime(app, at(14, 30));
+  await setAppTime(app, getTime(14, 30));
   expect(getDisplayedAlarms(app).map((alarm) => alarm.stepIds)).toEqual([['rolls.1']]);
 });
 
 test('simultaneous alarms of two dinners are both displayed', async () => {
   const app = await startCookingApp('inAppOnly', [dinner, { ...dinner, id: 'other' }]);
-  await setAppTime(app, at(14));
+  await setAppTime(app, getTime(14));
   expect(getDisplayedAlarms(app)).toHaveLength(2);
 });
 
@@ -130,14 +130,14 @@ test.each([
 describe('responses', () => {
   async function startWithFiredAlarm() {
     const app = await startCookingApp('needsSound');
-    await resumeAt(app, at(14, 5));
+    await resumeAt(app, getTime(14, 5));
     return { app, alarm: app.services.alarmScheduler.fired[0] };
   }
 
   test('Done completes the alarm’s hands-on step', async () => {
     const { app, alarm } = await startWithFiredAlarm();
     app.services.alarmScheduler.emitResponse({ action: 'done', alarm });
-    expect(app.store.get(getDinnerAtom(dinner.id)).progress.steps['rolls.0'].doneAt).toBe(at(14, 5));
+    expect(app.store.get(getDinnerAtom(dinner.id)).progress.steps['rolls.0'].doneAt).toBe(getTime(14, 5));
   });
 
   test('Done on an alarm that the plan no longer has changes nothing', async () => {

@@ -2,10 +2,10 @@ import { pushBackDinner } from '@/lib/cooking';
 import { START_COOKING_TIMEOUT_MS } from '@/lib/snapshot';
 import { MINUTE_MS } from '@/lib/time';
 import { createFakeServices } from '@/test/fakes/services';
-import { createCookingThanksgiving, getStart, getStep } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, getStepStart } from '@/test/fixtures/cooking';
 import { createDoneCommand } from '@/test/fixtures/surfaces';
 import { flushPromises, restartApp, startApp, type RunningApp, type TestSetup } from '@/test/start-app';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 import { changeDinner, getUndoLabelAtom, undoLastChange } from '../dinner-actions';
 import { deleteDinner, getDinnerAtom, saveDinner } from '../dinners';
@@ -14,7 +14,7 @@ import { refusalMessageAtom } from '../storage/persistence';
 import { isStartRequestedAtom } from './commands';
 
 const dinner = createCookingThanksgiving();
-const PREPARE_AT = getStart(dinner, 'Prepare the turkey');
+const PREPARE_AT = getStepStart(dinner, 'Prepare the turkey');
 const doneCommand = createDoneCommand(dinner, 'Prepare the turkey', PREPARE_AT);
 
 function startCookingApp(setup: TestSetup = {}) {
@@ -26,7 +26,7 @@ function getPublishedCard({ services }: RunningApp) {
 }
 
 function getDoneAt({ store }: RunningApp) {
-  return getStep(store.get(getDinnerAtom(dinner.id))!, 'Prepare the turkey').doneAt;
+  return getStepByTitle(store.get(getDinnerAtom(dinner.id))!, 'Prepare the turkey').doneAt;
 }
 
 async function runAndSettle(action: () => unknown) {
@@ -40,16 +40,16 @@ describe('publishing', () => {
   });
 
   it('publishes again when the clock is set back', async () => {
-    const app = await startCookingApp({ now: at(15) });
+    const app = await startCookingApp({ now: getTime(15) });
     await runAndSettle(() => app.services.clock.setTime(PREPARE_AT));
     expect(getPublishedCard(app)?.title).toBe('Prepare the turkey');
   });
 
   it('publishes a change', async () => {
-    const app = await startCookingApp({ now: at(9) });
+    const app = await startCookingApp({ now: getTime(9) });
     await runAndSettle(() =>
       changeDinner(app.store, dinner.id, (current, ovens, now) =>
-        pushBackDinner(current, ovens, { serveAt: at(17), now })
+        pushBackDinner(current, ovens, { serveAt: getTime(17), now })
       )
     );
     expect(getPublishedCard(app)?.detail).toBe('Until 12:14 PM');
@@ -63,7 +63,7 @@ describe('publishing', () => {
 
   it('publishes the next frame while the app is open', async () => {
     const app = await startCookingApp();
-    await runAndSettle(() => app.services.clock.setTime(at(12)));
+    await runAndSettle(() => app.services.clock.setTime(getTime(12)));
     expect(getPublishedCard(app)?.title).toBe('Roast the turkey');
   });
 
@@ -131,7 +131,7 @@ describe('Done from the watch', () => {
   it('is applied at launch when it was queued while the app was closed', async () => {
     const { surfaces } = createFakeServices();
     surfaces.enqueueCommand(doneCommand);
-    expect(getDoneAt(await startCookingApp({ now: at(13), services: { surfaces } }))).toBe(PREPARE_AT);
+    expect(getDoneAt(await startCookingApp({ now: getTime(13), services: { surfaces } }))).toBe(PREPARE_AT);
   });
 
   it('stays queued until its result has been stored', async () => {

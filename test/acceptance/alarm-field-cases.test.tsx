@@ -13,9 +13,9 @@ import { CAPABILITY_PRESETS } from '../fakes/alarm-scheduler';
 import { createRollsDinner } from '../fixtures/alarms';
 import { renderApp, settleApp } from '../render-app';
 import { flushPromises, restartApp, startApp } from '../start-app';
-import { getThanksgivingTime as at } from '../times';
+import { getThanksgivingTime as getTime } from '../times';
 
-const dinner = createRollsDinner(at(15, 25), [{ title: 'Bake the rolls', durationMin: 20, tempF: 375 }]);
+const dinner = createRollsDinner(getTime(15, 25), [{ title: 'Bake the rolls', durationMin: 20, tempF: 375 }]);
 const cookUrl = `/dinner/${dinner.id}/cook`;
 
 function getTakeOutAlarms({ services }) {
@@ -23,31 +23,36 @@ function getTakeOutAlarms({ services }) {
 }
 
 describe('with the phone locked and the app terminated during a 30-minute step', () => {
-  const timedDinner = createRollsDinner(at(15), [{ durationMin: 30 }, { durationMin: 60 }]);
+  const timedDinner = createRollsDinner(getTime(15), [{ durationMin: 30 }, { durationMin: 60 }]);
 
   async function terminateUntil(time: number) {
-    const app = await startApp({ now: at(15), dinners: [timedDinner] });
+    const app = await startApp({ now: getTime(15), dinners: [timedDinner] });
     app.stop();
-    await setAppTime(app, at(15, 30));
+    await setAppTime(app, getTime(15, 30));
     await setAppTime(app, time);
     return restartApp(app);
   }
 
   test('the system alarm fires when the step ends', async () => {
-    const { services } = await terminateUntil(at(15, 40));
-    expect(services.alarmScheduler.fired).toMatchObject([{ firedAt: at(15, 30), path: 'systemAlarm' }]);
+    const { services } = await terminateUntil(getTime(15, 40));
+    expect(services.alarmScheduler.fired).toMatchObject([{ firedAt: getTime(15, 30), path: 'systemAlarm' }]);
   });
 
   test('on reopening, the step is 10 minutes overdue and not done', async () => {
-    const { store } = await terminateUntil(at(15, 40));
+    const { store } = await terminateUntil(getTime(15, 40));
     const plan = store.get(getPlanAtom(timedDinner.id));
-    const { overdue } = getCookState(store.get(getDinnerAtom(timedDinner.id)), plan, at(15, 40));
-    expect(overdue).toMatchObject([{ id: 'rolls.0', plannedEnd: at(15, 30), doneAt: null }]);
+    const { overdue } = getCookState(store.get(getDinnerAtom(timedDinner.id)), plan, getTime(15, 40));
+    expect(overdue).toMatchObject([{ id: 'rolls.0', plannedEnd: getTime(15, 30), doneAt: null }]);
   });
 });
 
 describe('on Android without the exact-alarm permission', () => {
-  const setup = { url: cookUrl, now: at(15, 30), dinners: [dinner], alarmCapability: CAPABILITY_PRESETS.mayBeLate };
+  const setup = {
+    url: cookUrl,
+    now: getTime(15, 30),
+    dinners: [dinner],
+    alarmCapability: CAPABILITY_PRESETS.mayBeLate,
+  };
 
   test('Cook Mode warns that alarms may be late and links to the setting', async () => {
     const { services } = await renderApp(setup);
@@ -63,22 +68,22 @@ describe('on Android without the exact-alarm permission', () => {
     expect(screen.queryByText('Alarms may be late')).toBeNull();
 
     app.services.lifecycle.suspend();
-    await app.setTime(at(15, 45));
-    expect(getTakeOutAlarms(app)).toMatchObject([{ firedAt: at(15, 45), path: 'systemAlarm' }]);
+    await app.setTime(getTime(15, 45));
+    expect(getTakeOutAlarms(app)).toMatchObject([{ firedAt: getTime(15, 45), path: 'systemAlarm' }]);
   });
 });
 
 describe('on a muted iPhone without the critical-alerts entitlement', () => {
   test('with AlarmKit, the step is a system alarm', async () => {
-    const app = await startApp({ now: at(15, 30), dinners: [dinner] });
-    await setAppTime(app, at(15, 45));
+    const app = await startApp({ now: getTime(15, 30), dinners: [dinner] });
+    await setAppTime(app, getTime(15, 45));
     expect(getTakeOutAlarms(app)).toMatchObject([{ critical: true, path: 'systemAlarm' }]);
   });
 
   test('without AlarmKit, Cook Mode tells the cook to unmute', async () => {
     await renderApp({
       url: cookUrl,
-      now: at(15, 30),
+      now: getTime(15, 30),
       dinners: [dinner],
       alarmCapability: CAPABILITY_PRESETS.needsSound,
     });
@@ -91,13 +96,13 @@ test.each(['ringsWhenMuted', 'needsSound', 'mayBeLate', 'inAppOnly'])(
   async (preset) => {
     const app = await renderApp({
       url: `/dinner/${dinner.id}/shopping`,
-      now: at(15, 24),
+      now: getTime(15, 24),
       dinners: [dinner],
       isUnlocked: true,
       alarmCapability: CAPABILITY_PRESETS[preset],
     });
-    await app.setTime(at(15, 25));
-    await app.setTime(at(15, 26));
+    await app.setTime(getTime(15, 25));
+    await app.setTime(getTime(15, 26));
 
     const card = within(screen.getByTestId('alarm-card'));
     expect(card.getByText('Rolls')).toBeOnTheScreen();
@@ -109,15 +114,17 @@ test.each(['ringsWhenMuted', 'needsSound', 'mayBeLate', 'inAppOnly'])(
 describe('with two dinners and more than 70 future alarms', () => {
   const steps = Array.from({ length: 35 }, () => ({ durationMin: 4 }));
   const dinners = [
-    createRollsDinner(at(10), steps, 'first'),
-    createRollsDinner(at(14), steps, 'second'),
+    createRollsDinner(getTime(10), steps, 'first'),
+    createRollsDinner(getTime(14), steps, 'second'),
     createSampleDinner('thanksgiving', new Date(2027, 11, 25, 16).getTime()),
   ];
 
   test('the earliest step alarms and every thaw and leftovers reminder are pending, 64 at most', async () => {
-    const pending = (await startApp({ now: at(9), dinners })).services.alarmScheduler.getPending();
+    const pending = (await startApp({ now: getTime(9), dinners })).services.alarmScheduler.getPending();
     const stepTimes = pending.filter(({ stepIds }) => stepIds[0]?.startsWith('rolls')).map(({ fireAt }) => fireAt);
-    const expectedTimes = [at(10), at(14)].flatMap((start) => steps.map((_, index) => start + index * 4 * MINUTE_MS));
+    const expectedTimes = [getTime(10), getTime(14)].flatMap((start) =>
+      steps.map((_, index) => start + index * 4 * MINUTE_MS)
+    );
 
     expect(pending).toHaveLength(60);
     expect(stepTimes).toEqual(expectedTimes.slice(0, stepTimes.length));
@@ -129,18 +136,21 @@ describe('with two dinners and more than 70 future alarms', () => {
   });
 
   test('the next launch schedules the remainder', async () => {
-    const app = await startApp({ now: at(9), dinners });
+    const app = await startApp({ now: getTime(9), dinners });
     app.stop();
-    await setAppTime(app, at(13));
+    await setAppTime(app, getTime(13));
     expect(getPendingTimes(app, 'rolls.34')).toEqual([]);
-    expect(getPendingTimes(await restartApp(app), 'rolls.34')).toEqual([at(16, 16)]);
+    expect(getPendingTimes(await restartApp(app), 'rolls.34')).toEqual([getTime(16, 16)]);
   });
 });
 
 describe('after pushing a 2:00 step back 30 minutes', () => {
   async function startAndPushBack() {
-    const dinners = [createRollsDinner(at(14), [{ durationMin: 30 }]), createSampleDinner('sunday-roast', at(19))];
-    const app = await startApp({ now: at(13), dinners });
+    const dinners = [
+      createRollsDinner(getTime(14), [{ durationMin: 30 }]),
+      createSampleDinner('sunday-roast', getTime(19)),
+    ];
+    const app = await startApp({ now: getTime(13), dinners });
     changeDinner(app.store, 'dinner', (subject, ovens, now) =>
       pushBackDinner(subject, ovens, { serveAt: subject.serveAt + 30 * MINUTE_MS, now })
     );
@@ -149,7 +159,7 @@ describe('after pushing a 2:00 step back 30 minutes', () => {
   }
 
   test('only the 2:30 alarm exists', async () => {
-    expect(getPendingTimes(await startAndPushBack(), 'rolls.0')).toEqual([at(14, 30)]);
+    expect(getPendingTimes(await startAndPushBack(), 'rolls.0')).toEqual([getTime(14, 30)]);
   });
 
   test('a restart and a delete leave exactly the other dinner’s alarms', async () => {

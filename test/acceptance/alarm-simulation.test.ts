@@ -12,7 +12,7 @@ import { OVENS } from '@/test/fixtures/menus';
 
 import { CAPABILITY_PRESETS } from '../fakes/alarm-scheduler';
 import { flushPromises, restartApp, startApp } from '../start-app';
-import { DEFAULT_NOW, getThanksgivingTime as at, THANKSGIVING_SERVE_AT } from '../times';
+import { DEFAULT_NOW, getThanksgivingTime as getTime, THANKSGIVING_SERVE_AT } from '../times';
 
 const thanksgiving = createSampleDinner('thanksgiving', THANKSGIVING_SERVE_AT);
 
@@ -46,15 +46,15 @@ test.each(['ringsWhenMuted', 'needsSound'])(
       runClockUntil(app, check.plannedStart + MINUTE_MS);
       await changeInForeground(app, (dinner, ovens, now) => completeStep(dinner, ovens, { stepId: check.id, now }));
     }
-    runClockUntil(app, at(23));
+    runClockUntil(app, getTime(23));
 
     const { fired } = app.services.alarmScheduler;
     expect(fired.filter(({ kind }) => kind !== 'step').map(({ kind, firedAt }) => [kind, firedAt])).toEqual([
       ['thaw', steps[0].plannedStart],
       ['dayBefore', steps.find((step) => step.phase === 'dayBefore').plannedStart],
       ['startCooking', reminderAt],
-      ['leftovers', at(16, 55)],
-      ['leftovers', at(18)],
+      ['leftovers', getTime(16, 55)],
+      ['leftovers', getTime(18)],
     ]);
     const rungSteps = fired
       .filter(({ critical }) => critical)
@@ -124,8 +124,8 @@ function listScheduledTimes({ services }) {
 }
 
 test('after any sequence of live changes, deletes and restarts, the scheduled alarms equal the plan', async () => {
-  const dinners = [thanksgiving, createSampleDinner('sunday-roast', at(15))].map((dinner) =>
-    startCooking(dinner, OVENS, { now: at(6) })
+  const dinners = [thanksgiving, createSampleDinner('sunday-roast', getTime(15))].map((dinner) =>
+    startCooking(dinner, OVENS, { now: getTime(6) })
   );
   const scenarioArbitrary = fc.record({
     preset: fc.constantFrom('ringsWhenMuted', 'needsSound', 'mayBeLate'),
@@ -134,7 +134,7 @@ test('after any sequence of live changes, deletes and restarts, the scheduled al
   });
 
   const property = fc.asyncProperty(scenarioArbitrary, async ({ preset, startMin, actions }) => {
-    const now = at(10, 30) + startMin * MINUTE_MS;
+    const now = getTime(10, 30) + startMin * MINUTE_MS;
     let app = await startApp({ now, dinners, alarmCapability: CAPABILITY_PRESETS[preset] });
     for (const action of actions) {
       await setAppTime(app, app.services.clock.now() + action.elapsedSeconds * 1000);

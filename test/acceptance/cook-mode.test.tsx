@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { pushBackDinner } from '@/lib/cooking';
 import { getStoredDinner } from '@/test/drivers/app-state';
 import { pressButton } from '@/test/drivers/controls';
-import { createCookingThanksgiving, getStart, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, getStepStart, markDone } from '@/test/fixtures/cooking';
 import { OVENS } from '@/test/fixtures/menus';
 import { renderApp, settleApp } from '@/test/render-app';
 import { getThanksgivingTime as getTime } from '@/test/times';
@@ -34,7 +34,7 @@ describe('acceptance check 7: push back 30 minutes mid-cook', () => {
     const app = await openCookMode(getTime(12));
     await pressButton('Push dinner back');
     await pressButton('Confirm 4:30 PM');
-    const starts = ['Roast the turkey', 'Boil the potatoes'].map((title) => getStart(getStoredDinner(app), title));
+    const starts = ['Roast the turkey', 'Boil the potatoes'].map((title) => getStepStart(getStoredDinner(app), title));
     expect(starts).toEqual([getTime(11, 34), getTime(15, 30)]);
   });
 
@@ -50,7 +50,7 @@ describe('acceptance check 8: +10 at the turkey check', () => {
   test('gravy and carving move 10 minutes later', async () => {
     const app = await openCookMode(getTime(15));
     await pressButton('+10 min');
-    const starts = ['Make the gravy', 'Carve the turkey'].map((title) => getStart(getStoredDinner(app), title));
+    const starts = ['Make the gravy', 'Carve the turkey'].map((title) => getStepStart(getStoredDinner(app), title));
     expect(starts).toEqual([getTime(15, 40), getTime(15, 45)]);
   });
 
@@ -72,7 +72,7 @@ describe('acceptance check 8: +10 at the turkey check', () => {
     const app = await openCookMode(getTime(15));
     await pressButton('+10 min');
     await pressButton(/^Undo/);
-    expect(getStart(getStoredDinner(app), 'Carve the turkey')).toBe(getTime(15, 35));
+    expect(getStepStart(getStoredDinner(app), 'Carve the turkey')).toBe(getTime(15, 35));
   });
 });
 
@@ -93,7 +93,7 @@ test('a late check asks before it moves the plan', async () => {
   const app = await openCookMode(getTime(15, 15));
   await pressButton('Done, it’s 165°F');
   await pressButton(/^I just finished/);
-  expect(getStart(getStoredDinner(app), 'Rest the turkey')).toBe(getTime(15, 15));
+  expect(getStepStart(getStoredDinner(app), 'Rest the turkey')).toBe(getTime(15, 15));
 });
 
 describe('accidental taps', () => {
@@ -101,14 +101,14 @@ describe('accidental taps', () => {
     const app = await openCookMode(getTime(11, 20));
     await pressButton('Done');
     await pressButton('Done');
-    expect(getStep(getStoredDinner(app), 'Prepare the turkey').doneAt).toBeNull();
+    expect(getStepByTitle(getStoredDinner(app), 'Prepare the turkey').doneAt).toBeNull();
   });
 
   test('a tap at the moment a check comes due does not pass it', async () => {
     const app = await openCookMode(getTime(14, 59));
     await app.setTime(getTime(15));
     await pressButton('Done, it’s 165°F');
-    expect(getStep(getStoredDinner(app), 'Check the turkey').doneAt).toBeNull();
+    expect(getStepByTitle(getStoredDinner(app), 'Check the turkey').doneAt).toBeNull();
   });
 
   test('one tap does not cut the roast short', async () => {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { getDinnerAtom } from '@/store/dinners';
 import { createFakeServices } from '@/test/fakes/services';
-import { createCookingThanksgiving, getStart } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepStart } from '@/test/fixtures/cooking';
 import { createTemplateDinner } from '@/test/fixtures/menus';
 import { createDoneCommand } from '@/test/fixtures/surfaces';
 import { renderApp, settleApp } from '@/test/render-app';
@@ -53,7 +53,7 @@ it('the "start" link opens Cook Mode for a dinner that is cooking', async () => 
 });
 
 it('Done from the watch advances Cook Mode', async () => {
-  const now = getStart(cooking, 'Prepare the turkey');
+  const now = getStepStart(cooking, 'Prepare the turkey');
   const app = await renderApp({ url: `/dinner/${cooking.id}/cook`, dinners: [cooking], now });
   await settleApp(() => app.services.surfaces.enqueueCommand(createDoneCommand(cooking, 'Prepare the turkey', now)));
   expect(screen.getByRole('heading', { name: 'Take a break' })).toBeOnTheScreen();

@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_OVEN } from '@/lib/model';
 import { pressButton, pressRadio } from '@/test/drivers/controls';
 import { confirmAlarmReadiness, listStepLabels, renderTimeline } from '@/test/drivers/timeline';
-import { getStep } from '@/test/fixtures/cooking';
+import { getStepByTitle } from '@/test/fixtures/cooking';
 import { createMenu, createSolvedThanksgiving, createTemplateDinner } from '@/test/fixtures/menus';
-import { getThanksgivingTime as at } from '@/test/times';
+import { getThanksgivingTime as getTime } from '@/test/times';
 
 describe('a 16 lb frozen turkey for 4 pm on Thanksgiving', () => {
   it('starts thawing in the fridge four days earlier', async () => {
@@ -63,8 +63,8 @@ it('shows a dial of 325°F for a 350°F step in an oven that runs 25°F hot', as
 
 it('rings a critical alarm at a step’s planned start once cooking has started', async () => {
   const dinner = createSolvedThanksgiving();
-  const roast = getStep(dinner, 'Roast the turkey');
-  const app = await renderTimeline(dinner, { now: at(9) });
+  const roast = getStepByTitle(dinner, 'Roast the turkey');
+  const app = await renderTimeline(dinner, { now: getTime(9) });
   await pressButton('Start cooking');
   await pressButton('I’m on schedule');
   await confirmAlarmReadiness();

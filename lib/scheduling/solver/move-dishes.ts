@@ -1,6 +1,7 @@
 import type { DishChanges } from '../../catalog';
 import type { Appliance, ClashKind, Dinner, Plan } from '../../model';
-import { type DishLayout, storeLayouts } from '../layout';
+import type { DishLayout } from '../layout';
+import { storeLayouts } from '../stored-waits';
 import type { Exemptions } from './conflicts';
 import { getStartPoint, type GetBlock } from './dish-constraints';
 import { findSchedule } from './find-schedule';

@@ -1,7 +1,8 @@
 import type { Appliance, Dinner, Dish, OvenAction, StepProgress } from '../../model';
 import { ceilToMinute, HOUR_MIN, MINUTE_MS, setMinuteOfDay } from '../../time';
-import { encodeLayout, getDayBeforeEnd, layOutDinner, type DishLayout, type TimedStep } from '../layout';
+import { getDayBeforeEnd, layOutDinner, type DishLayout, type TimedStep } from '../layout';
 import { canShareOven, getPreheatMin, getRampMin } from '../oven-rules';
+import { encodeLayout } from '../stored-waits';
 
 const DAY_BEFORE_START_MINUTE_OF_DAY = 8 * HOUR_MIN;
 const SERVING_DAY_START_MINUTE_OF_DAY = 6 * HOUR_MIN;

@@ -2,7 +2,7 @@ import { configureDish, getDishCapabilities, type DishChanges } from '../../cata
 import type { Remedy } from '../../entitlement';
 import type { Appliance, Dish } from '../../model';
 import { getStepAppliance } from '../appliances';
-import { clearWaits } from '../layout';
+import { clearWaits } from '../stored-waits';
 
 /** The appliances that can take over the cooking of `dish`, ovens first. An edited step suits only its own kind. */
 export function listOtherAppliances(dish: Dish, appliances: Appliance[]): Appliance[] {

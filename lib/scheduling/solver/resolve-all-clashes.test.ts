@@ -10,7 +10,7 @@ import {
   OVENS,
   SECOND_OVEN,
 } from '@/test/fixtures/menus';
-import { editStep, getPlanStep, getSpan, planDinner } from '@/test/fixtures/plan-steps';
+import { editStep, formatStepSpan, getPlanStep, planDinner } from '@/test/fixtures/plan-steps';
 import { findViolations } from '@/test/fixtures/plan-validator';
 import { getThanksgivingTime } from '@/test/times';
 import { listOtherAppliances, resolveAllClashes } from '..';
@@ -48,7 +48,7 @@ describe('waits', () => {
       'mashed-potatoes.mash',
       'whole-turkey.carve',
     ];
-    expect(stepIds.map((stepId) => getSpan(plan, stepId))).toEqual([
+    expect(stepIds.map((stepId) => formatStepSpan(plan, stepId))).toEqual([
       '11:34-15:00',
       '15:15-15:35',
       '15:10-15:25',
@@ -64,12 +64,12 @@ describe('waits', () => {
 
   test('delays a dish into the serve-up only when that helps', () => {
     const { dinner } = resolveAllClashes(createMenu(['whole-turkey', 'gravy', 'buttered-peas']), OVENS);
-    expect(getSpan(planDinner(dinner), 'buttered-peas.cook')).toBe('15:35-15:45');
+    expect(formatStepSpan(planDinner(dinner), 'buttered-peas.cook')).toBe('15:35-15:45');
   });
 
   test('drops a stored wait that the menu no longer needs', () => {
     const stale = editStep(createMenu(['whole-turkey', 'gravy', 'corn-pudding']), 'corn-pudding.cook', { waitMin: 90 });
-    expect(getSpan(planDinner(resolveAllClashes(stale, OVENS).dinner), 'corn-pudding.cook')).toBe('14:55-15:45');
+    expect(formatStepSpan(planDinner(resolveAllClashes(stale, OVENS).dinner), 'corn-pudding.cook')).toBe('14:55-15:45');
   });
 
   test('staggers day-before work between 8 am and 9 pm', () => {
@@ -148,7 +148,7 @@ describe('with the time of day', () => {
     const plan = planDinner(
       resolveAllClashes(menu, OVENS, { now: getThanksgivingTime(8), allowedRemedies: [] }).dinner
     );
-    expect(getSpan(plan, 'whole-turkey.cook')).toBe('11:09-14:35');
+    expect(formatStepSpan(plan, 'whole-turkey.cook')).toBe('11:09-14:35');
     expect(getPlanStep(plan, 'whole-turkey.thaw').plannedStart).toBe(
       getPlanStep(planDinner(menu), 'whole-turkey.thaw').plannedStart
     );
@@ -158,7 +158,7 @@ describe('with the time of day', () => {
     const now = getThanksgivingTime(12);
     const { dinner, unresolvedClashes } = resolveAllClashes(startCooking(thanksgiving, OVENS, { now }), OVENS, { now });
     expect(unresolvedClashes).toEqual([]);
-    expect(getSpan(planDinner(dinner), 'whole-turkey.cook')).toBe('11:34-15:00');
+    expect(formatStepSpan(planDinner(dinner), 'whole-turkey.cook')).toBe('11:34-15:00');
   });
 
   test('makes nothing the day before once that day is over', () => {

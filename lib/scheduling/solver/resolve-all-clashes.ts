@@ -3,7 +3,7 @@ import type { Appliance, Clash, Dinner, OvenAction, Plan } from '../../model';
 import { floorToMinute } from '../../time';
 import { buildPlan } from '../build-plan';
 import { getUpcomingClashes } from '../find-clashes';
-import { storeLayouts } from '../layout';
+import { storeLayouts } from '../stored-waits';
 import { createProblem, type ProblemOptions } from './problem';
 import { solveMenu, type MenuSolution } from './solve-menu';
 import { splitOversizedRoasts } from './split-roasts';

@@ -1,7 +1,7 @@
 import { extendStep, pushBackDinner, startCooking } from '@/lib/cooking';
 import type { Dinner } from '@/lib/model';
 import { resolveAllClashes } from '@/lib/scheduling';
-import { createCookingThanksgiving, getStep, markDone } from '@/test/fixtures/cooking';
+import { createCookingThanksgiving, getStepByTitle, markDone } from '@/test/fixtures/cooking';
 import { createHelperCopy } from '@/test/fixtures/helpers';
 import { createSolvedThanksgiving, createTemplateDinner, OVENS } from '@/test/fixtures/menus';
 import { DEFAULT_NOW, getThanksgivingTime as getTime } from '@/test/times';
@@ -12,7 +12,7 @@ const cooking = startCooking(createSolvedThanksgiving(), OVENS, { now: getTime(9
 const checked = markDone(cooking, 'Check the turkey', getTime(15, 2));
 const served = markDone(checked, 'Check the dressing', getTime(15, 42));
 const extended = extendStep(cooking, OVENS, {
-  stepId: getStep(cooking, 'Check the turkey').id,
+  stepId: getStepByTitle(cooking, 'Check the turkey').id,
   minutes: 10,
   now: getTime(15),
 });

@@ -16,15 +16,15 @@ import {
   OVENS,
   SECOND_OVEN,
 } from '@/test/fixtures/menus';
-import { DEFAULT_NOW, getThanksgivingTime as at } from '@/test/times';
+import { DEFAULT_NOW, getThanksgivingTime as getTime } from '@/test/times';
 
 import type { Scenario } from '../scenario';
 
 const thanksgiving = createTemplateDinner('thanksgiving');
 const sundayRoast = createTemplateDinner('sunday-roast');
 const solved = createSolvedThanksgiving();
-const cooking = startCooking(solved, OVENS, { now: at(9) });
-const checked = markDone(markDone(cooking, 'Check the turkey', at(15, 3)), 'Check the dressing', at(15, 43));
+const cooking = startCooking(solved, OVENS, { now: getTime(9) });
+const checked = markDone(markDone(cooking, 'Check the turkey', getTime(15, 3)), 'Check the dressing', getTime(15, 43));
 const ignored = buildPlan(sundayRoast, OVENS).clashes.reduce((dinner, { id }) => ignoreClash(dinner, id), sundayRoast);
 const largeKitchen = [{ ...DEFAULT_OVEN, ovenType: 'convection' as const }, SECOND_OVEN, AIR_FRYER];
 const christmas = resolveAllClashes(createTemplateDinner('christmas'), largeKitchen).dinner;
@@ -61,15 +61,15 @@ export const scenarios: Scenario[] = [
   createScenario('solved', solved),
   createScenario('free', sundayRoast, { isUnlocked: false, hourCycle: 24 }),
   createScenario('ignored', ignored),
-  createScenario('cooking', cooking, { now: at(14, 42) }),
-  createScenario('served', finishDinner(checked, OVENS, { now: at(17) }), { now: at(17) }),
+  createScenario('cooking', cooking, { now: getTime(14, 42) }),
+  createScenario('served', finishDinner(checked, OVENS, { now: getTime(17) }), { now: getTime(17) }),
   createScenario('people', addHelperSam(solved)),
   createScenario('helper', createHelperCopy(solved)),
   createScenario('two-ovens', twoOvenChristmas, { settings: { appliances: largeKitchen } }),
   createScenario('large', createLargeDinner(90)),
   createScenario('empty', createMenu([])),
-  createScenario('late-thaw', thanksgiving, { now: at(-7) }),
-  createScenario('late-start', sundayRoast, { now: at(15) }),
+  createScenario('late-thaw', thanksgiving, { now: getTime(-7) }),
+  createScenario('late-start', sundayRoast, { now: getTime(15) }),
   { ...createScenario('chart-text', thanksgiving), prepare: showChartText },
   { ...createScenario('scrolled', solved), prepare: scrollDown },
   createScenario('day-before', solved, { press: /^Wed/, role: 'radio' }),
@@ -78,7 +78,7 @@ export const scenarios: Scenario[] = [
   createScenario('sheet-fix', thanksgiving, { press: /Fix everything/ }),
   createScenario('sheet-partial', createUnsolvableDinner(), { isUnlocked: false, press: /Fix everything/ }),
   createScenario('sheet-clashes', createTemplateDinner('easter'), { press: /See all/ }),
-  createScenario('sheet-thaw', thanksgiving, { now: at(-7), press: /Forgot to thaw/ }),
-  createScenario('sheet-start', sundayRoast, { now: at(15), press: /Start cooking/ }),
+  createScenario('sheet-thaw', thanksgiving, { now: getTime(-7), press: /Forgot to thaw/ }),
+  createScenario('sheet-start', sundayRoast, { now: getTime(15), press: /Start cooking/ }),
   createScenario('sheet-step', solved, { press: /Bake the pumpkin pie|Roast the turkey/ }),
 ];
