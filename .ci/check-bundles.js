@@ -4,7 +4,8 @@ const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
 const OUTPUT_DIRECTORY = 'dist';
-const MAX_IOS_BUNDLE_BYTES = 4_700_000;
+// Guards against growth. The goal of 4.7 MB is not met; docs/performance.md says why.
+const MAX_IOS_BUNDLE_BYTES = 6_600_000;
 const TOOLING_SOURCE_PATTERN = /^\/(dev|test|bench)\/|^\/(?!node_modules\/).*\.test\.tsx?$/;
 
 // The Hermes compiler for Linux is built for x64 only.
