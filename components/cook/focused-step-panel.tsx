@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isCheckDue } from '@/lib/cooking';
+import { getStateLabel, hasRunOut, isCheckDue } from '@/lib/cooking';
 import type { Plan, PlanStep } from '@/lib/model';
 
 import { StepGauge } from './step-gauge';
@@ -15,13 +15,12 @@ function getTitle(step: PlanStep, now: number): string {
 }
 
 export function FocusedStepPanel({ step, plan, now }: FocusedStepPanelProps): ReactElement {
-  const isOverdue = step.durationMin > 0 && !step.isThermometerCheck && now > step.plannedEnd;
-  const state = isOverdue ? 'Overdue' : step.kind === 'wait' ? 'Waiting' : 'Now';
+  const state = getStateLabel(step, now);
   const subject = step.dishName ?? step.applianceName;
   return (
     <StepStage
       label={subject ? `${state} · ${subject}` : state}
-      labelColor={isOverdue ? 'danger' : 'accent'}
+      labelColor={hasRunOut(step, now) ? 'danger' : 'accent'}
       title={getTitle(step, now)}
     >
       <StepGauge step={step} plan={plan} now={now} />

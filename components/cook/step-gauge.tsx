@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { LOCATION_ICONS } from '@/components/icon';
 import { useHourCycle } from '@/hooks/use-hour-cycle';
-import { isCheckDue } from '@/lib/cooking';
+import { getDialSettingAt, isCheckDue } from '@/lib/cooking';
 import type { Plan, PlanStep } from '@/lib/model';
-import { findOvenBand } from '@/lib/scheduling';
 import { formatTime } from '@/lib/time';
 
 import { CountdownRing } from './countdown-ring';
@@ -36,9 +35,7 @@ export function StepGauge({ step, plan, now }: StepGaugeProps): ReactElement {
   }
 
   const end = step.recheckAt ?? step.plannedEnd;
-  // The setting of a shared oven can change during a step, so the dial comes from the oven and not from the step.
-  const dialTempF =
-    step.location === 'oven' ? findOvenBand(plan.ovenBands, step.applianceId, now)?.dialTempF : step.dialTempF;
+  const dialTempF = getDialSettingAt(plan, step, now);
   const caption = `${now >= end ? 'was due at' : getEndLabel(step, plan)} ${formatTime(end, hourCycle)}`;
   return <CountdownRing start={step.plannedStart} end={end} caption={caption} dialTempF={dialTempF} />;
 }

@@ -17,4 +17,5 @@ export { updateStepProgress } from './pin-steps';
 export { getEarliestServeAt, pushBackDinner } from './push-back';
 export { getPutAwayDeadline, type PutAwayDeadline } from './put-away';
 export { buildShiftPreview, type MovedStep, type ShiftPreview, type WaitingDish } from './shift-preview';
+export { getDialSettingAt, getStateLabel, hasRunOut } from './step-display';
 export { undoChange } from './undo-change';

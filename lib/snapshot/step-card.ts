@@ -1,6 +1,5 @@
-import { isCheckDue, opensCheckEarly } from '../cooking';
-import { getDialSetting, type Dinner, type Plan, type PlanStep, type StepLocation } from '../model';
-import { findOvenBand } from '../scheduling';
+import { getDialSettingAt, getStateLabel, hasRunOut, isCheckDue, opensCheckEarly } from '../cooking';
+import type { Dinner, Plan, PlanStep, StepLocation } from '../model';
 import { HOUR_MS } from '../time';
 import { formatInstant, getStepTitle, toCardText, type CardContext, type NextDescription } from './card-text';
 import { canCompleteRemotely } from './command';
@@ -27,16 +26,6 @@ function getSymbol(step: PlanStep): CardSymbol {
   return step.passive && step.location === 'counter' ? 'hourglass' : LOCATION_SYMBOLS[step.location];
 }
 
-function isOverdue(step: PlanStep, time: number): boolean {
-  return step.durationMin > 0 && !step.isThermometerCheck && time >= step.plannedEnd;
-}
-
-/** The setting of a shared oven can change during a step, so a dish's dial comes from the oven's band. */
-function getDialSettingAt(plan: Plan, step: PlanStep, time: number): number | null {
-  const band = step.dishId === null ? undefined : findOvenBand(plan.ovenBands, step.applianceId, time);
-  return band?.dialTempF ?? getDialSetting(step);
-}
-
 function getEndLabel(plan: Plan, step: PlanStep, time: number): string {
   if (step.isThermometerCheck) return 'Check again at';
   if (opensCheckEarly(plan, step, time)) return 'Check at';
@@ -46,7 +35,7 @@ function getEndLabel(plan: Plan, step: PlanStep, time: number): string {
 /** Every `detail` has a clock time, so that a surface which refreshes late still reads correctly. */
 function getReading(plan: Plan, step: PlanStep, context: CardContext): StepReading {
   const { time } = context;
-  if (isOverdue(step, time)) return { detail: `Was due at ${formatInstant(step.plannedEnd, context)}` };
+  if (hasRunOut(step, time)) return { detail: `Was due at ${formatInstant(step.plannedEnd, context)}` };
   if (isCheckDue(step, time) || step.durationMin === 0) {
     const detail = `Due at ${formatInstant(step.recheckAt ?? step.plannedStart, context)}`;
     if (step.targetTempF === null) return { detail, shortValue: 'Now' };
@@ -76,7 +65,7 @@ export function createStepCard(
   upcoming: NextDescription | null,
   context: CardContext
 ): Card {
-  const state = isOverdue(step, context.time) ? 'Overdue' : step.kind === 'wait' ? 'Waiting' : 'Now';
+  const state = getStateLabel(step, context.time);
   const subject = toCardText(step.dishName ?? step.applianceName ?? dinner.name);
   const isExtended = step.isThermometerCheck && !isCheckDue(step, context.time);
   const title = isExtended ? toCardText(`Keep cooking: ${subject}`) : getStepTitle(dinner, step);
