@@ -29,6 +29,10 @@ function sortUnique(values) {
   return [...new Set(values)].sort();
 }
 
+function toSortedObject(entries) {
+  return Object.fromEntries(entries.sort(([a], [b]) => a.localeCompare(b)));
+}
+
 /** The products that `target` copies into its own bundle. */
 function listEmbeddedProducts(objects, target) {
   const files = target.buildPhases.flatMap(({ value }) => objects.PBXCopyFilesBuildPhase?.[value]?.files ?? []);
@@ -67,7 +71,8 @@ function describeTargets() {
     };
     return [unquote(target.name), description];
   });
-  return Object.fromEntries(entries);
+  // The order of the targets in the project file varies between runs of prebuild.
+  return toSortedObject(entries);
 }
 
 /** Maps each generated widget's name to its families. */
@@ -134,7 +139,7 @@ function describeReceivers(manifests) {
       const actions = receiver['intent-filter'].flatMap((filter) => filter.action);
       return [receiver.$['android:name'], sortUnique(actions.map(({ $ }) => $['android:name']))];
     });
-  return Object.fromEntries(entries.sort(([a], [b]) => a.localeCompare(b)));
+  return toSortedObject(entries);
 }
 
 async function describeAndroidProject() {
